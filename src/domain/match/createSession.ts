@@ -1,0 +1,51 @@
+import type { MatchMode } from './match';
+import type { Rules } from './rules';
+import type { MatchSession } from './session';
+import type { Side, Team, TeamProfile } from './team';
+
+export interface MatchSetup {
+  rules: Rules;
+  home: TeamProfile;
+  away: TeamProfile;
+  mode: MatchMode;
+}
+
+export function createTeam(matchId: string, side: Side, profile: TeamProfile): Team {
+  const { name, photoUri, colour } = profile;
+  return { id: `${matchId}-${side}`, name, side, photoUri, colour };
+}
+
+export function createSession(setup: MatchSetup, matchId: string, nowMs: number): MatchSession {
+  return {
+    match: {
+      id: matchId,
+      sport: setup.rules.key,
+      rules: setup.rules,
+      home: createTeam(matchId, 'home', setup.home),
+      away: createTeam(matchId, 'away', setup.away),
+      homeScore: 0,
+      awayScore: 0,
+      homeFouls: 0,
+      awayFouls: 0,
+      period: 1,
+      games: [],
+      server: null,
+      sidesSwapped: false,
+      clockMs: 0,
+      clockRunning: false,
+      clockStartedAt: null,
+      timeUpAt: null,
+      state: 'live',
+      winner: null,
+      mode: setup.mode,
+      createdAt: new Date(nowMs).toISOString(),
+      finishedAt: null,
+      rev: 1,
+    },
+    eventCount: 0,
+    undoSteps: [],
+    rallyWinners: '',
+    serveChoices: [],
+    gameEndedAt: null,
+  };
+}

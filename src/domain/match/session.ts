@@ -1,0 +1,73 @@
+import { z } from 'zod';
+
+import type { ScoreEvent } from './event';
+import { clockMsSchema, matchSchema, periodSchema } from './match';
+import { sideSchema } from './team';
+
+const clockSnapshotSchema = matchSchema.pick({
+  clockMs: true,
+  clockRunning: true,
+  clockStartedAt: true,
+  timeUpAt: true,
+});
+export type ClockSnapshot = z.infer<typeof clockSnapshotSchema>;
+
+const rallyWinnersSchema = z.string().regex(/^[HA]*$/);
+
+const undoStepSchema = z.object({
+  action: z.enum([
+    'point',
+    'foul',
+    'startClock',
+    'pauseClock',
+    'resetClock',
+    'setClock',
+    'endPeriod',
+    'endMatch',
+  ]),
+  team: sideSchema.nullable(),
+  delta: z.number().int(),
+  at: z.number(),
+  eventIds: z.array(z.string()),
+  /** The values before the action. */
+  counters: matchSchema.pick({
+    homeScore: true,
+    awayScore: true,
+    homeFouls: true,
+    awayFouls: true,
+    period: true,
+  }),
+  rallyWinners: rallyWinnersSchema,
+  /** Null if the action left the clock alone. */
+  clock: z.object({ before: clockSnapshotSchema, elapsedAfterMs: clockMsSchema }).nullable(),
+});
+export type UndoStep = z.infer<typeof undoStepSchema>;
+
+const serveChoiceSchema = z.object({
+  period: periodSchema,
+  rallyCount: z.number().int().min(0),
+  side: sideSchema,
+});
+/** The operator's statement that `side` serves after `rallyCount` rallies of `period`. */
+export type ServeChoice = z.infer<typeof serveChoiceSchema>;
+
+export const matchSessionSchema = z.object({
+  match: matchSchema,
+  /** The length of the match's event log. */
+  eventCount: z.number().int().min(0),
+  undoSteps: z.array(undoStepSchema),
+  /** Who won each rally of the open game, as `H` or `A`. Empty in sports without a serve. */
+  rallyWinners: rallyWinnersSchema,
+  serveChoices: z.array(serveChoiceSchema),
+  /** When the last game ended, in epoch milliseconds. */
+  gameEndedAt: z.number().nullable(),
+});
+
+/** A match and the state needed to continue scoring it. Its size is independent of the log's. */
+export type MatchSession = z.infer<typeof matchSessionSchema>;
+
+/** A new session and the events that led to it, which end at index `session.eventCount - 1`. */
+export interface SessionUpdate {
+  session: MatchSession;
+  events: ScoreEvent[];
+}

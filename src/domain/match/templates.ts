@@ -1,0 +1,85 @@
+import type { Rules, SportKey } from './rules';
+
+const TIMED_DEFAULTS = {
+  pointSteps: [1],
+  targetScore: null,
+  winBy: 1,
+  scoreCap: null,
+  decidingTarget: null,
+  gameName: 'game',
+  serveRule: 'none',
+  periodSeconds: 600,
+  clockDirection: 'down',
+  overtimeSeconds: 300,
+  overtimePeriods: 1,
+  overtimeRepeats: true,
+  foulLimit: null,
+  foulReset: 'never',
+} satisfies Partial<Rules>;
+
+const RALLY_DEFAULTS = {
+  ...TIMED_DEFAULTS,
+  winBy: 2,
+  periodSeconds: null,
+  overtimeSeconds: null,
+} satisfies Partial<Rules>;
+
+export const SPORT_TEMPLATES: Record<SportKey, Rules> = {
+  basketball: {
+    ...TIMED_DEFAULTS,
+    key: 'basketball',
+    pointSteps: [1, 2, 3],
+    periods: 4,
+    foulLimit: 5,
+    foulReset: 'everyPeriod',
+  },
+  football: {
+    ...TIMED_DEFAULTS,
+    key: 'football',
+    periods: 2,
+    periodSeconds: 2700,
+    clockDirection: 'up',
+    overtimeSeconds: 900,
+    overtimePeriods: 2,
+    overtimeRepeats: false,
+  },
+  badminton: {
+    ...RALLY_DEFAULTS,
+    key: 'badminton',
+    periods: 3,
+    targetScore: 21,
+    scoreCap: 30,
+    serveRule: 'rallyWinner',
+  },
+  volleyball: {
+    ...RALLY_DEFAULTS,
+    key: 'volleyball',
+    periods: 5,
+    targetScore: 25,
+    decidingTarget: 15,
+    gameName: 'set',
+    serveRule: 'alternatingGames',
+  },
+  tableTennis: {
+    ...RALLY_DEFAULTS,
+    key: 'tableTennis',
+    periods: 5,
+    targetScore: 11,
+    serveRule: 'everyTwoPoints',
+  },
+  custom: { ...TIMED_DEFAULTS, key: 'custom', periods: 2 },
+};
+
+export interface GameFormat {
+  periods: number;
+  targetScore: number;
+  scoreCap: number;
+}
+
+/** Scoring systems that Match Setup offers in one tap. */
+export const GAME_FORMATS: Partial<Record<SportKey, GameFormat[]>> = {
+  badminton: [
+    { periods: 3, targetScore: 21, scoreCap: 30 },
+    { periods: 3, targetScore: 15, scoreCap: 21 },
+  ],
+};

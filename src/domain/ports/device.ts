@@ -1,0 +1,35 @@
+import type { Unsubscribe } from './subscription';
+
+export const SOUND_NAMES = ['score', 'horn'] as const;
+export type SoundName = (typeof SOUND_NAMES)[number];
+
+export interface SoundPlayer {
+  playSound(name: SoundName): void;
+}
+
+export type HapticPattern = 'score' | 'rejected' | 'timeUp';
+
+export interface Haptics {
+  playPattern(pattern: HapticPattern): void;
+}
+
+export interface KeepAwake {
+  setEnabled(isEnabled: boolean): void;
+}
+
+/** iOS reports `inactive` during system prompts, while sockets stay usable. */
+export type LifecycleState = 'active' | 'inactive' | 'background';
+
+export interface AppLifecycle {
+  /** Reports changes only. The app starts as `active`. */
+  subscribe(listener: (state: LifecycleState) => void): Unsubscribe;
+}
+
+export interface DeviceSystem {
+  /** BCP 47 tags in the user's order of preference. */
+  getLanguageTags(): string[];
+  /** The device name until the user sets one. */
+  getDefaultDeviceName(): string;
+  /** Opens this app's page in the system settings. May reject. */
+  openSettings(): Promise<void>;
+}

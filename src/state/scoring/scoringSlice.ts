@@ -1,0 +1,54 @@
+import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+
+import type { MatchAction } from '@domain/match/action';
+import type { MatchSetup } from '@domain/match/createSession';
+import type { Match } from '@domain/match/match';
+import type { MatchSession, SessionUpdate } from '@domain/match/session';
+import type { Side } from '@domain/match/team';
+import { allDataCleared, matchDeleted } from '@state/app/appActions';
+
+export interface ScoringState {
+  /** The match that this device is scoring, or scored last. */
+  session: MatchSession | null;
+  /** How often each side's score refused a change. The board shakes when a count rises. */
+  rejectionCounts: Record<Side, number>;
+}
+
+const initialState: ScoringState = { session: null, rejectionCounts: { home: 0, away: 0 } };
+
+export const matchStartRequested = createAction<MatchSetup>('scoring/matchStartRequested');
+export const matchResumeRequested = createAction<{ matchId: string }>(
+  'scoring/matchResumeRequested',
+);
+export const matchActionRequested = createAction<MatchAction>('scoring/matchActionRequested');
+
+/** The active session changed or was replaced, and saving it has been attempted. */
+export const sessionUpdated = createAction<SessionUpdate>('scoring/sessionUpdated');
+export const pointRejected = createAction<Side>('scoring/pointRejected');
+
+// Not a createSlice reducer: Immer would traverse and freeze the whole session on every tap.
+export function scoringReducer(state = initialState, action: UnknownAction): ScoringState {
+  if (sessionUpdated.match(action)) {
+    return { ...state, session: action.payload.session };
+  }
+  if (pointRejected.match(action)) {
+    const side = action.payload;
+    const rejectionCounts = { ...state.rejectionCounts, [side]: state.rejectionCounts[side] + 1 };
+    return { ...state, rejectionCounts };
+  }
+  const isActiveMatchDeleted =
+    matchDeleted.match(action) && action.payload.matchId === state.session?.match.id;
+  return isActiveMatchDeleted || allDataCleared.match(action) ? initialState : state;
+}
+
+export function selectSession(state: { scoring: ScoringState }): MatchSession | null {
+  return state.scoring.session;
+}
+
+export function selectActiveMatch(state: { scoring: ScoringState }): Match | null {
+  return state.scoring.session?.match ?? null;
+}
+
+export function selectRejectionCounts(state: { scoring: ScoringState }): Record<Side, number> {
+  return state.scoring.rejectionCounts;
+}
