@@ -13,7 +13,7 @@ export interface SocketListener {
 /** A connected TCP socket. Every method is a no-op once the socket is closed. */
 export interface TcpSocket {
   readonly remoteHost: string;
-  /** Events received before this call are delivered during it, in order. */
+  /** No event is lost: those received before this call are delivered first, in order. */
   setListener(listener: SocketListener): void;
   write(bytes: Uint8Array): void;
   /** Flushes pending writes, then closes. */
