@@ -1,9 +1,14 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
+
+import { createNativeServices } from '@data/native/nativeServices';
+import { App } from '@ui/app/App';
+
 import { name as appName } from './app.json';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createNativeServices();
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -1,0 +1,18 @@
+import { Linking, Platform } from 'react-native';
+import { getLocales } from 'react-native-localize';
+
+import type { DeviceSystem } from '@domain/ports/device';
+import { MAX_NAME_LENGTH, normalizeName } from '@domain/text/names';
+
+function getDefaultDeviceName(): string {
+  if (Platform.OS === 'android') {
+    return normalizeName(Platform.constants.Model.slice(0, MAX_NAME_LENGTH)) || 'Android';
+  }
+  return Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone';
+}
+
+export const deviceSystem: DeviceSystem = {
+  getLanguageTags: () => getLocales().map(locale => locale.languageTag),
+  getDefaultDeviceName,
+  openSettings: () => Linking.openSettings(),
+};

@@ -1,0 +1,18 @@
+import { createMMKV } from 'react-native-mmkv';
+
+import type { KeyValueStore } from '@domain/ports/keyValueStore';
+
+import { fileSystem } from './fileSystem';
+
+/** Names the file on disk. Changing it orphans all stored data. */
+const STORE_ID = 'scorelark';
+
+export function createKeyValueStore(): KeyValueStore {
+  // The default strategy discards the whole store after a checksum error.
+  const store = createMMKV({ id: STORE_ID, recoveryStrategy: 'recover-on-error' });
+  // MMKV has no backup option, but createDirectory also excludes an existing directory.
+  fileSystem
+    .createDirectory(`${fileSystem.documentsDirectory}/mmkv`)
+    .catch(error => console.warn('Failed to exclude the MMKV directory from backup', error));
+  return store;
+}

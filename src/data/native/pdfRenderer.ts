@@ -1,0 +1,26 @@
+import type * as HtmlToPdf from 'react-native-html-to-pdf';
+
+import type { PdfRenderer } from '@domain/ports/media';
+
+import { createSerialQueue } from './serialQueue';
+import { withTimeout } from './withTimeout';
+
+const A4_SIZE_POINTS = { width: 595, height: 842 };
+
+/** iOS never reports a failed load. Android's own timeout, 30 s, must expire first. */
+const RENDER_TIMEOUT_MS = 35_000;
+
+async function convertHtml(html: string): Promise<string> {
+  // Loaded on first use, because the import creates a web view on iOS.
+  const { generatePDF }: typeof HtmlToPdf = require('react-native-html-to-pdf');
+  // The default background on iOS is off-white.
+  const conversion = generatePDF({ html, ...A4_SIZE_POINTS, bgColor: '#FFFFFF' });
+  const { filePath } = await withTimeout(conversion, RENDER_TIMEOUT_MS, 'generatePDF');
+  return filePath;
+}
+
+export function createPdfRenderer(): PdfRenderer {
+  // Android rejects a concurrent conversion, and iOS abandons the earlier one.
+  const queue = createSerialQueue();
+  return { renderPdf: html => queue.enqueueTask(() => convertHtml(html)) };
+}
