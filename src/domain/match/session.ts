@@ -14,17 +14,19 @@ export type ClockSnapshot = z.infer<typeof clockSnapshotSchema>;
 
 const rallyWinnersSchema = z.string().regex(/^[HA]*$/);
 
+export const undoActionSchema = z.enum([
+  'point',
+  'foul',
+  'startClock',
+  'pauseClock',
+  'resetClock',
+  'setClock',
+  'endPeriod',
+  'endMatch',
+]);
+
 const undoStepSchema = z.object({
-  action: z.enum([
-    'point',
-    'foul',
-    'startClock',
-    'pauseClock',
-    'resetClock',
-    'setClock',
-    'endPeriod',
-    'endMatch',
-  ]),
+  action: undoActionSchema,
   team: sideSchema.nullable(),
   delta: z.number().int(),
   at: z.number(),

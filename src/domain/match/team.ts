@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { isNameTooLong } from '@domain/text/names';
+import { nameSchema } from '@domain/text/names';
 
 export const SIDES = ['home', 'away'] as const;
 export const sideSchema = z.enum(SIDES);
@@ -25,10 +25,7 @@ export const MAX_PHOTO_BYTES = 1024 * 1024;
 
 export const teamSchema = z.object({
   id: z.string().min(1).max(64),
-  name: z
-    .string()
-    .min(1)
-    .refine(name => !isNameTooLong(name)),
+  name: nameSchema,
   side: sideSchema,
   /** A file name relative to the photo directory: the content's SHA-256 and an extension. */
   photoUri: z

@@ -83,3 +83,6 @@ export const GAME_FORMATS: Partial<Record<SportKey, GameFormat[]>> = {
     { periods: 3, targetScore: 15, scoreCap: 21 },
   ],
 };
+
+/** The other sports take their clock direction from the settings. */
+export const SPORTS_WITH_OWN_CLOCK_DIRECTION: SportKey[] = ['basketball', 'football'];

@@ -1,4 +1,5 @@
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+import { z } from 'zod';
 
 export const MAX_NAME_LENGTH = 24;
 
@@ -24,6 +25,11 @@ export function isNameTooLong(name: string): boolean {
   }
   return name.length > MAX_NAME_CODE_UNITS || countGraphemes(name) > MAX_NAME_LENGTH;
 }
+
+export const nameSchema = z
+  .string()
+  .min(1)
+  .refine(name => !isNameTooLong(name));
 
 /** Names with equal keys differ only by case, spacing or Unicode form. */
 export function getNameKey(name: string): string {

@@ -1,0 +1,53 @@
+import { parseDecimal, parseWholeNumber } from '@domain/text/numbers';
+
+import type { ClockDirection } from './rules';
+
+const SECOND_MS = 1000;
+const TENTH_MS = 100;
+const MINUTE_MS = 60 * SECOND_MS;
+
+export function formatDuration(totalSeconds: number): string {
+  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}
+
+/** Rounds a reading as the board does. A count-down rounds up, so it shows 0 only at 0. */
+export function roundReadingMs(readingMs: number, direction: ClockDirection): number {
+  if (direction === 'up') {
+    return Math.floor(readingMs / SECOND_MS) * SECOND_MS;
+  }
+  const stepMs = getCountDownStepMs(readingMs);
+  return Math.ceil(readingMs / stepMs) * stepMs;
+}
+
+function getCountDownStepMs(readingMs: number): number {
+  return readingMs <= MINUTE_MS ? TENTH_MS : SECOND_MS;
+}
+
+export function formatReading(readingMs: number, direction: ClockDirection): string {
+  const roundedMs = roundReadingMs(readingMs, direction);
+  return direction === 'down' && roundedMs < MINUTE_MS
+    ? (roundedMs / SECOND_MS).toFixed(1)
+    : formatDuration(roundedMs / SECOND_MS);
+}
+
+/** Returns the time until a running clock's text changes. */
+export function getNextTickDelayMs(readingMs: number, direction: ClockDirection): number {
+  if (direction === 'up') {
+    return SECOND_MS - (readingMs % SECOND_MS);
+  }
+  const stepMs = getCountDownStepMs(readingMs);
+  return readingMs % stepMs || stepMs;
+}
+
+/** Parses the Set clock fields. One may be empty. Returns null unless both are valid. */
+export function parseReadingMs(minutesText: string, secondsText: string): number | null {
+  if (minutesText.trim() === '' && secondsText.trim() === '') {
+    return null;
+  }
+  const minutes = parseWholeNumber(minutesText.trim() || '0');
+  const seconds = parseDecimal(secondsText.trim() || '0');
+  if (minutes === null || seconds === null) {
+    return null;
+  }
+  return minutes * MINUTE_MS + Math.round(seconds * SECOND_MS);
+}

@@ -1,0 +1,65 @@
+import { getScores, type Match } from './match';
+import type { Rules } from './rules';
+import { getLeader, getOpponent, type Side, type SideCounts } from './team';
+
+/** With a target score, each period is a game. */
+export function hasGames(rules: Rules): boolean {
+  return rules.targetScore !== null;
+}
+
+export function hasSeveralGames(rules: Rules): boolean {
+  return hasGames(rules) && rules.periods > 1;
+}
+
+export function isDecidingGame(rules: Rules, period: number): boolean {
+  return hasSeveralGames(rules) && period === rules.periods;
+}
+
+export function getGamesToWin(rules: Rules): number {
+  return Math.floor(rules.periods / 2) + 1;
+}
+
+export function getCurrentTarget({ rules, period }: Match): number | null {
+  if (rules.targetScore === null || !isDecidingGame(rules, period)) {
+    return rules.targetScore;
+  }
+  return Math.min(rules.targetScore, rules.decidingTarget ?? rules.targetScore);
+}
+
+export function countGamesWon(match: Match): SideCounts {
+  const countFor = (side: Side): number =>
+    match.games.filter(game => getLeader(game) === side).length;
+  return { home: countFor('home'), away: countFor('away') };
+}
+
+/** Returns the side for which `scores` wins the match's current game, if any. */
+export function getGameWinner(match: Match, scores: SideCounts): Side | null {
+  const target = getCurrentTarget(match);
+  const leader = getLeader(scores);
+  if (target === null || leader === null || scores[leader] < target) {
+    return null;
+  }
+  const { winBy, scoreCap } = match.rules;
+  const hasMargin = scores[leader] - scores[getOpponent(leader)] >= winBy;
+  const hasReachedCap = scoreCap !== null && scores[leader] >= scoreCap;
+  return hasMargin || hasReachedCap ? leader : null;
+}
+
+/** The points that a tap on the board adds. */
+export function getSmallestPointStep(rules: Rules): number {
+  return Math.min(...rules.pointSteps);
+}
+
+/** Tells whether the next point by `side` would win the game or the match. */
+export function getPointStake(match: Match, side: Side): 'gamePoint' | 'matchPoint' | null {
+  const scores = getScores(match);
+  const nextScores = { ...scores, [side]: scores[side] + getSmallestPointStep(match.rules) };
+  if (match.state === 'finished' || getGameWinner(match, nextScores) !== side) {
+    return null;
+  }
+  const gamesWon = countGamesWon(match);
+  const winsMajority = gamesWon[side] + 1 >= getGamesToWin(match.rules);
+  const leadsAfterLastGame =
+    match.period === match.rules.periods && gamesWon[side] >= gamesWon[getOpponent(side)];
+  return winsMajority || leadsAfterLastGame ? 'matchPoint' : 'gamePoint';
+}

@@ -1,0 +1,84 @@
+import type { ScoreEvent } from './event';
+import { hasGames } from './games';
+import type { Match } from './match';
+import { listGameScores } from './outcome';
+import type { SideCounts } from './team';
+
+export interface TimelineEntry {
+  event: ScoreEvent;
+  isUndone: boolean;
+}
+
+export interface PeriodTotals {
+  period: number;
+  scores: SideCounts;
+  fouls: SideCounts;
+}
+
+export interface LeadSample {
+  period: number;
+  /** Home's score minus Away's. */
+  lead: number;
+}
+
+/** What Match Summary and the exports show. Totals and samples exclude undone events. */
+export interface MatchReport {
+  match: Match;
+  timeline: TimelineEntry[];
+  periods: PeriodTotals[];
+  foulTotals: SideCounts;
+  /** One sample for each change of score. */
+  leadSamples: LeadSample[];
+}
+
+export function buildMatchReport(match: Match, events: ScoreEvent[]): MatchReport {
+  const undoneIds = new Set(events.flatMap(event => event.undoneEventIds ?? []));
+  const validEvents = events.filter(event => !undoneIds.has(event.id));
+  const points = validEvents.filter(event => event.type === 'point');
+  const fouls = validEvents.filter(event => event.type === 'foul');
+
+  const periodScores = hasGames(match.rules)
+    ? listGameScores(match)
+    : sumByPeriod(points, match.period);
+  const periodFouls = sumByPeriod(fouls, match.period);
+  const periods = periodFouls.map((counts, index) => ({
+    period: index + 1,
+    scores: periodScores[index] ?? { home: 0, away: 0 },
+    fouls: counts,
+  }));
+
+  return {
+    match,
+    timeline: events.map(event => ({ event, isUndone: undoneIds.has(event.id) })),
+    // A game that opened automatically and was never played is not part of the record.
+    periods: periods.filter(
+      (totals, index) =>
+        index === 0 || index < periodScores.length || totals.fouls.home + totals.fouls.away > 0,
+    ),
+    foulTotals: {
+      home: periodFouls.reduce((total, counts) => total + counts.home, 0),
+      away: periodFouls.reduce((total, counts) => total + counts.away, 0),
+    },
+    leadSamples: points.map(event => ({
+      period: event.period,
+      lead: event.homeScore - event.awayScore,
+    })),
+  };
+}
+
+/** A -1 in a period where the team has nothing yet corrects the latest period where it has. */
+function sumByPeriod(events: ScoreEvent[], periodCount: number): SideCounts[] {
+  const totals = Array.from({ length: periodCount }, () => ({ home: 0, away: 0 }));
+  for (const { team, delta, period } of events) {
+    if (team === null) {
+      continue;
+    }
+    const counts = totals.findLast(
+      (candidate, index) => index < period && candidate[team] + delta >= 0,
+    );
+    if (counts) {
+      counts[team] += delta;
+    }
+  }
+  return totals;
+}

@@ -1,0 +1,85 @@
+import { getCurrentTarget, hasGames, isDecidingGame } from './games';
+import type { Match } from './match';
+import type { Rules } from './rules';
+import type { MatchSession, ServeChoice } from './session';
+import { getLeader, getOpponent, type Side } from './team';
+
+const RALLY_CODES: Record<Side, string> = { home: 'H', away: 'A' };
+
+export function hasServe(rules: Rules): boolean {
+  return hasGames(rules) && rules.serveRule !== 'none';
+}
+
+/** Appends a rally won by `side`, or for a negative `delta` removes the last one that it won. */
+export function recordRally(rallyWinners: string, side: Side, delta: number): string {
+  if (delta > 0) {
+    return rallyWinners + RALLY_CODES[side];
+  }
+  const index = rallyWinners.lastIndexOf(RALLY_CODES[side]);
+  return index < 0 ? rallyWinners : rallyWinners.slice(0, index) + rallyWinners.slice(index + 1);
+}
+
+/** Records that `side` serves next. Earlier games' first servers are kept for alternation. */
+export function chooseServer(session: MatchSession, side: Side): ServeChoice[] {
+  const { period } = session.match;
+  const rallyCount = session.rallyWinners.length;
+  const firstServers = session.serveChoices.filter(
+    choice => choice.rallyCount === 0 && (choice.period !== period || rallyCount > 0),
+  );
+  return [...firstServers, { period, rallyCount, side }];
+}
+
+/** Derives the next server, so that undo and -1 need no rule of their own. Null if unknown. */
+export function deriveServer(session: MatchSession): Side | null {
+  const { match, rallyWinners, serveChoices } = session;
+  if (!hasServe(match.rules) || match.state === 'finished') {
+    return null;
+  }
+  if (match.rules.serveRule === 'everyTwoPoints') {
+    return deriveRotatingServer(session);
+  }
+  const currentChoice = serveChoices.find(
+    choice => choice.period === match.period && choice.rallyCount === rallyWinners.length,
+  );
+  if (currentChoice) {
+    return currentChoice.side;
+  }
+  if (rallyWinners !== '') {
+    return rallyWinners.endsWith(RALLY_CODES.home) ? 'home' : 'away';
+  }
+  if (match.rules.serveRule === 'alternatingGames') {
+    return deriveAlternatingFirstServer(session);
+  }
+  const lastGame = match.games.at(-1);
+  return lastGame ? getLeader(lastGame) : null;
+}
+
+function deriveAlternatingFirstServer({ match, serveChoices }: MatchSession): Side | null {
+  const firstServer = serveChoices.findLast(
+    choice => choice.rallyCount === 0 && choice.period < match.period,
+  );
+  if (!firstServer || isDecidingGame(match.rules, match.period)) {
+    return null;
+  }
+  return alternateSide(firstServer.side, match.period - firstServer.period);
+}
+
+function deriveRotatingServer({ match, rallyWinners, serveChoices }: MatchSession): Side | null {
+  const choice = serveChoices.at(-1);
+  if (!choice) {
+    return null;
+  }
+  const changesAtChoice = countServeChanges({ ...match, period: choice.period }, choice.rallyCount);
+  const changesNow = countServeChanges(match, rallyWinners.length);
+  return alternateSide(choice.side, match.period - choice.period + changesNow - changesAtChoice);
+}
+
+function countServeChanges(match: Match, rallyCount: number): number {
+  const ralliesToDeuce = 2 * ((getCurrentTarget(match) ?? 1) - 1);
+  const ralliesBeforeDeuce = Math.min(rallyCount, ralliesToDeuce);
+  return Math.floor(ralliesBeforeDeuce / 2) + rallyCount - ralliesBeforeDeuce;
+}
+
+function alternateSide(side: Side, changeCount: number): Side {
+  return changeCount % 2 === 0 ? side : getOpponent(side);
+}

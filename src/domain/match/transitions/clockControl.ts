@@ -1,0 +1,88 @@
+import {
+  canStartClock,
+  convertReadingToElapsed,
+  getElapsedMs,
+  getTimeUpDueAt,
+  hasClock,
+  RESET_CLOCK,
+  setElapsedMs,
+  stopClock,
+} from '../clock';
+import type { ScoreEvent } from '../event';
+import type { Match } from '../match';
+import type { ClockSnapshot, SessionUpdate } from '../session';
+import { appendEvent, patchMatch, patchSession } from './transition';
+
+function recordClockChange(
+  update: SessionUpdate,
+  clockAction: ScoreEvent['clockAction'],
+  fields: Partial<Match>,
+  atMs: number,
+): SessionUpdate {
+  return appendEvent(patchMatch(update, fields), { type: 'clock', clockAction }, atMs);
+}
+
+export function startClock(update: SessionUpdate, nowMs: number): SessionUpdate | null {
+  return canStartClock(update.session.match)
+    ? recordClockChange(update, 'start', { clockRunning: true, clockStartedAt: nowMs }, nowMs)
+    : null;
+}
+
+export function pauseClock(update: SessionUpdate, nowMs: number): SessionUpdate | null {
+  const { match } = update.session;
+  return match.clockRunning
+    ? recordClockChange(update, 'pause', stopClock(match, nowMs), nowMs)
+    : null;
+}
+
+export function resetClock(update: SessionUpdate, nowMs: number): SessionUpdate | null {
+  const { clockRunning, clockMs } = update.session.match;
+  return clockRunning || clockMs > 0
+    ? recordClockChange(update, 'reset', RESET_CLOCK, nowMs)
+    : null;
+}
+
+export function setClock(
+  update: SessionUpdate,
+  readingMs: number,
+  nowMs: number,
+): SessionUpdate | null {
+  const { match } = update.session;
+  const elapsedMs = convertReadingToElapsed(match.rules, match.period, readingMs);
+  const nextMatch = setElapsedMs(match, elapsedMs, nowMs);
+  return hasClock(match.rules) && nextMatch.clockMs !== getElapsedMs(match, nowMs)
+    ? recordClockChange(update, 'set', nextMatch, nowMs)
+    : null;
+}
+
+/** Records time-up at the moment that it was due, which may be long before `nowMs`. */
+export function checkClock(update: SessionUpdate, nowMs: number): SessionUpdate | null {
+  const { match } = update.session;
+  const dueAt = getTimeUpDueAt(match);
+  if (dueAt === null || nowMs < dueAt) {
+    return null;
+  }
+  const nextMatch = match.rules.clockDirection === 'down' ? stopClock(match, dueAt) : match;
+  return recordClockChange(update, 'timeUp', { ...nextMatch, timeUpAt: dueAt }, dueAt);
+}
+
+/** Moves every timestamp that is compared with the current time by `deltaMs`. */
+export function shiftWallClock(update: SessionUpdate, deltaMs: number): SessionUpdate {
+  const { match, undoSteps, gameEndedAt } = update.session;
+  const shiftTime = (timeMs: number | null): number | null =>
+    timeMs === null ? null : timeMs + deltaMs;
+  const shiftClock = <Clock extends ClockSnapshot>(clock: Clock): Clock => ({
+    ...clock,
+    clockStartedAt: shiftTime(clock.clockStartedAt),
+    timeUpAt: shiftTime(clock.timeUpAt),
+  });
+  return patchSession(update, {
+    match: shiftClock(match),
+    gameEndedAt: shiftTime(gameEndedAt),
+    undoSteps: undoSteps.map(step => ({
+      ...step,
+      at: step.at + deltaMs,
+      clock: step.clock && { ...step.clock, before: shiftClock(step.clock.before) },
+    })),
+  });
+}

@@ -1,0 +1,59 @@
+import { RESET_CLOCK, stopClock } from '../clock';
+import { areFoulsResetAtStartOf } from '../fouls';
+import { countGamesWon, getGamesToWin } from '../games';
+import { getScores } from '../match';
+import { getMatchLeader } from '../outcome';
+import { getPeriodEnding } from '../periods';
+import type { SessionUpdate } from '../session';
+import { getLeader } from '../team';
+import { appendEvent, patchMatch, patchSession } from './transition';
+
+export function endMatch(update: SessionUpdate, nowMs: number): SessionUpdate {
+  const { match } = update.session;
+  const winner = getMatchLeader(match);
+  const next = patchMatch(update, {
+    ...stopClock(match, nowMs),
+    state: 'finished',
+    winner: winner ?? 'draw',
+    finishedAt: new Date(nowMs).toISOString(),
+  });
+  return appendEvent(next, { type: 'end', team: winner }, nowMs);
+}
+
+/** Gives the open game to its leader, or to nobody when level. */
+export function endGame(update: SessionUpdate, nowMs: number): SessionUpdate {
+  const { match } = update.session;
+  const scores = getScores(match);
+  const winner = getLeader(scores);
+  let next = appendEvent(update, { type: 'period', team: winner, delta: winner ? 1 : 0 }, nowMs);
+  next = patchMatch(next, { games: [...match.games, scores] });
+  next = patchSession(next, { gameEndedAt: nowMs, rallyWinners: '' });
+
+  const gamesWon = countGamesWon(next.session.match);
+  const hasMajority = Math.max(gamesWon.home, gamesWon.away) >= getGamesToWin(match.rules);
+  if (hasMajority || match.period >= match.rules.periods) {
+    return endMatch(next, nowMs);
+  }
+  return startNextPeriod(patchMatch(next, { homeScore: 0, awayScore: 0 }));
+}
+
+/** Never ends a timed match: that takes an explicit `endMatch`. */
+export function endPeriod(update: SessionUpdate, nowMs: number): SessionUpdate | null {
+  switch (getPeriodEnding(update.session.match)) {
+    case 'endGame':
+      return endGame(update, nowMs);
+    case 'nextPeriod':
+    case 'overtimeOrDraw':
+      return startNextPeriod(appendEvent(update, { type: 'period' }, nowMs));
+    case 'endMatch':
+      return null;
+  }
+}
+
+function startNextPeriod(update: SessionUpdate): SessionUpdate {
+  const { rules, period } = update.session.match;
+  const next = patchMatch(update, { ...RESET_CLOCK, period: period + 1 });
+  return areFoulsResetAtStartOf(rules, period + 1)
+    ? patchMatch(next, { homeFouls: 0, awayFouls: 0 })
+    : next;
+}
