@@ -8,6 +8,10 @@ describe('listNativePackageNames', () => {
   it('excludes a JavaScript-only package', () => {
     expect(listNativePackageNames()).not.toContain('zod');
   });
+
+  it('excludes react-native, which the projects link directly', () => {
+    expect(listNativePackageNames()).not.toContain('react-native');
+  });
 });
 
 describe('findAutolinkingErrors', () => {

@@ -27,7 +27,8 @@ export function listNativePackageNames(): string[] {
     .filter(([directory, entry]) => directory.startsWith('node_modules/') && !entry.dev)
     .map(([directory]) => directory)
     .filter(directory => existsSync(directory) && hasNativeCode(directory))
-    .map(getPackageName);
+    .map(getPackageName)
+    .filter(name => name !== 'react-native');
 }
 
 export function findAutolinkingErrors(packageNames: string[], config: AutolinkingConfig): string[] {
