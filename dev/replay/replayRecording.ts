@@ -4,7 +4,7 @@ import { getElapsedMs } from '@domain/match/clock';
 import { isDecidingGame } from '@domain/match/games';
 import { getScores } from '@domain/match/match';
 import { getPeriodEnding } from '@domain/match/periods';
-import { buildMatchReport } from '@domain/match/report';
+import { buildMatchReport, sumPeriods } from '@domain/match/report';
 import type { SideCounts } from '@domain/match/team';
 
 import { createSampleSetup, decodeSide, MatchPlayer } from '../matchPlayer';
@@ -88,7 +88,7 @@ function replayTimedMatch(recording: TimedRecording): string[] {
         : undefined,
     final: convertToPair(getScores(player.match)),
     winner: player.match.winner,
-    foulTotals: convertToPair(report.foulTotals),
+    foulTotals: convertToPair(sumPeriods(report.periods, 'fouls')),
   });
 }
 

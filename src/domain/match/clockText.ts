@@ -1,6 +1,8 @@
 import { parseDecimal, parseWholeNumber } from '@domain/text/numbers';
 
-import type { ClockDirection } from './rules';
+import { convertElapsedToReading } from './clock';
+import type { ScoreEvent } from './event';
+import type { ClockDirection, Rules } from './rules';
 
 const SECOND_MS = 1000;
 const TENTH_MS = 100;
@@ -28,6 +30,11 @@ export function formatReading(readingMs: number, direction: ClockDirection): str
   return direction === 'down' && roundedMs < MINUTE_MS
     ? (roundedMs / SECOND_MS).toFixed(1)
     : formatDuration(roundedMs / SECOND_MS);
+}
+
+/** Returns what the board's clock read at `event`. */
+export function formatEventReading(rules: Rules, { period, clockMs }: ScoreEvent): string {
+  return formatReading(convertElapsedToReading(rules, period, clockMs), rules.clockDirection);
 }
 
 /** Returns the time until a running clock's text changes. */

@@ -13,6 +13,8 @@ export const matchIdSchema = z.string().regex(/^[\w-]{1,40}$/);
 export const scoreSchema = createIntegerSchema({ min: 0, max: MAX_SCORE });
 export const periodSchema = createIntegerSchema({ min: 1, max: MAX_PERIOD });
 export const clockMsSchema = z.number().min(0).max(MAX_CLOCK_MS);
+/** Epoch milliseconds, within the range of Date. */
+export const timestampSchema = z.number().min(-8.64e15).max(8.64e15);
 const foulCountSchema = createIntegerSchema({ min: 0, max: MAX_FOULS });
 
 export const matchSchema = z.object({
@@ -35,9 +37,9 @@ export const matchSchema = z.object({
   clockMs: clockMsSchema,
   clockRunning: z.boolean(),
   /** Epoch milliseconds on the scoring device. */
-  clockStartedAt: z.number().nullable(),
+  clockStartedAt: timestampSchema.nullable(),
   /** When the running clock reached the period's length, in the same time base. */
-  timeUpAt: z.number().nullable(),
+  timeUpAt: timestampSchema.nullable(),
   state: z.enum(['setup', 'live', 'paused', 'finished']),
   winner: z.enum(['home', 'away', 'draw']).nullable(),
   mode: z.enum(['single', 'paired']),
@@ -49,6 +51,20 @@ export const matchSchema = z.object({
 /** Everything that a board draws. It excludes the event list and the undo history. */
 export type Match = z.infer<typeof matchSchema>;
 export type MatchMode = Match['mode'];
+
+/** Also rejects fields that are valid alone but contradict each other. */
+export const consistentMatchSchema = matchSchema.refine(
+  match =>
+    match.home.side === 'home' &&
+    match.away.side === 'away' &&
+    match.games.length <= match.period &&
+    match.clockRunning === (match.clockStartedAt !== null) &&
+    (match.state === 'finished') === (match.winner !== null),
+);
+
+export function listPhotoUris(match: Match): string[] {
+  return [...new Set([match.home.photoUri, match.away.photoUri])].filter(uri => uri !== null);
+}
 
 export function getScores(match: Match): SideCounts {
   return { home: match.homeScore, away: match.awayScore };

@@ -32,3 +32,7 @@ export function listGameScores(match: Match): SideCounts[] {
 export function formatScore({ home, away }: SideCounts): string {
   return `${home}–${away}`;
 }
+
+export function formatGameScores(match: Match): string {
+  return listGameScores(match).map(formatScore).join(', ');
+}

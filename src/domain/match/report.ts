@@ -26,7 +26,6 @@ export interface MatchReport {
   match: Match;
   timeline: TimelineEntry[];
   periods: PeriodTotals[];
-  foulTotals: SideCounts;
   /** One sample for each change of score. */
   leadSamples: LeadSample[];
 }
@@ -39,8 +38,8 @@ export function buildMatchReport(match: Match, events: ScoreEvent[]): MatchRepor
 
   const periodScores = hasGames(match.rules)
     ? listGameScores(match)
-    : sumByPeriod(points, match.period);
-  const periodFouls = sumByPeriod(fouls, match.period);
+    : countByPeriod(points, match.period);
+  const periodFouls = countByPeriod(fouls, match.period);
   const periods = periodFouls.map((counts, index) => ({
     period: index + 1,
     scores: periodScores[index] ?? { home: 0, away: 0 },
@@ -55,10 +54,6 @@ export function buildMatchReport(match: Match, events: ScoreEvent[]): MatchRepor
       (totals, index) =>
         index === 0 || index < periodScores.length || totals.fouls.home + totals.fouls.away > 0,
     ),
-    foulTotals: {
-      home: periodFouls.reduce((total, counts) => total + counts.home, 0),
-      away: periodFouls.reduce((total, counts) => total + counts.away, 0),
-    },
     leadSamples: points.map(event => ({
       period: event.period,
       lead: event.homeScore - event.awayScore,
@@ -66,8 +61,15 @@ export function buildMatchReport(match: Match, events: ScoreEvent[]): MatchRepor
   };
 }
 
+export function sumPeriods(periods: PeriodTotals[], field: 'scores' | 'fouls'): SideCounts {
+  return {
+    home: periods.reduce((sum, totals) => sum + totals[field].home, 0),
+    away: periods.reduce((sum, totals) => sum + totals[field].away, 0),
+  };
+}
+
 /** A -1 in a period where the team has nothing yet corrects the latest period where it has. */
-function sumByPeriod(events: ScoreEvent[], periodCount: number): SideCounts[] {
+function countByPeriod(events: ScoreEvent[], periodCount: number): SideCounts[] {
   const totals = Array.from({ length: periodCount }, () => ({ home: 0, away: 0 }));
   for (const { team, delta, period } of events) {
     if (team === null) {

@@ -1,8 +1,11 @@
 import { z } from 'zod';
 
 import type { ScoreEvent } from './event';
-import { clockMsSchema, matchSchema, periodSchema } from './match';
+import { clockMsSchema, consistentMatchSchema, matchSchema, periodSchema } from './match';
 import { sideSchema } from './team';
+
+/** A higher stored count is corruption, and iterating over it would hang the app. */
+const MAX_PLAUSIBLE_EVENT_COUNT = 1_000_000;
 
 const clockSnapshotSchema = matchSchema.pick({
   clockMs: true,
@@ -54,9 +57,9 @@ const serveChoiceSchema = z.object({
 export type ServeChoice = z.infer<typeof serveChoiceSchema>;
 
 export const matchSessionSchema = z.object({
-  match: matchSchema,
+  match: consistentMatchSchema,
   /** The length of the match's event log. */
-  eventCount: z.number().int().min(0),
+  eventCount: z.number().int().min(0).max(MAX_PLAUSIBLE_EVENT_COUNT),
   undoSteps: z.array(undoStepSchema),
   /** Who won each rally of the open game, as `H` or `A`. Empty in sports without a serve. */
   rallyWinners: rallyWinnersSchema,

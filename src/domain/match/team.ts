@@ -22,6 +22,7 @@ export const TEAM_COLOURS = {
 } as const;
 
 export const MAX_PHOTO_BYTES = 1024 * 1024;
+export const PHOTO_NAME_PATTERN = '[0-9a-f]{64}\\.[a-z]{3,4}';
 
 export const teamSchema = z.object({
   id: z.string().min(1).max(64),
@@ -30,7 +31,7 @@ export const teamSchema = z.object({
   /** A file name relative to the photo directory: the content's SHA-256 and an extension. */
   photoUri: z
     .string()
-    .regex(/^[0-9a-f]{64}\.[a-z]{3,4}$/)
+    .regex(new RegExp(`^${PHOTO_NAME_PATTERN}$`))
     .nullable(),
   colour: z.string().regex(/^#[0-9A-Fa-f]{6}$/),
 });

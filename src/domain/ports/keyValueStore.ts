@@ -5,4 +5,5 @@ export interface KeyValueStore {
   set(key: string, value: string): void;
   remove(key: string): void;
   getAllKeys(): string[];
+  clearAll(): void;
 }

@@ -1,6 +1,8 @@
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
+import { encodeUtf8 } from './bytes';
+
 export const MAX_NAME_LENGTH = 24;
 
 /** Bounds storage and messages: a grapheme can hold any number of combining marks. */
@@ -35,6 +37,17 @@ export const nameSchema = z
 export function getNameKey(name: string): string {
   // Upper-casing last also folds ß to SS and both forms of sigma to Σ.
   return normalizeName(name).normalize('NFKC').toLowerCase().toUpperCase();
+}
+
+/** Shortens `name` to at most `maxBytes` of UTF-8 without splitting a grapheme. */
+export function truncateName(name: string, maxBytes: number): string {
+  const graphemes = [...splitGraphemes(name)];
+  let truncatedName = name;
+  while (encodeUtf8(truncatedName).length > maxBytes && graphemes.length > 0) {
+    graphemes.pop();
+    truncatedName = `${graphemes.join('')}…`;
+  }
+  return truncatedName;
 }
 
 /** Returns avatar initials: "F" for "Falcons", "RS" for "Red Star", "Y10" for "Year 10". */

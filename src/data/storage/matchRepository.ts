@@ -1,0 +1,104 @@
+import { z } from 'zod';
+
+import { scoreEventSchema, type ScoreEvent } from '@domain/match/event';
+import { matchIdSchema, type Match } from '@domain/match/match';
+import type { SportKey } from '@domain/match/rules';
+import { matchSessionSchema, type MatchSession, type SessionUpdate } from '@domain/match/session';
+
+import { getEventKey, getMatchKey, MATCH_KEY_PREFIX, STORAGE_KEYS } from './keys';
+import { MatchIndex, type MatchIndexEntry } from './matchIndex';
+import type { RecordStore } from './recordStore';
+
+const deletionSchema = z.object({
+  matchId: matchIdSchema,
+  eventCount: matchSessionSchema.shape.eventCount,
+});
+
+/** Stores matches and their events. One write commits each operation; see docs/storage.md. */
+export class MatchRepository {
+  private readonly index: MatchIndex;
+
+  constructor(private readonly records: RecordStore) {
+    this.index = new MatchIndex(records, () => this.scanMatches());
+  }
+
+  /** The index entry comes first: an entry without a match is skipped, the reverse would be lost. */
+  addMatch(update: SessionUpdate): void {
+    this.index.add(update.session.match);
+    this.saveUpdate(update);
+  }
+
+  /** Writing the session commits the events, because readers stop at its `eventCount`. */
+  saveUpdate({ session, events }: SessionUpdate): void {
+    const matchId = session.match.id;
+    const firstIndex = session.eventCount - events.length;
+    events.forEach((event, offset) =>
+      this.records.write(getEventKey(matchId, firstIndex + offset), event),
+    );
+    this.records.write(getMatchKey(matchId), session);
+  }
+
+  /** Returns null, and drops the index entry, if the match is missing or damaged. */
+  loadSession(matchId: string): MatchSession | null {
+    const session = this.records.read(getMatchKey(matchId), matchSessionSchema);
+    if (!session) {
+      this.index.remove(matchId);
+    }
+    return session;
+  }
+
+  /** Omits damaged events, so the result can be shorter than `session.eventCount`. */
+  loadEvents({ match, eventCount }: MatchSession): ScoreEvent[] {
+    return Array.from({ length: eventCount }, (_, index) =>
+      this.records.read(getEventKey(match.id, index), scoreEventSchema),
+    ).filter(event => event !== null);
+  }
+
+  /** Lists the matches of `sport`, or all if it is null, newest first. Reads no match record. */
+  listEntries(sport: SportKey | null): MatchIndexEntry[] {
+    return this.index.listNewest(Infinity).filter(entry => sport === null || entry.sport === sport);
+  }
+
+  loadMatches(entries: MatchIndexEntry[]): Match[] {
+    return entries.flatMap(entry => this.loadSession(entry.id)?.match ?? []);
+  }
+
+  loadRecentMatches(maxCount: number): Match[] {
+    const entries = this.index.listNewest(maxCount);
+    const matches = this.loadMatches(entries);
+    // Loading drops the entries of damaged matches, which makes room for older ones.
+    return matches.length < entries.length ? this.loadRecentMatches(maxCount) : matches;
+  }
+
+  deleteMatch(matchId: string): void {
+    const eventCount = this.loadSession(matchId)?.eventCount ?? 0;
+    this.records.write(STORAGE_KEYS.pendingDeletion, { matchId, eventCount });
+    this.completePendingDeletion();
+  }
+
+  /** Idempotent. Runs at start-up too, in case the app stopped part-way. */
+  completePendingDeletion(): void {
+    const deletion = this.records.read(STORAGE_KEYS.pendingDeletion, deletionSchema);
+    if (!deletion) {
+      return;
+    }
+    const { matchId, eventCount } = deletion;
+    this.records.remove(getMatchKey(matchId));
+    // An interrupted save can leave uncommitted events after the last committed one.
+    let storedCount = eventCount;
+    while (this.records.store.getString(getEventKey(matchId, storedCount)) !== undefined) {
+      storedCount += 1;
+    }
+    for (let index = storedCount - 1; index >= 0; index--) {
+      this.records.remove(getEventKey(matchId, index));
+    }
+    this.index.remove(matchId);
+    this.records.remove(STORAGE_KEYS.pendingDeletion);
+  }
+
+  private scanMatches(): Match[] {
+    return this.records.store
+      .listKeys(MATCH_KEY_PREFIX)
+      .flatMap(key => this.records.read(key, matchSessionSchema)?.match ?? []);
+  }
+}

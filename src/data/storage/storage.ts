@@ -1,0 +1,110 @@
+import { z } from 'zod';
+
+import { liveScreenSchema, type LiveScreen } from '@domain/app/screen';
+import { displayBoardSchema, type DisplayBoard } from '@domain/link/displayBoard';
+import { pairingLockSchema, type PairingLock } from '@domain/link/lock';
+import { displayIdSchema } from '@domain/link/messages';
+import {
+  controllerPairingSchema,
+  pairingSchema,
+  type ControllerPairing,
+  type Pairing,
+} from '@domain/link/pairing';
+import { matchIdSchema } from '@domain/match/match';
+import type { Services } from '@domain/ports/services';
+import type { Unsubscribe } from '@domain/ports/subscription';
+
+import { createEmitter } from '../emitter';
+import { BufferedStore } from './bufferedStore';
+import { guardNewerFormat } from './formatGuard';
+import { FORMAT_VERSION, STORAGE_KEYS } from './keys';
+import { MatchRepository } from './matchRepository';
+import { PhotoRepository } from './photoRepository';
+import { RecordStore, type StoredRecord } from './recordStore';
+import { SettingsRepository } from './settingsRepository';
+
+export interface StorageStatus {
+  saveProblem: 'writeFailed' | 'newerFormat' | null;
+  /** A record was quarantined, and the user has not yet dismissed the notice. */
+  hasUnseenDamage: boolean;
+}
+
+export interface AppStorage {
+  matches: MatchRepository;
+  photos: PhotoRepository;
+  settings: SettingsRepository;
+  activeMatchId: StoredRecord<string>;
+  screen: StoredRecord<LiveScreen>;
+  controllerPairing: StoredRecord<ControllerPairing>;
+  displayId: StoredRecord<string>;
+  displayPairing: StoredRecord<Pairing>;
+  displayLock: StoredRecord<PairingLock>;
+  displayBoard: StoredRecord<DisplayBoard>;
+  getStatus(): StorageStatus;
+  onStatusChange(listener: () => void): Unsubscribe;
+  acknowledgeDamage(): void;
+  retryFailedWrites(): void;
+  /** Throws, and changes nothing, if the store cannot be cleared. */
+  clearAll(): void;
+}
+
+export function openStorage(
+  services: Pick<Services, 'keyValueStore' | 'files' | 'crypto'>,
+): AppStorage {
+  const statusChanges = createEmitter<[]>();
+  const guardedStore = guardNewerFormat(services.keyValueStore);
+  const store = new BufferedStore(guardedStore, statusChanges.emit);
+  const records = new RecordStore(store, () => setUnseenDamage(true));
+  const format = records.openRecord(STORAGE_KEYS.format, z.literal(FORMAT_VERSION));
+  const unseenDamage = records.openRecord(STORAGE_KEYS.unseenDamage, z.literal(true));
+  const matches = new MatchRepository(records);
+  const photos = new PhotoRepository(records, services.files, services.crypto);
+
+  function setUnseenDamage(value: true | null): void {
+    unseenDamage.write(value);
+    statusChanges.emit();
+  }
+
+  function initializeStore(): void {
+    // An empty store may be one that was cleared just before the app stopped.
+    photos.requestCleanup();
+    format.write(FORMAT_VERSION);
+  }
+
+  function getSaveProblem(): StorageStatus['saveProblem'] {
+    if (guardedStore.hasNewerFormat()) {
+      return 'newerFormat';
+    }
+    return store.isFailing ? 'writeFailed' : null;
+  }
+
+  if (format.read() === null) {
+    initializeStore();
+  }
+  matches.completePendingDeletion();
+
+  return {
+    matches,
+    photos,
+    settings: new SettingsRepository(records),
+    activeMatchId: records.openRecord(STORAGE_KEYS.activeMatchId, matchIdSchema),
+    screen: records.openRecord(STORAGE_KEYS.screen, liveScreenSchema),
+    controllerPairing: records.openRecord(STORAGE_KEYS.controllerPairing, controllerPairingSchema),
+    displayId: records.openRecord(STORAGE_KEYS.displayId, displayIdSchema),
+    displayPairing: records.openRecord(STORAGE_KEYS.displayPairing, pairingSchema),
+    displayLock: records.openRecord(STORAGE_KEYS.displayLock, pairingLockSchema),
+    displayBoard: records.openRecord(STORAGE_KEYS.displayBoard, displayBoardSchema),
+    getStatus: () => ({
+      saveProblem: getSaveProblem(),
+      hasUnseenDamage: unseenDamage.read() === true,
+    }),
+    onStatusChange: statusChanges.subscribe,
+    acknowledgeDamage: () => setUnseenDamage(null),
+    retryFailedWrites: () => store.flush(),
+    clearAll() {
+      store.clearAll();
+      initializeStore();
+      statusChanges.emit();
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import type { SocketAddress } from '@domain/ports/sockets';
+import { normalizeDigits } from '@domain/text/numbers';
+
+import { DEFAULT_PORT } from './protocol';
+
+// Number pads have no colon, so a fifth group after any separator is the port.
+const ADDRESS_PATTERN = /^(\d{1,3})[. ](\d{1,3})[. ](\d{1,3})[. ](\d{1,3})(?:[:. ](\d{1,5}))?$/;
+
+/** Parses a typed IPv4 address with an optional port. Returns null if it is not one. */
+export function parseAddress(text: string): SocketAddress | null {
+  const cleanText = normalizeDigits(text)
+    .replace(/[,\u066B\u3002]/g, '.')
+    .replace(/\s*([.:])\s*/g, '$1')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .replace(/^[a-z]+:\/\/|[./:]$/gi, '');
+  const groups = ADDRESS_PATTERN.exec(cleanText);
+  if (!groups) {
+    return null;
+  }
+  // Converting to numbers drops leading zeros, which a resolver would read as octal.
+  const octets = groups.slice(1, 5).map(Number);
+  const port = Number(groups[5] ?? DEFAULT_PORT);
+  const isValid = octets.every(octet => octet <= 255) && port >= 1 && port <= 65535;
+  return isValid ? { host: octets.join('.'), port } : null;
+}
+
+export function formatAddress({ host, port }: SocketAddress): string {
+  return host.includes(':') ? `[${host}]:${port}` : `${host}:${port}`;
+}
