@@ -1,0 +1,41 @@
+import type {
+  ConnectionId,
+  LinkFrame,
+  LinkTransport,
+  TransportStatus,
+} from '@domain/ports/linkTransport';
+import type { Services } from '@domain/ports/services';
+
+import { createEmitter } from '../emitter';
+import { ConnectionPool } from './connectionPool';
+import { listDiscoveredDisplays } from './discoveredDisplays';
+import { DisplayListener } from './displayListener';
+
+/** LinkTransport over mDNS and WebSocket on TCP. */
+export function createLinkTransport(
+  services: Pick<Services, 'sockets' | 'discovery' | 'crypto' | 'time'>,
+): LinkTransport {
+  const messages = createEmitter<[LinkFrame, ConnectionId]>();
+  const statuses = createEmitter<[TransportStatus]>();
+  const pool = new ConnectionPool(services, messages.emit, statuses.emit);
+  const displayListener = new DisplayListener(services, {
+    onSocket: socket => pool.accept(socket),
+    onError: () => statuses.emit({ type: 'listenerFailed' }),
+  });
+
+  return {
+    listen: (name, displayId) => displayListener.start(name, displayId),
+    stopListening: () => displayListener.stop(),
+    discover: ({ onDisplays, onError }) =>
+      services.discovery.browse({
+        onServices: discoveredServices => onDisplays(listDiscoveredDisplays(discoveredServices)),
+        onError,
+      }),
+    connect: peer => pool.connect(peer),
+    send: (message, connectionId) => pool.send(message, connectionId),
+    onMessage: messages.subscribe,
+    onStatus: statuses.subscribe,
+    markAuthenticated: connectionId => pool.markAuthenticated(connectionId),
+    close: connectionId => pool.close(connectionId),
+  };
+}
