@@ -1,11 +1,14 @@
 import { buffers, eventChannel, type EventChannel } from 'redux-saga';
-import { call, take, type SagaGenerator } from 'typed-redux-saga';
+import { call, cancel, fork, select, take, type SagaGenerator } from 'typed-redux-saga';
 
 import type { Unsubscribe } from '@domain/ports/subscription';
-import type { TimeSource } from '@domain/ports/time';
+
+import type { AppContext } from './context';
+import type { RootState } from './store';
 
 /** Like redux-saga's `delay`, but on the injected time source. */
-export function* waitFor(time: TimeSource, delayMs: number): SagaGenerator<void> {
+export function* waitFor(context: AppContext, delayMs: number): SagaGenerator<void> {
+  const { time } = context.services;
   const timer = eventChannel<true>(emit => time.startTimer(() => emit(true), delayMs));
   try {
     yield* take(timer);
@@ -14,10 +17,19 @@ export function* waitFor(time: TimeSource, delayMs: number): SagaGenerator<void>
   }
 }
 
+/** Waits until `context.clock` reads at least `timeMs`. */
+export function* waitUntil(context: AppContext, timeMs: number): SagaGenerator<void> {
+  // Timers can fire early, and they stop while the device sleeps, so the clock is read again.
+  const maxDelayMs = 1000;
+  while (context.clock.getNowMs() < timeMs) {
+    yield* waitFor(context, Math.min(timeMs - context.clock.getNowMs(), maxDelayMs));
+  }
+}
+
 /** Runs `handleValue` for each value from `subscribe`, in order, until cancelled. */
 export function* watchSubscription<Value extends {}>(
   subscribe: (listener: (value: Value) => void) => Unsubscribe,
-  handleValue: (value: Value) => SagaGenerator<void>,
+  handleValue: (value: Value) => SagaGenerator<unknown>,
 ): SagaGenerator<void> {
   const channel: EventChannel<Value> = eventChannel(subscribe, buffers.expanding());
   try {
@@ -27,5 +39,30 @@ export function* watchSubscription<Value extends {}>(
     }
   } finally {
     channel.close();
+  }
+}
+
+/** Returns as soon as the selected value differs from `previousValue`. */
+export function* waitForChange<Value>(
+  selector: (state: RootState) => Value,
+  previousValue: Value,
+): SagaGenerator<void> {
+  while ((yield* select(selector)) === previousValue) {
+    yield* take('*');
+  }
+}
+
+/** Runs `worker` with the selected value, restarts it when that changes, and stops it on null. */
+export function* watchSelector<Value>(
+  selector: (state: RootState) => Value | null,
+  worker: (value: Value) => SagaGenerator<unknown>,
+): SagaGenerator<void> {
+  while (true) {
+    const value = yield* select(selector);
+    const task = value === null ? null : yield* fork(() => worker(value));
+    yield* waitForChange(selector, value);
+    if (task) {
+      yield* cancel(task);
+    }
   }
 }

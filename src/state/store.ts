@@ -10,23 +10,42 @@ import createSagaMiddleware from 'redux-saga';
 
 import { runAppSagas } from './app/appSagas';
 import { appReducer } from './app/appSlice';
+import { runFeedbackSagas } from './app/feedbackSagas';
 import type { AppContext } from './context';
-import { linkReducer, runLinkSagas } from './link';
-import { recordsReducer, runRecordsSagas } from './records';
+import { runControllerSagas } from './link/controller/controllerSagas';
+import { controllerReducer } from './link/controller/controllerSlice';
+import { runDisplaySagas } from './link/display/displaySagas';
+import { displayReducer } from './link/display/displaySlice';
+import { runNetworkSagas } from './link/network/networkSagas';
+import { networkReducer } from './link/network/networkSlice';
+import { runRecordsSagas } from './records/recordsSagas';
+import { recordsReducer } from './records/recordsSlice';
 import { runScoringSagas } from './scoring/scoringSagas';
 import { scoringReducer } from './scoring/scoringSlice';
-import { runSettingsSagas, settingsReducer } from './settings';
+import { runSettingsSagas } from './settings/settingsSagas';
+import { settingsReducer } from './settings/settingsSlice';
 
 const rootReducer = combineReducers({
   app: appReducer,
   settings: settingsReducer,
   records: recordsReducer,
   scoring: scoringReducer,
-  link: linkReducer,
+  network: networkReducer,
+  controller: controllerReducer,
+  display: displayReducer,
 });
 
 // Each saga restores its slice synchronously, and may read the slices restored before it.
-const ROOT_SAGAS = [runSettingsSagas, runRecordsSagas, runScoringSagas, runLinkSagas, runAppSagas];
+const ROOT_SAGAS = [
+  runSettingsSagas,
+  runFeedbackSagas,
+  runScoringSagas,
+  runAppSagas,
+  runNetworkSagas,
+  runControllerSagas,
+  runDisplaySagas,
+  runRecordsSagas,
+];
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, AppContext, UnknownAction>;

@@ -1,14 +1,9 @@
 import { createAction } from '@reduxjs/toolkit';
 
-import type { LifecycleState } from '@domain/ports/device';
-
 // Notifications that several slices and sagas react to.
 
-export const lifecycleChanged = createAction<{
-  state: LifecycleState;
-  /** True on the first `active` after `background`, even with `inactive` in between. */
-  isReturningFromBackground: boolean;
-}>('app/lifecycleChanged');
+/** The app is active again. After a system prompt, `wasInBackground` is false and sockets work. */
+export const appActivated = createAction<{ wasInBackground: boolean }>('app/appActivated');
 
 /** `context.clock` has just moved by `deltaMs` because the device's time was changed. */
 export const wallClockJumped = createAction<{ deltaMs: number }>('app/wallClockJumped');
@@ -18,3 +13,6 @@ export const matchDeleted = createAction<{ matchId: string }>('app/matchDeleted'
 
 /** Storage has been emptied. Every slice returns to its state on a fresh install. */
 export const allDataCleared = createAction('app/allDataCleared');
+
+/** The match clock has just reached the period's length, on this device or on its controller. */
+export const timeUpSignalled = createAction('app/timeUpSignalled');

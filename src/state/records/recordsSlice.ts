@@ -1,0 +1,40 @@
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { StorageStatus } from '@data/storage/storage';
+
+import { allDataCleared, matchDeleted } from '../app/appActions';
+import { sessionUpdated } from '../scoring/scoringSlice';
+
+export interface RecordsState {
+  /** Rises whenever a stored match changes. Screens read matches from storage on demand. */
+  version: number;
+  storageStatus: StorageStatus;
+}
+
+const initialState: RecordsState = {
+  version: 0,
+  storageStatus: { saveProblem: null, hasUnseenDamage: false },
+};
+
+const recordsSlice = createSlice({
+  name: 'records',
+  initialState,
+  reducers: {
+    storageStatusChanged(state, action: PayloadAction<StorageStatus>) {
+      state.storageStatus = action.payload;
+      state.version += 1;
+    },
+  },
+  extraReducers: builder =>
+    builder.addMatcher(isAnyOf(sessionUpdated, matchDeleted, allDataCleared), state => {
+      state.version += 1;
+    }),
+  selectors: {
+    selectRecordsVersion: state => state.version,
+    selectStorageStatus: state => state.storageStatus,
+  },
+});
+
+export const recordsReducer = recordsSlice.reducer;
+export const { storageStatusChanged } = recordsSlice.actions;
+export const { selectRecordsVersion, selectStorageStatus } = recordsSlice.selectors;

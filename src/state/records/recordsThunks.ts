@@ -1,0 +1,40 @@
+import type { PhotoImportResult } from '@data/storage/photoRepository';
+import type { PhotoPickResult, PhotoSource } from '@domain/ports/media';
+
+import { allDataCleared, matchDeleted } from '../app/appActions';
+import type { AppThunk } from '../store';
+
+export type TeamPhotoResult = PhotoImportResult | Exclude<PhotoPickResult, { status: 'picked' }>;
+
+export function deleteMatch(matchId: string): AppThunk {
+  return (dispatch, _getState, { storage }) => {
+    storage.photos.requestCleanup();
+    storage.matches.deleteMatch(matchId);
+    dispatch(matchDeleted({ matchId }));
+    storage.photos.runPendingCleanup();
+  };
+}
+
+/** Returns false if the store could not be cleared, in which case nothing has changed. */
+export function clearAllData(): AppThunk<boolean> {
+  return (dispatch, _getState, { storage }) => {
+    try {
+      storage.clearAll();
+    } catch {
+      return false;
+    }
+    dispatch(allDataCleared());
+    return true;
+  };
+}
+
+export function pickTeamPhoto(source: PhotoSource): AppThunk<Promise<TeamPhotoResult>> {
+  return async (_dispatch, _getState, { services, storage }) => {
+    try {
+      const result = await services.photoPicker.pickPhoto(source);
+      return result.status === 'picked' ? await storage.photos.importPhoto(result.base64) : result;
+    } catch {
+      return { status: 'failed' };
+    }
+  };
+}

@@ -1,0 +1,124 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { actionChannel, fork, put, select, take, type SagaGenerator } from 'typed-redux-saga';
+
+import { generateRandomHex } from '@data/randomHex';
+import type { MatchAction } from '@domain/match/action';
+import { applyMatchAction } from '@domain/match/applyAction';
+import { getTimeUpDueAt } from '@domain/match/clock';
+import { createSession, type MatchSetup } from '@domain/match/createSession';
+import type { MatchSession } from '@domain/match/session';
+import { clampPointDelta } from '@domain/match/transitions/points';
+
+import { wallClockJumped } from '../app/appActions';
+import { signalTimeUpIfRecent } from '../app/feedbackSagas';
+import type { AppContext } from '../context';
+import { waitUntil, watchSelector } from '../effects';
+import {
+  matchActionRequested,
+  matchResumeRequested,
+  matchStartRequested,
+  pointRejected,
+  selectActiveMatch,
+  selectSession,
+  sessionUpdated,
+} from './scoringSlice';
+
+const MATCH_ID_BYTES = 8;
+
+export function* runScoringSagas(context: AppContext): SagaGenerator<void> {
+  // One queue, so that every request sees the result of the one before it.
+  const requests = yield* actionChannel<UnknownAction>([
+    matchActionRequested.type,
+    matchStartRequested.type,
+    matchResumeRequested.type,
+    wallClockJumped.type,
+  ]);
+  yield* restoreActiveMatch(context);
+  yield* fork(watchTimeUp, context);
+
+  while (true) {
+    const request = yield* take(requests);
+    if (matchActionRequested.match(request)) {
+      yield* applyRequestedAction(context, request.payload);
+    } else if (matchStartRequested.match(request)) {
+      yield* startMatch(context, request.payload);
+    } else if (matchResumeRequested.match(request)) {
+      yield* resumeMatch(context, request.payload.matchId);
+    } else if (wallClockJumped.match(request)) {
+      yield* commitAction(context, { type: 'shiftWallClock', deltaMs: request.payload.deltaMs });
+    }
+  }
+}
+
+/** Applies the rules, saves the result, and only then lets it be sent and drawn. */
+function* commitAction(context: AppContext, action: MatchAction): SagaGenerator<void> {
+  const session = yield* select(selectSession);
+  const update = session && applyMatchAction(session, action, context.clock.getNowMs());
+  if (!update) {
+    return;
+  }
+  context.storage.matches.saveUpdate(update);
+  yield* put(sessionUpdated(update));
+
+  const { timeUpAt } = update.session.match;
+  if (action.type === 'checkClock' && timeUpAt !== null) {
+    yield* signalTimeUpIfRecent(context, timeUpAt);
+  }
+}
+
+function* applyRequestedAction(context: AppContext, action: MatchAction): SagaGenerator<void> {
+  // A tap can arrive between time-up and the timer that reports it.
+  yield* commitAction(context, { type: 'checkClock' });
+  const match = yield* select(selectActiveMatch);
+  if (match && action.type === 'point' && clampPointDelta(match, action.side, action.delta) === 0) {
+    yield* put(pointRejected(action.side));
+  } else {
+    yield* commitAction(context, action);
+  }
+}
+
+function* restoreActiveMatch({ storage }: AppContext): SagaGenerator<void> {
+  const matchId = storage.activeMatchId.read();
+  const session = matchId === null ? null : storage.matches.loadSession(matchId);
+  if (session) {
+    yield* put(sessionUpdated({ session, events: [] }));
+  } else if (matchId !== null) {
+    storage.activeMatchId.write(null);
+  }
+}
+
+function* startMatch(context: AppContext, setup: MatchSetup): SagaGenerator<void> {
+  yield* commitAction(context, { type: 'suspend' });
+  const matchId = generateRandomHex(context.services.crypto, MATCH_ID_BYTES);
+  const session = createSession(setup, matchId, context.clock.getNowMs());
+  context.storage.matches.addMatch({ session, events: [] });
+  yield* activateSession(context, session);
+}
+
+function* resumeMatch(context: AppContext, matchId: string): SagaGenerator<void> {
+  const activeMatch = yield* select(selectActiveMatch);
+  const session = activeMatch?.id === matchId ? null : context.storage.matches.loadSession(matchId);
+  if (session) {
+    yield* commitAction(context, { type: 'suspend' });
+    yield* activateSession(context, session);
+    yield* commitAction(context, { type: 'resume' });
+  }
+}
+
+function* activateSession({ storage }: AppContext, session: MatchSession): SagaGenerator<void> {
+  storage.activeMatchId.write(session.match.id);
+  yield* put(sessionUpdated({ session, events: [] }));
+}
+
+function* watchTimeUp(context: AppContext): SagaGenerator<void> {
+  yield* watchSelector(
+    state => {
+      const match = selectActiveMatch(state);
+      return match && getTimeUpDueAt(match);
+    },
+    function* (dueAt) {
+      yield* waitUntil(context, dueAt);
+      yield* put(matchActionRequested({ type: 'checkClock' }));
+    },
+  );
+}
