@@ -26,13 +26,6 @@ function getNativeTimeoutMs(timeoutMs: number): number {
 
 function openSocket(address: SocketAddress, timeoutMs: number, route: Route): Promise<TcpSocket> {
   return new Promise((resolve, reject) => {
-    let hasTimedOut = false;
-    // The native timeout ends the attempt. destroy() could overtake it and orphan a connection.
-    const cancelTimer = systemTime.startTimer(() => {
-      hasTimedOut = true;
-      reject(new Error(`connect timed out: timeoutMs=${timeoutMs}`));
-    }, timeoutMs);
-
     const options = {
       host: address.host,
       port: address.port,
@@ -42,21 +35,30 @@ function openSocket(address: SocketAddress, timeoutMs: number, route: Route): Pr
     const socket = TcpSockets.createConnection(options, handleConnect);
     // Wrapped before `connect`, because Android can emit `data` and `end` first.
     const connection = wrapSocket(socket);
-    socket.once('error', error => {
+    let hasFailed = false;
+
+    // The native timeout ends the attempt. destroy() could overtake it and orphan a connection.
+    const cancelTimer = systemTime.startTimer(
+      () => handleFailure(new Error(`connect timed out: timeoutMs=${timeoutMs}`)),
+      timeoutMs,
+    );
+    socket.once('error', handleFailure);
+    socket.once('end', () => handleFailure(new Error('connect failed: closed by peer')));
+
+    function handleFailure(error: Error): void {
+      hasFailed = true;
       cancelTimer();
       reject(error);
-    });
+    }
 
     function handleConnect(): void {
-      cancelTimer();
-      if (hasTimedOut) {
+      if (hasFailed) {
         connection.destroy();
         return;
       }
-      // On Android, setNoDelay on a destroyed socket terminates the app.
-      if (!socket.destroyed) {
-        socket.setNoDelay(true);
-      }
+      cancelTimer();
+      // A deferred setNoDelay would also run on a destroyed socket, which crashes Android.
+      socket.setNoDelay(true);
       resolve(connection);
     }
   });

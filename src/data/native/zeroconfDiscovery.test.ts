@@ -1,0 +1,13 @@
+import { checkLocalNetworkAccess } from '../../../test/nativeFakes/zeroconf';
+import { createDiscovery } from './zeroconfDiscovery';
+
+it('checks access with the declared service type', async () => {
+  checkLocalNetworkAccess.mockResolvedValue('denied');
+  expect(await createDiscovery().checkAccess()).toBe('denied');
+  expect(checkLocalNetworkAccess).toHaveBeenCalledWith('_scorelark._tcp', expect.any(Number));
+});
+
+it('reports unknown access when the check rejects', async () => {
+  checkLocalNetworkAccess.mockRejectedValue(new Error('No service type to check with'));
+  expect(await createDiscovery().checkAccess()).toBe('unknown');
+});
