@@ -6,7 +6,7 @@ const wifiAddress = '192.0.2.7';
 const CONNECTED = { hasLocalNetwork: true, ipAddress: wifiAddress };
 const DISCONNECTED = { hasLocalNetwork: false, ipAddress: null };
 
-const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Unexpected fetch'));
+const fetchSpy = jest.spyOn(globalThis, 'fetch').mockReturnValue(new Promise(() => {}));
 let unsubscribe: () => void;
 
 jest.useFakeTimers();

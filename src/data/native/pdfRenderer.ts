@@ -1,8 +1,8 @@
 import type * as HtmlToPdf from 'react-native-html-to-pdf';
 
+import { createTaskQueue } from '@data/taskQueue';
 import type { PdfRenderer } from '@domain/ports/media';
 
-import { createSerialQueue } from './serialQueue';
 import { withTimeout } from './withTimeout';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
@@ -21,6 +21,6 @@ async function convertHtml(html: string): Promise<string> {
 
 export function createPdfRenderer(): PdfRenderer {
   // Android rejects a concurrent conversion, and iOS abandons the earlier one.
-  const queue = createSerialQueue();
-  return { renderPdf: html => queue.enqueueTask(() => convertHtml(html)) };
+  const enqueueTask = createTaskQueue();
+  return { renderPdf: html => enqueueTask(() => convertHtml(html)) };
 }

@@ -1,10 +1,10 @@
 import { Platform } from 'react-native';
 import type Zeroconf from 'react-native-zeroconf';
 
+import { createTaskQueue } from '@data/taskQueue';
 import type { Advertisement, Discovery } from '@domain/ports/discovery';
 import type { Unsubscribe } from '@domain/ports/subscription';
 
-import { createSerialQueue } from './serialQueue';
 import { withTimeout } from './withTimeout';
 import { SERVICE_TYPE_OPTIONS, startScan } from './zeroconfScan';
 
@@ -16,7 +16,7 @@ const UNPUBLISH_TIMEOUT_MS = 2000;
  * that is published again before its withdrawal completes conflicts with itself.
  */
 export function createAdvertiser(zeroconf: Zeroconf): Pick<Discovery, 'advertise'> {
-  const queue = createSerialQueue();
+  const enqueueTask = createTaskQueue();
   const publishedNames = new Set<string>();
   let latestAdvertisementId = 0;
   let stopScan: Unsubscribe | null = null;
@@ -59,13 +59,13 @@ export function createAdvertiser(zeroconf: Zeroconf): Pick<Discovery, 'advertise
     async advertise(advertisement) {
       latestAdvertisementId += 1;
       const advertisementId = latestAdvertisementId;
-      await queue.enqueueTask(async () => {
+      await enqueueTask(async () => {
         await withdrawAdvertisement();
         await publishAdvertisement(advertisement);
       });
       return () => {
         if (advertisementId === latestAdvertisementId) {
-          queue.enqueueTask(withdrawAdvertisement);
+          enqueueTask(withdrawAdvertisement);
         }
       };
     },
