@@ -1,7 +1,7 @@
 import { hasClock } from '@domain/match/clock';
 import { formatEventReading } from '@domain/match/clockText';
 import { formatScore, getResultScore } from '@domain/match/outcome';
-import { sumPeriods, type MatchReport } from '@domain/match/report';
+import { formatRunningScore, sumPeriods, type MatchReport } from '@domain/match/report';
 import { SIDES, type Side, type Team } from '@domain/match/team';
 import { getInitials } from '@domain/text/names';
 
@@ -73,16 +73,16 @@ function renderPeriodTable(report: MatchReport, field: 'scores' | 'fouls', text:
 function renderTimeline({ match, timeline }: MatchReport, text: ExportText): Html {
   const { rules } = match;
   const undoneLabel = text.getLabel('undone');
-  const rows = timeline.map(({ event, isUndone }) => {
+  const rows = timeline.map(entry => {
+    const { event, isUndone } = entry;
     const description = text.describeEvent(match, event);
-    const score = formatScore({ home: event.homeScore, away: event.awayScore });
     return html`<tr>
       <td class="number">${text.formatShortPeriod(rules, event.period)}</td>
       ${hasClock(rules) && html`<td class="number">${formatEventReading(rules, event)}</td>`}
       <td>
         ${isUndone ? html`<span class="undone">${description}</span> ${undoneLabel}` : description}
       </td>
-      <th class="number">${event.type === 'point' && !isUndone && score}</th>
+      <th class="number">${formatRunningScore(entry) ?? ''}</th>
     </tr>`;
   });
   return html`<h2>${text.getLabel('timeline')}</h2>

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createIntegerSchema, RULE_RANGES, rulesSchema, sportKeySchema } from './rules';
-import { sideSchema, teamSchema, type SideCounts } from './team';
+import { sideSchema, teamSchema, type Side, type SideCounts } from './team';
 
 export const MAX_SCORE = 999;
 export const MAX_FOULS = 99;
@@ -72,4 +72,9 @@ export function getScores(match: Match): SideCounts {
 
 export function getFouls(match: Match): SideCounts {
   return { home: match.homeFouls, away: match.awayFouls };
+}
+
+/** Returns the sides as the board shows them: left then right, or top then bottom. */
+export function getSideOrder(match: Match): [Side, Side] {
+  return match.sidesSwapped ? ['away', 'home'] : ['home', 'away'];
 }

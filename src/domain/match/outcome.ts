@@ -1,5 +1,5 @@
 import { countGamesWon, hasGames, hasSeveralGames } from './games';
-import { getScores, type Match } from './match';
+import { getScores, getSideOrder, type Match } from './match';
 import { getLeader, type Side, type SideCounts } from './team';
 
 /** Returns the points of the game or timed match in progress, or null if the last game ended. */
@@ -35,4 +35,10 @@ export function formatScore({ home, away }: SideCounts): string {
 
 export function formatGameScores(match: Match): string {
   return listGameScores(match).map(formatScore).join(', ');
+}
+
+/** Like `formatScore`, but in the order in which the board currently shows the teams. */
+export function formatBoardScore(match: Match, scores: SideCounts): string {
+  const [firstSide, secondSide] = getSideOrder(match);
+  return formatScore({ home: scores[firstSide], away: scores[secondSide] });
 }

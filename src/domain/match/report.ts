@@ -1,7 +1,7 @@
 import type { ScoreEvent } from './event';
 import { hasGames } from './games';
 import type { Match } from './match';
-import { listGameScores } from './outcome';
+import { formatScore, listGameScores } from './outcome';
 import type { SideCounts } from './team';
 
 export interface TimelineEntry {
@@ -59,6 +59,13 @@ export function buildMatchReport(match: Match, events: ScoreEvent[]): MatchRepor
       lead: event.homeScore - event.awayScore,
     })),
   };
+}
+
+/** Returns the score after a point that still counts, and null for any other entry. */
+export function formatRunningScore({ event, isUndone }: TimelineEntry): string | null {
+  return event.type === 'point' && !isUndone
+    ? formatScore({ home: event.homeScore, away: event.awayScore })
+    : null;
 }
 
 export function sumPeriods(periods: PeriodTotals[], field: 'scores' | 'fouls'): SideCounts {

@@ -24,6 +24,7 @@ export const undoActionSchema = z.enum([
   'pauseClock',
   'resetClock',
   'setClock',
+  'nudgeClock',
   'endPeriod',
   'endMatch',
 ]);

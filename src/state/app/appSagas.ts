@@ -4,7 +4,7 @@ import type { LifecycleState } from '@domain/ports/device';
 
 import type { AppContext } from '../context';
 import { waitFor, watchSelector, watchSubscription } from '../effects';
-import { selectActiveMatch } from '../scoring/scoringSlice';
+import { selectUnfinishedMatch } from '../scoring/scoringSlice';
 import { selectSettings } from '../settings/settingsSlice';
 import { appActivated, wallClockJumped } from './appActions';
 import { liveScreenChanged, selectLiveScreen } from './appSlice';
@@ -24,8 +24,8 @@ export function* runAppSagas(context: AppContext): SagaGenerator<void> {
 
 function* restoreLiveScreen({ storage }: AppContext): SagaGenerator<void> {
   const screen = storage.screen.read();
-  const match = yield* select(selectActiveMatch);
-  if (screen === 'Display' || (match !== null && match.state !== 'finished')) {
+  const match = yield* select(selectUnfinishedMatch);
+  if (screen === 'Display' || match !== null) {
     yield* put(liveScreenChanged(screen));
   }
 }

@@ -49,6 +49,11 @@ export function selectActiveMatch(state: { scoring: ScoringState }): Match | nul
   return state.scoring.session?.match ?? null;
 }
 
+export function selectUnfinishedMatch(state: { scoring: ScoringState }): Match | null {
+  const match = selectActiveMatch(state);
+  return match?.state === 'finished' ? null : match;
+}
+
 export function selectRejectionCounts(state: { scoring: ScoringState }): Record<Side, number> {
   return state.scoring.rejectionCounts;
 }

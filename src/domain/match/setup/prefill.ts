@@ -1,7 +1,7 @@
 import { parseWholeNumber } from '@domain/text/numbers';
 
 import type { ClockDirection, Rules, SportKey } from '../rules';
-import { SPORT_TEMPLATES, SPORTS_WITH_OWN_CLOCK_DIRECTION } from '../templates';
+import { SPORT_TEMPLATES, SPORTS_WITH_OWN_CLOCK_DIRECTION, type GameFormat } from '../templates';
 import type { RulesFormValues } from './setupForm';
 
 function formatField(value: number | null): string {
@@ -67,4 +67,15 @@ export function changeTargetScore(values: RulesFormValues, targetText: string): 
     nextValues.scoreCap = '';
   }
   return nextValues;
+}
+
+const GAME_FORMAT_FIELD_NAMES = ['periods', 'targetScore', 'scoreCap'] as const;
+
+export function matchesGameFormat(values: RulesFormValues, format: GameFormat): boolean {
+  return GAME_FORMAT_FIELD_NAMES.every(name => parseWholeNumber(values[name]) === format[name]);
+}
+
+export function applyGameFormat(values: RulesFormValues, format: GameFormat): RulesFormValues {
+  const fields = GAME_FORMAT_FIELD_NAMES.map(name => [name, formatField(format[name])]);
+  return { ...values, ...Object.fromEntries(fields) };
 }

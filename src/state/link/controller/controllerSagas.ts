@@ -18,6 +18,7 @@ import { waitFor } from '@state/effects';
 
 import type { SealedConnection } from '../connection';
 import { watchReconnectTimeout } from '../reconnectTimeout';
+import { watchAckTimeout } from './ackTimeout';
 import {
   controllerLinkEventOccurred,
   controllerUnpairRequested,
@@ -48,6 +49,7 @@ export function* runControllerSagas(context: AppContext): SagaGenerator<void> {
     pairDisplay(context, action.payload, pairedDisplays),
   );
   yield* fork(watchReconnectTimeout, context, selectControllerStatus, controllerLinkEventOccurred);
+  yield* fork(watchAckTimeout, context);
 
   let linkTask: Task | null = null;
   const storedPairing = context.storage.controllerPairing.read();

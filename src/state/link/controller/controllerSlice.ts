@@ -23,12 +23,10 @@ export interface PairingFailure {
 /** Why the display no longer accepts this controller. */
 export type Rejection = 'unknown' | 'version' | 'bye';
 
-type Acknowledgement = Pick<AckMessage, 'matchId' | 'rev'>;
-
 export interface ControllerState {
   status: LinkStatus;
   pairing: ControllerPairing | null;
-  acknowledged: Acknowledgement | null;
+  isAckOverdue: boolean;
   rejection: Rejection | null;
   isPairing: boolean;
   pairingFailure: PairingFailure | null;
@@ -37,13 +35,14 @@ export interface ControllerState {
 const initialState: ControllerState = {
   status: 'waiting',
   pairing: null,
-  acknowledged: null,
+  isAckOverdue: false,
   rejection: null,
   isPairing: false,
   pairingFailure: null,
 };
 
 export const controllerUnpairRequested = createAction('controller/unpairRequested');
+export const stateAcknowledged = createAction<AckMessage>('controller/stateAcknowledged');
 
 const controllerSlice = createSlice({
   name: 'controller',
@@ -70,8 +69,8 @@ const controllerSlice = createSlice({
     controllerLinkEventOccurred(state, action: PayloadAction<LinkEvent>) {
       state.status = getNextLinkStatus(state.status, action.payload);
     },
-    stateAcknowledged(state, action: PayloadAction<Acknowledgement>) {
-      state.acknowledged = action.payload;
+    ackOverdueChanged(state, action: PayloadAction<boolean>) {
+      state.isAckOverdue = action.payload;
     },
     resumeRefused(state, action: PayloadAction<Rejection>) {
       state.rejection = action.payload;
@@ -79,7 +78,6 @@ const controllerSlice = createSlice({
     pairingForgotten(state, action: PayloadAction<Rejection | null>) {
       state.pairing = null;
       state.status = getNextLinkStatus(state.status, 'unpaired');
-      state.acknowledged = null;
       state.rejection = action.payload;
     },
   },
@@ -92,7 +90,7 @@ const controllerSlice = createSlice({
   selectors: {
     selectController: state => state,
     selectControllerStatus: state => state.status,
-    selectControllerPairing: state => state.pairing,
+    selectIsControllerPaired: state => state.pairing !== null,
     selectIsRedialling: state => state.status === 'reconnecting' || state.status === 'lost',
   },
 });
@@ -104,13 +102,13 @@ export const {
   pairingRestored,
   displayAuthenticated,
   controllerLinkEventOccurred,
-  stateAcknowledged,
+  ackOverdueChanged,
   resumeRefused,
   pairingForgotten,
 } = controllerSlice.actions;
 export const {
   selectController,
   selectControllerStatus,
-  selectControllerPairing,
+  selectIsControllerPaired,
   selectIsRedialling,
 } = controllerSlice.selectors;

@@ -158,7 +158,7 @@ function* receiveAck(session: SyncSession, ack: AckMessage): SagaGenerator<void>
   session.ackCount += 1;
   session.neededHashes = need;
   session.ackSignals.put(true);
-  yield* put(stateAcknowledged({ matchId, rev }));
+  yield* put(stateAcknowledged(ack));
 
   // After a failed save and a restart, the display can hold a higher `rev` than the controller.
   const match = yield* select(selectActiveMatch);

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { MIN_TARGET_SIZE } from '../theme/metrics';
+
+export interface TouchableProps extends Omit<PressableProps, 'role' | 'style' | 'children'> {
+  role: 'button' | 'radio' | 'checkbox' | 'switch';
+  label: string;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.4 },
+});
+
+/** The app's only pressable. It guarantees a role, a label, a minimum size and pressed feedback. */
+export function Touchable({ label, style, ...pressableProps }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      aria-label={label}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        pressableProps.disabled && styles.disabled,
+      ]}
+      {...pressableProps}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import type { i18n } from 'i18next';
+
+const DATE_STYLES = {
+  time: { hour: 'numeric', minute: '2-digit' },
+  day: { day: 'numeric', month: 'long' },
+  dayWithYear: { day: 'numeric', month: 'long', year: 'numeric' },
+  dateTime: { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+// Creating a formatter costs far more than using one.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+export function formatDate(
+  { language }: i18n,
+  style: keyof typeof DATE_STYLES,
+  isoTime: string,
+): string {
+  const key = `${language}/${style}`;
+  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(language, DATE_STYLES[style]);
+  formatters.set(key, formatter);
+  return formatter.format(new Date(isoTime));
+}
+
+export function isSameDay(left: Date, right: Date): boolean {
+  return left.toDateString() === right.toDateString();
+}
+
+/** Returns "Today", "Yesterday" or the date, with its year unless that is the current one. */
+export function formatRelativeDay(translator: i18n, isoTime: string, nowMs: number): string {
+  const date = new Date(isoTime);
+  const today = new Date(nowMs);
+  if (isSameDay(date, today)) {
+    return translator.t('common.today');
+  }
+  if (isSameDay(date, new Date(today.getFullYear(), today.getMonth(), today.getDate() - 1))) {
+    return translator.t('common.yesterday');
+  }
+  return formatDate(
+    translator,
+    date.getFullYear() === today.getFullYear() ? 'day' : 'dayWithYear',
+    isoTime,
+  );
+}

@@ -1,0 +1,42 @@
+import type { TFunction } from 'i18next';
+
+import { formatDuration } from '@domain/match/clockText';
+import type { Rules } from '@domain/match/rules';
+
+type Clause = string | false;
+
+/** Restates the rules in one sentence, such as "Best of 5 sets to 25, win by 2". */
+export function describeRules(t: TFunction, rules: Rules): string {
+  const { targetScore, foulLimit, foulReset } = rules;
+  const foulKey = foulReset === 'never' ? 'rules.foulLimit' : 'rules.foulLimitPerPeriod';
+  const clauses = [
+    ...(targetScore === null ? describePeriods(t, rules) : describeGames(t, rules, targetScore)),
+    foulLimit !== null && t(foulKey, { limit: foulLimit }),
+  ];
+  return clauses.filter(Boolean).join(', ');
+}
+
+function describePeriods(
+  t: TFunction,
+  { periods, periodSeconds, clockDirection }: Rules,
+): Clause[] {
+  if (periodSeconds === null) {
+    return [t('rules.untimedPeriods', { count: periods })];
+  }
+  return [
+    t('rules.timedPeriods', { count: periods, length: formatDuration(periodSeconds) }),
+    t(`rules.clockDirection.${clockDirection}`),
+  ];
+}
+
+function describeGames(t: TFunction, rules: Rules, target: number): Clause[] {
+  const { periods, gameName, winBy, scoreCap, decidingTarget, periodSeconds } = rules;
+  const hasShorterDecider = periods > 1 && decidingTarget !== null && decidingTarget < target;
+  return [
+    t(`rules.games.${gameName}`, { count: periods, target }),
+    winBy > 1 && t('rules.winBy', { margin: winBy }),
+    winBy > 1 && scoreCap !== null && t('rules.cap', { cap: scoreCap }),
+    hasShorterDecider && t(`rules.deciding.${gameName}`, { target: decidingTarget }),
+    periodSeconds !== null && t('rules.timeLimit', { length: formatDuration(periodSeconds) }),
+  ];
+}
