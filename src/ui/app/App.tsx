@@ -1,0 +1,35 @@
+import { useLayoutEffect, useState, type ReactElement } from 'react';
+
+import type { Services } from '@domain/ports/services';
+import { createAppContext } from '@state/context';
+import { createAppStore } from '@state/store';
+import { createI18n } from '@ui/shared/i18n/createI18n';
+
+import { AppProviders, type AppRuntime } from './AppProviders';
+import { ErrorBoundary } from './ErrorBoundary';
+import { Navigator } from './Navigator';
+import { StorageBanner } from './StorageBanner';
+
+export function App({ services }: { services: Services }): ReactElement | null {
+  const [runtime, setRuntime] = useState<AppRuntime | null>(null);
+
+  // Android can unmount the app without ending its process, and the sockets must close then.
+  useLayoutEffect(() => {
+    const context = createAppContext(services);
+    const store = createAppStore(context);
+    setRuntime({ context, store, translator: createI18n(services.system.getLanguageTags()) });
+    return store.stop;
+  }, [services]);
+
+  return (
+    runtime && (
+      <AppProviders runtime={runtime}>
+        <StorageBanner>
+          <ErrorBoundary>
+            <Navigator />
+          </ErrorBoundary>
+        </StorageBanner>
+      </AppProviders>
+    )
+  );
+}

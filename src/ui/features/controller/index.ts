@@ -1,0 +1,1 @@
+export { ControllerScreen } from './screens/ControllerScreen';

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { SPORT_KEYS, type SportKey } from '@domain/match/rules';
+import { ChoiceChips } from '@ui/shared/components/ChoiceChips';
+import { SPACING } from '@ui/shared/theme/metrics';
+
+interface SportFilterProps {
+  selected: SportKey | null;
+  onSelect(sport: SportKey | null): void;
+}
+
+const styles = StyleSheet.create({
+  filter: { flexGrow: 0, flexShrink: 0, marginBottom: SPACING.sm },
+});
+
+export function SportFilter({ selected, onSelect }: SportFilterProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.filter}>
+      <ChoiceChips
+        label={t('setup.sport')}
+        options={[null, ...SPORT_KEYS]}
+        selected={selected}
+        getOptionLabel={sport => t(sport === null ? 'history.all' : `sports.${sport}`)}
+        onSelect={onSelect}
+      />
+    </ScrollView>
+  );
+}

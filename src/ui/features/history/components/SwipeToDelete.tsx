@@ -1,0 +1,80 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { Icon } from '@ui/shared/components/Icon';
+import { Touchable } from '@ui/shared/components/Touchable';
+import { Typography } from '@ui/shared/components/Typography';
+import { useOnChange } from '@ui/shared/hooks/useOnChange';
+import { RADIUS, SPACING } from '@ui/shared/theme/metrics';
+import { createThemedStyles } from '@ui/shared/theme/themedStyles';
+
+interface SwipeToDeleteProps {
+  itemId: string;
+  onDelete(): void;
+  children: ReactNode;
+}
+
+const useStyles = createThemedStyles(palette => ({
+  actions: { width: 100, paddingLeft: SPACING.sm },
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.dangerFill,
+  },
+}));
+
+export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  // FlashList reuses this row for other items, which must not inherit its open state.
+  useOnChange(itemId, () => {
+    if (isRevealed) {
+      swipeableRef.current?.reset();
+      setIsRevealed(false);
+    }
+  });
+
+  function requestDeletion(): void {
+    swipeableRef.current?.close();
+    onDelete();
+  }
+
+  function renderActions(): ReactElement {
+    return (
+      <View style={styles.actions}>
+        {isRevealed && (
+          <Touchable
+            role="button"
+            label={t('common.delete')}
+            style={styles.button}
+            onPress={requestDeletion}
+          >
+            <Icon name="trash-can-outline" tone="onDangerFill" />
+            <Typography variant="control" tone="onDangerFill" maxFontSizeMultiplier={1.2}>
+              {t('common.delete')}
+            </Typography>
+          </Touchable>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      renderRightActions={renderActions}
+      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableClose={() => setIsRevealed(false)}
+    >
+      {children}
+    </Swipeable>
+  );
+}

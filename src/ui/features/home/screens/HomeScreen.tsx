@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { selectController } from '@state/link/controller/controllerSlice';
+import { selectUnfinishedMatch } from '@state/scoring/scoringSlice';
+import { IconButton } from '@ui/shared/components/IconButton';
+import { Screen } from '@ui/shared/components/Screen';
+import { useAppSelector } from '@ui/shared/hooks/store';
+import { resetStack, useAppNavigation } from '@ui/shared/navigation/routes';
+
+import { ModeButton } from '../components/ModeButton';
+import { RecentMatches } from '../components/RecentMatches';
+import { ResumeCard } from '../components/ResumeCard';
+
+export function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const unfinishedMatch = useAppSelector(selectUnfinishedMatch);
+  const displayName = useAppSelector(state => selectController(state).pairing?.peerName);
+  return (
+    <Screen
+      title="Scorelark"
+      headerAction={
+        <IconButton
+          icon="cog-outline"
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
+      {unfinishedMatch && <ResumeCard match={unfinishedMatch} />}
+      <ModeButton
+        isPrimary
+        icon="gesture-tap"
+        label={t('home.singleDevice')}
+        hint={t('home.singleDeviceHint')}
+        onPress={() => navigation.navigate('Setup', { mode: 'single' })}
+      />
+      <ModeButton
+        icon="scoreboard-outline"
+        label={t('home.beDisplay')}
+        hint={t('home.beDisplayHint')}
+        onPress={() => resetStack(navigation, 'Display')}
+      />
+      <ModeButton
+        icon="remote"
+        label={t('home.beController')}
+        hint={
+          displayName ? t('home.pairedWith', { name: displayName }) : t('home.beControllerHint')
+        }
+        onPress={() => navigation.navigate('Setup', { mode: 'paired' })}
+      />
+      <RecentMatches excludedId={unfinishedMatch?.id ?? null} />
+    </Screen>
+  );
+}

@@ -1,0 +1,113 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Match } from '@domain/match/match';
+import { getPhotoHash } from '@domain/match/team';
+import { selectDisplay, selectDisplayStatus } from '@state/link/display/displaySlice';
+import { Board, BoardText, GameEndCard, useBoardMetrics } from '@ui/features/board';
+import { layoutStyles } from '@ui/shared/components/layoutStyles';
+import { LinkStatusIcon } from '@ui/shared/components/LinkStatusIcon';
+import { PhotoResolverContext } from '@ui/shared/components/TeamAvatar';
+import { Touchable } from '@ui/shared/components/Touchable';
+import { useAppSelector } from '@ui/shared/hooks/store';
+import { useHasElapsed } from '@ui/shared/hooks/timing';
+import { RADIUS, SPACING } from '@ui/shared/theme/metrics';
+import { BOARD_COLOURS } from '@ui/shared/theme/palette';
+
+const OPTIONS_HOLD_MS = 2000;
+const TOAST_VISIBLE_MS = 3000;
+
+export interface LinkedDisplayProps {
+  controllerName: string;
+  onOpenOptions(): void;
+}
+
+const styles = StyleSheet.create({
+  dot: { alignItems: 'center', justifyContent: 'center' },
+  toastLayer: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.card,
+    backgroundColor: BOARD_COLOURS.panel,
+  },
+});
+
+/** The board of a paired display. Its only control is the connection dot. */
+export function LinkedBoard({
+  match,
+  controllerName,
+  onOpenOptions,
+}: LinkedDisplayProps & { match: Match }): ReactElement {
+  const { t } = useTranslation();
+  const { scale } = useBoardMetrics();
+  const status = useAppSelector(selectDisplayStatus);
+  const [dotTapCount, setDotTapCount] = useState(0);
+  // A stopped clock does not depend on the offset, so new estimates must not redraw it.
+  const clockOffsetMs = useAppSelector(state =>
+    match.clockRunning ? selectDisplay(state).board.clockOffsetMs : 0,
+  );
+  // The controller's `photoUri` is only a key into the verified photos, and is never opened.
+  const photos = useAppSelector(state => selectDisplay(state).photos);
+  const resolvePhoto = useCallback(
+    (photoUri: string) => photos[getPhotoHash(photoUri)] ?? null,
+    [photos],
+  );
+
+  const connectionDot = (
+    <Touchable
+      role="button"
+      testID="link-status"
+      aria-live="polite"
+      label={`${t(`linkStatus.${status}`)}, ${t('display.controlledBy', { name: controllerName })}`}
+      accessibilityActions={[{ name: 'options', label: t('display.options') }]}
+      delayLongPress={OPTIONS_HOLD_MS}
+      style={styles.dot}
+      onAccessibilityAction={onOpenOptions}
+      onPress={() => setDotTapCount(dotTapCount + 1)}
+      onLongPress={onOpenOptions}
+    >
+      <LinkStatusIcon status={status} size={20 * scale} />
+      {status !== 'connected' && (
+        <BoardText size={13 * scale}>{t(`linkStatus.${status}`)}</BoardText>
+      )}
+    </Touchable>
+  );
+
+  return (
+    <PhotoResolverContext value={resolvePhoto}>
+      <Board match={match} clockOffsetMs={clockOffsetMs} leading={connectionDot}>
+        <GameEndCard key={match.id} match={match} scale={scale} />
+      </Board>
+      <Toast
+        key={dotTapCount}
+        message={
+          dotTapCount === 0
+            ? t('display.controlledBy', { name: controllerName })
+            : t('display.holdHint')
+        }
+      />
+    </PhotoResolverContext>
+  );
+}
+
+function Toast({ message }: { message: string }): ReactElement | null {
+  const { scale } = useBoardMetrics();
+  return useHasElapsed(TOAST_VISIBLE_MS) ? null : (
+    <View style={[styles.toastLayer, { bottom: 88 * scale }]}>
+      <View style={styles.toast}>
+        <BoardText variant="control" size={18 * scale} style={layoutStyles.centredText}>
+          {message}
+        </BoardText>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export { DisplayScreen } from './screens/DisplayScreen';
+export { PairScreen } from './screens/PairScreen';

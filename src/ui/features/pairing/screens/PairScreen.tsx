@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { selectController } from '@state/link/controller/controllerSlice';
+import { selectSession } from '@state/scoring/scoringSlice';
+import { Button } from '@ui/shared/components/Button';
+import { Screen } from '@ui/shared/components/Screen';
+import { useAppSelector } from '@ui/shared/hooks/store';
+import { useOnChange } from '@ui/shared/hooks/useOnChange';
+import { resetStack, useAppNavigation } from '@ui/shared/navigation/routes';
+
+import { CurrentPairing } from '../components/CurrentPairing';
+import { DisplayList } from '../components/DisplayList';
+import { NetworkNotice } from '../components/NetworkNotices';
+import { PasscodeEntry } from '../components/PasscodeEntry';
+import { usePairForm } from '../hooks/usePairForm';
+
+export function PairScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const form = usePairForm();
+  const { status, pairing } = useAppSelector(selectController);
+  const hasMatchBegun = useAppSelector(state => (selectSession(state)?.eventCount ?? 0) > 0);
+  const openController = (): void => resetStack(navigation, 'Controller');
+
+  useOnChange(pairing?.sessionId, () => pairing && openController());
+
+  const footerLabel = t(hasMatchBegun || pairing ? 'common.backToMatch' : 'pair.pairLater');
+  return (
+    <Screen
+      title={t('pair.title')}
+      footer={<Button label={footerLabel} onPress={openController} />}
+      onBack={navigation.goBack}
+    >
+      <NetworkNotice />
+      <CurrentPairing />
+      {status !== 'connected' && (
+        <>
+          <DisplayList form={form} />
+          <PasscodeEntry form={form} />
+        </>
+      )}
+    </Screen>
+  );
+}

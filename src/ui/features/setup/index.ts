@@ -1,0 +1,2 @@
+export { EditTeamsForm } from './components/EditTeamsForm';
+export { SetupScreen } from './screens/SetupScreen';

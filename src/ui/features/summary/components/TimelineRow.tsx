@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { hasClock } from '@domain/match/clock';
+import { formatEventReading } from '@domain/match/clockText';
+import type { Match } from '@domain/match/match';
+import { formatRunningScore, type TimelineEntry } from '@domain/match/report';
+import { layoutStyles } from '@ui/shared/components/layoutStyles';
+import { Typography } from '@ui/shared/components/Typography';
+import { describeEvent, formatShortPeriod } from '@ui/shared/i18n/matchText';
+import { SPACING } from '@ui/shared/theme/metrics';
+import { createThemedStyles } from '@ui/shared/theme/themedStyles';
+
+const useStyles = createThemedStyles(palette => ({
+  row: {
+    minHeight: 42,
+    paddingVertical: SPACING.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.outline,
+  },
+  timeWithClock: { minWidth: 66 },
+  dot: { width: 10, height: 10, borderRadius: 5 },
+  undone: { textDecorationLine: 'line-through' },
+  score: { fontSize: 21 },
+}));
+
+export function TimelineRow({
+  match,
+  entry,
+}: {
+  match: Match;
+  entry: TimelineEntry;
+}): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { event, isUndone } = entry;
+  const { rules } = match;
+  const periodText = formatShortPeriod(t, rules, event.period);
+  const runningScore = formatRunningScore(entry);
+  return (
+    <View accessible testID="timeline-row" style={[layoutStyles.row, styles.row]}>
+      <Typography variant="caption" tone="muted" style={hasClock(rules) && styles.timeWithClock}>
+        {hasClock(rules) ? `${periodText} ${formatEventReading(rules, event)}` : periodText}
+      </Typography>
+      <View style={[styles.dot, event.team && { backgroundColor: match[event.team].colour }]} />
+      <Typography
+        tone={runningScore === null ? 'muted' : 'text'}
+        style={[layoutStyles.fill, isUndone && styles.undone]}
+      >
+        {describeEvent(t, match, event)}
+      </Typography>
+      {isUndone ? (
+        <Typography variant="caption" tone="muted">
+          {t('report.undone')}
+        </Typography>
+      ) : (
+        <Typography variant="digits" style={styles.score}>
+          {runningScore}
+        </Typography>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import { useCallback } from 'react';
+
+import { buildMatchReport, type MatchReport } from '@domain/match/report';
+import { useMatchQuery } from '@ui/shared/hooks/store';
+
+export interface LoadedReport extends MatchReport {
+  /** The number of events that were damaged and could not be loaded. */
+  missingEventCount: number;
+}
+
+export function useMatchReport(matchId: string): LoadedReport | null {
+  return useMatchQuery(
+    useCallback(
+      matches => {
+        const session = matches.loadSession(matchId);
+        if (!session) {
+          return null;
+        }
+        const events = matches.loadEvents(session);
+        return {
+          ...buildMatchReport(session.match, events),
+          missingEventCount: session.eventCount - events.length,
+        };
+      },
+      [matchId],
+    ),
+  );
+}

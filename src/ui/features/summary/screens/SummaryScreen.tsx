@@ -1,0 +1,82 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { exportMatch } from '@state/records/exportThunks';
+import { IconButton } from '@ui/shared/components/IconButton';
+import { Notice } from '@ui/shared/components/Notice';
+import { Screen } from '@ui/shared/components/Screen';
+import { Typography } from '@ui/shared/components/Typography';
+import { resetStack, useAppNavigation, type ScreenProps } from '@ui/shared/navigation/routes';
+
+import { DeleteMatchSheet } from '../components/DeleteMatchSheet';
+import { ExportButtons } from '../components/ExportButtons';
+import { SummaryOverview } from '../components/SummaryOverview';
+import { TimelineRow } from '../components/TimelineRow';
+import { useMatchReport } from '../hooks/useMatchReport';
+
+export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const report = useMatchReport(route.params.matchId);
+  const [deletion, setDeletion] = useState<'asking' | 'done' | null>(null);
+
+  function leaveDeletedMatch(): void {
+    setDeletion('done');
+    // The final board of a deleted match has nothing to show.
+    if (navigation.getState().routes[0]?.name === 'Home') {
+      navigation.goBack();
+    } else {
+      resetStack(navigation, 'Home');
+    }
+  }
+
+  if (!report) {
+    return (
+      <Screen title={t('summary.title')} onBack={navigation.goBack}>
+        {deletion === null && (
+          <Notice
+            isError
+            icon="alert-circle-outline"
+            title={t('summary.missingTitle')}
+            message={t('summary.missingMessage')}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      hasOwnList
+      title={t('summary.title')}
+      headerAction={
+        <IconButton
+          icon="trash-can-outline"
+          tone="danger"
+          label={t('common.delete')}
+          onPress={() => setDeletion('asking')}
+        />
+      }
+      footer={<ExportButtons createExport={(format, text) => exportMatch(report, format, text)} />}
+      onBack={navigation.goBack}
+    >
+      <FlashList
+        tabIndex={0}
+        data={report.timeline}
+        showsVerticalScrollIndicator={false}
+        keyExtractor={entry => entry.event.id}
+        renderItem={({ item }) => <TimelineRow match={report.match} entry={item} />}
+        ListHeaderComponent={<SummaryOverview report={report} />}
+        ListEmptyComponent={<Typography tone="muted">{t('summary.noEvents')}</Typography>}
+      />
+      {deletion === 'asking' && (
+        <DeleteMatchSheet
+          match={report.match}
+          onCancel={() => setDeletion(null)}
+          onDeleted={leaveDeletedMatch}
+        />
+      )}
+    </Screen>
+  );
+}
