@@ -1,0 +1,49 @@
+@font-face {
+  font-family: 'Barlow-Medium';
+  src: url('../assets/fonts/Barlow-Medium.ttf');
+}
+@font-face {
+  font-family: 'Barlow-SemiBold';
+  src: url('../assets/fonts/Barlow-SemiBold.ttf');
+}
+@font-face {
+  font-family: 'Barlow-Bold';
+  src: url('../assets/fonts/Barlow-Bold.ttf');
+}
+@font-face {
+  font-family: 'BarlowCondensed-Bold';
+  src: url('../assets/fonts/BarlowCondensed-Bold.ttf');
+}
+@font-face {
+  font-family: 'MaterialDesignIcons';
+  src: url('../node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A native app has no double-tap zoom, text selection, overscroll or visible scrollbars. */
+body {
+  touch-action: manipulation;
+  user-select: none;
+  overscroll-behavior: none;
+  -webkit-tap-highlight-color: transparent;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+input {
+  outline: none;
+}

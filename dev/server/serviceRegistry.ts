@@ -1,0 +1,33 @@
+import type { Advertisement, DiscoveredService } from '@domain/ports/discovery';
+import type { Unsubscribe } from '@domain/ports/subscription';
+
+/** A list that stands in for mDNS. Like a responder, it renames a service whose name is taken. */
+export class ServiceRegistry {
+  private readonly services = new Set<DiscoveredService>();
+  private readonly listeners = new Set<(services: DiscoveredService[]) => void>();
+
+  addService(advertisement: Advertisement, host: string): Unsubscribe {
+    const takenNames = [...this.services].map(({ name }) => name);
+    let name = advertisement.name;
+    for (let suffix = 2; takenNames.includes(name); suffix++) {
+      name = `${advertisement.name} (${suffix})`;
+    }
+    const service = { ...advertisement, name, hosts: [host] };
+    this.services.add(service);
+    this.notifyListeners();
+    return () => {
+      this.services.delete(service);
+      this.notifyListeners();
+    };
+  }
+
+  subscribe(listener: (services: DiscoveredService[]) => void): Unsubscribe {
+    this.listeners.add(listener);
+    listener([...this.services]);
+    return () => this.listeners.delete(listener);
+  }
+
+  private notifyListeners(): void {
+    this.listeners.forEach(listener => listener([...this.services]));
+  }
+}
