@@ -1,0 +1,104 @@
+import { getReadingMs } from '@domain/match/clock';
+import { liveScreenChanged } from '@state/app/appSlice';
+import { createAppContext } from '@state/context';
+import { pairingRequested } from '@state/link/controller/controllerSlice';
+import { matchActionRequested, matchStartRequested } from '@state/scoring/scoringSlice';
+import { createAppStore } from '@state/store';
+
+import { createSampleSetup } from '../../dev/matchPlayer';
+import { PASSCODE } from './testServices';
+
+/** The shipped store, storage and link, without screens. */
+export class HeadlessApp {
+  constructor(services, contextOverrides = {}) {
+    this.services = services;
+    this.contextOverrides = contextOverrides;
+    this.start();
+  }
+
+  start() {
+    this.context = { ...createAppContext(this.services), ...this.contextOverrides };
+    this.store = createAppStore(this.context);
+  }
+
+  stop() {
+    this.store.stop();
+  }
+
+  restart() {
+    this.stop();
+    this.start();
+  }
+
+  dispatch(action) {
+    return this.store.dispatch(action);
+  }
+
+  get state() {
+    return this.store.getState();
+  }
+
+  get storage() {
+    return this.context.storage;
+  }
+
+  /** The match that this app scores. */
+  get match() {
+    return this.state.scoring.session?.match ?? null;
+  }
+
+  /** The match that this app shows as a display. */
+  get shownMatch() {
+    return this.state.display.board.match;
+  }
+
+  get hornCount() {
+    return this.services.outputs.sounds.filter(name => name === 'horn').length;
+  }
+
+  readClockMs() {
+    const { match, clockOffsetMs } = this.state.display.board;
+    return getReadingMs(match ?? this.match, this.context.clock.getNowMs() - clockOffsetMs);
+  }
+
+  openScreen(screen) {
+    this.dispatch(liveScreenChanged(screen));
+  }
+
+  startMatch(sport = 'basketball', setupOverrides = {}) {
+    this.dispatch(matchStartRequested({ ...createSampleSetup(sport), ...setupOverrides }));
+  }
+
+  applyAction(action) {
+    this.dispatch(matchActionRequested(action));
+  }
+
+  addPoints(side, delta = 1) {
+    this.applyAction({ type: 'point', side, delta });
+  }
+
+  async setTeamPhoto(side, base64) {
+    const { photoUri } = await this.storage.photos.importPhoto(base64);
+    const { home, away } = this.match;
+    this.applyAction({ type: 'editTeams', home, away, [side]: { ...this.match[side], photoUri } });
+    return photoUri;
+  }
+
+  requestPairing(address, passcode = PASSCODE) {
+    this.dispatch(pairingRequested({ targetKey: 'target', addresses: [address], passcode }));
+  }
+
+  /** Resolves as soon as `predicate` holds. For apps on real time. */
+  waitUntil(predicate) {
+    return new Promise(resolve => {
+      const checkPredicate = () => {
+        if (predicate(this.state)) {
+          unsubscribe();
+          resolve();
+        }
+      };
+      const unsubscribe = this.store.subscribe(checkPredicate);
+      checkPredicate();
+    });
+  }
+}
