@@ -36,6 +36,7 @@ body,
 body {
   touch-action: manipulation;
   user-select: none;
+  text-rendering: geometricPrecision;
   overscroll-behavior: none;
   -webkit-tap-highlight-color: transparent;
 }

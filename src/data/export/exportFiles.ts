@@ -1,6 +1,8 @@
 import type { FileSystem } from '@domain/ports/fileSystem';
 import type { Services } from '@domain/ports/services';
 
+import { createTaskQueue } from '../taskQueue';
+
 export type ExportFormat = 'csv' | 'pdf';
 
 export interface ExportDocument {
@@ -14,6 +16,9 @@ export interface ExportDocument {
 export type ExportFailure = 'render' | 'write' | 'share';
 
 const MIME_TYPES: Record<ExportFormat, string> = { csv: 'text/csv', pdf: 'application/pdf' };
+
+/** Keeps the start-up cleanup from deleting a file that is being exported. */
+const runExclusively = createTaskQueue();
 
 /** Android's share provider can only read the cache. */
 function getExportDirectory(files: FileSystem): string {
@@ -36,13 +41,15 @@ export async function shareDocument(
   try {
     const renderedPath = format === 'pdf' ? await pdf.renderPdf(content) : null;
     step = 'write';
-    await files.createDirectory(getExportDirectory(files));
-    await removeIfPresent(files, path);
-    if (renderedPath === null) {
-      await files.writeFile(path, content, 'utf8');
-    } else {
-      await files.moveFile(renderedPath, path);
-    }
+    await runExclusively(async () => {
+      await files.createDirectory(getExportDirectory(files));
+      await removeIfPresent(files, path);
+      if (renderedPath === null) {
+        await files.writeFile(path, content, 'utf8');
+      } else {
+        await files.moveFile(renderedPath, path);
+      }
+    });
     step = 'share';
     await share.shareFile(path, MIME_TYPES[format]);
     return null;
@@ -54,7 +61,7 @@ export async function shareDocument(
 /** Not called right after sharing, because the receiving app may not have read the file yet. */
 export async function deleteExportedFiles(files: FileSystem): Promise<void> {
   try {
-    await removeIfPresent(files, getExportDirectory(files));
+    await runExclusively(() => removeIfPresent(files, getExportDirectory(files)));
   } catch {
     // The next start-up tries again.
   }

@@ -3,8 +3,9 @@ import { normalizeDigits } from '@domain/text/numbers';
 
 import { DEFAULT_PORT } from './protocol';
 
-// Number pads have no colon, so a fifth group after any separator is the port.
-const ADDRESS_PATTERN = /^(\d{1,3})[. ](\d{1,3})[. ](\d{1,3})[. ](\d{1,3})(?:[:. ](\d{1,5}))?$/;
+// Number pads have no colon, so a fifth group that is too long for an octet is also the port.
+const ADDRESS_PATTERN =
+  /^(\d{1,3})[. ](\d{1,3})[. ](\d{1,3})[. ](\d{1,3})(?::(\d{1,5})|[. ](\d{4,5}))?$/;
 
 /** Parses a typed IPv4 address with an optional port. Returns null if it is not one. */
 export function parseAddress(text: string): SocketAddress | null {
@@ -14,13 +15,15 @@ export function parseAddress(text: string): SocketAddress | null {
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/^[a-z]+:\/\/|[./:]$/gi, '');
-  const groups = ADDRESS_PATTERN.exec(cleanText);
+  // A space is a separator where one is missing, and otherwise a stray.
+  const groups =
+    ADDRESS_PATTERN.exec(cleanText) ?? ADDRESS_PATTERN.exec(cleanText.replaceAll(' ', ''));
   if (!groups) {
     return null;
   }
   // Converting to numbers drops leading zeros, which a resolver would read as octal.
   const octets = groups.slice(1, 5).map(Number);
-  const port = Number(groups[5] ?? DEFAULT_PORT);
+  const port = Number(groups[5] ?? groups[6] ?? DEFAULT_PORT);
   const isValid = octets.every(octet => octet <= 255) && port >= 1 && port <= 65535;
   return isValid ? { host: octets.join('.'), port } : null;
 }

@@ -1,4 +1,4 @@
-import { call, fork, put, take, type SagaGenerator } from 'typed-redux-saga';
+import { fork, put, take, type SagaGenerator } from 'typed-redux-saga';
 
 import { deleteExportedFiles } from '@data/export/exportFiles';
 
@@ -41,10 +41,8 @@ function* retryFailedWrites(context: AppContext): SagaGenerator<void> {
 /** Runs at start-up, which finishes an interrupted cleanup, and after all data is cleared. */
 function* deleteUnusedFiles({ storage, services }: AppContext): SagaGenerator<void> {
   while (true) {
-    yield* fork(function* () {
-      yield* call(() => storage.photos.runPendingCleanup());
-      yield* call(deleteExportedFiles, services.files);
-    });
+    storage.photos.runPendingCleanup();
+    deleteExportedFiles(services.files);
     yield* take(allDataCleared);
   }
 }

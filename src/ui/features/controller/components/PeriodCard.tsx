@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     paddingLeft: 12,
     paddingRight: 6,
   },
-  clock: { fontSize: 38 },
+  clock: { fontSize: 36, marginTop: -4, marginBottom: -3 },
   resetButton: { flexGrow: 0, flexBasis: 48 },
   toggleButton: { flexGrow: 0.8, maxWidth: 140 },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPORT_KEYS } from '@domain/match/rules';
 import { prefillRules } from '@domain/match/setup/prefill';
@@ -18,7 +18,7 @@ import { useRulesForm } from '../hooks/useRulesForm';
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    minWidth: '30%',
+
     minHeight: 64,
     flexDirection: 'column',
     gap: 2,
@@ -31,6 +31,7 @@ export function SportPicker(): ReactElement {
   const { t } = useTranslation();
   const [values, setValues] = useRulesForm();
   const { clockDirection } = useAppSelector(selectSettings);
+  const { fontScale } = useWindowDimensions();
   const rules = rulesFormSchema.safeParse(values).data;
   return (
     <View style={layoutStyles.stack}>
@@ -45,7 +46,7 @@ export function SportPicker(): ReactElement {
             leading={
               <Icon name={SPORT_ICONS[key]} tone={key === values.key ? 'onAccent' : 'text'} />
             }
-            style={styles.tile}
+            style={[styles.tile, { flexBasis: `${30 * fontScale}%` }]}
             onPress={() => key !== values.key && setValues(prefillRules(key, clockDirection))}
           />
         ))}
