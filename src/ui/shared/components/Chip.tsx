@@ -26,17 +26,24 @@ const useStyles = createThemedStyles(palette => ({
   label: { flexShrink: 1, textAlign: 'center' },
 }));
 
-export function Chip({ isSelected, leading, style, ...touchableProps }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  isSelected,
+  leading,
+  style,
+  ...touchableProps
+}: ChipProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
+      label={null}
       aria-checked={isSelected}
       style={[styles.chip, isSelected && styles.selected, style]}
       {...touchableProps}
     >
       {leading}
       <Typography variant="control" tone={isSelected ? 'onAccent' : 'text'} style={styles.label}>
-        {touchableProps.label}
+        {label}
       </Typography>
     </Touchable>
   );

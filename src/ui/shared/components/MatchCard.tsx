@@ -7,7 +7,6 @@ import type { Match } from '@domain/match/match';
 import { formatGameScores, formatScore, getResultScore } from '@domain/match/outcome';
 import type { Side } from '@domain/match/team';
 
-import { describeScore } from '../i18n/matchText';
 import { SPACING } from '../theme/metrics';
 import { useCardStyles } from './Card';
 import { Icon, SPORT_ICONS } from './Icon';
@@ -25,8 +24,9 @@ interface MatchCardProps {
 
 const styles = StyleSheet.create({
   card: { gap: 2, paddingVertical: 10, paddingHorizontal: SPACING.sm },
-  home: { flex: 1, textAlign: 'right', fontSize: 16 },
-  away: { flex: 1, textAlign: 'left', fontSize: 16 },
+  teams: { gap: 6 },
+  home: { flex: 1, textAlign: 'right', fontSize: 15 },
+  away: { flex: 1, textAlign: 'left', fontSize: 15 },
   score: { minWidth: 64, textAlign: 'center' },
   footer: { justifyContent: 'center', gap: SPACING.xs, paddingHorizontal: 32 },
 });
@@ -34,16 +34,15 @@ const styles = StyleSheet.create({
 export function MatchCard({ match, dateText, onPress, testID }: MatchCardProps): ReactElement {
   const { t } = useTranslation();
   const cardStyles = useCardStyles();
-  const score = getResultScore(match);
-  const games = hasSeveralGames(match.rules) && formatGameScores(match);
-  const details = [t(`sports.${match.sport}`), dateText, games].filter(Boolean).join(' · ');
-  const unfinishedText = match.state === 'finished' ? null : t('history.unfinished');
+
+  const gamesText = hasSeveralGames(match.rules) ? formatGameScores(match) : '';
 
   function renderName(side: Side): ReactElement {
     return (
       <Typography
         variant={match.winner === side ? 'label' : 'body'}
         numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
         style={styles[side]}
       >
         {match[side].name}
@@ -54,16 +53,16 @@ export function MatchCard({ match, dateText, onPress, testID }: MatchCardProps):
   return (
     <Touchable
       role="button"
-      label={[describeScore(match, score), details, unfinishedText].filter(Boolean).join('. ')}
+      label={null}
       testID={testID}
       style={[cardStyles.card, styles.card]}
       onPress={onPress}
     >
-      <View style={layoutStyles.row}>
+      <View style={[layoutStyles.row, styles.teams]}>
         {renderName('home')}
         <TeamAvatar team={match.home} size={28} />
         <Typography variant="digits" maxFontSizeMultiplier={1.4} style={styles.score}>
-          {formatScore(score)}
+          {formatScore(getResultScore(match))}
         </Typography>
         <TeamAvatar team={match.away} size={28} />
         {renderName('away')}
@@ -75,12 +74,22 @@ export function MatchCard({ match, dateText, onPress, testID }: MatchCardProps):
           tone="muted"
           style={[layoutStyles.shrink, layoutStyles.centredText]}
         >
-          {details}
+          {`${t(`sports.${match.sport}`)} · ${dateText}`}
         </Typography>
       </View>
-      {unfinishedText !== null && (
+      {gamesText !== '' && (
+        <Typography
+          variant="caption"
+          tone="muted"
+          maxFontSizeMultiplier={1.4}
+          style={[styles.footer, layoutStyles.centredText]}
+        >
+          {gamesText}
+        </Typography>
+      )}
+      {match.state !== 'finished' && (
         <Typography variant="overline" tone="accentText" style={layoutStyles.centredText}>
-          {unfinishedText}
+          {t('history.unfinished')}
         </Typography>
       )}
     </Touchable>

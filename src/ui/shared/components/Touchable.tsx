@@ -16,6 +16,9 @@ export interface TouchableProps extends Omit<PressableProps, 'role' | 'style' | 
   children?: ReactNode;
 }
 
+/** A null `label` names the control by its visible text, which suits one with an avatar in it. */
+type OptionalLabelProps = Omit<TouchableProps, 'label'> & { label: string | null };
+
 const styles = StyleSheet.create({
   target: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE },
   pressed: { opacity: 0.7 },
@@ -23,10 +26,10 @@ const styles = StyleSheet.create({
 });
 
 /** The app's only pressable. It guarantees a role, a label, a minimum size and pressed feedback. */
-export function Touchable({ label, style, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({ label, style, ...pressableProps }: OptionalLabelProps): ReactElement {
   return (
     <Pressable
-      aria-label={label}
+      aria-label={label ?? undefined}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -11,7 +11,7 @@ const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 
 /** Stops a right-to-left name from reordering the numbers and words around it. */
 export function isolateName(name: string): string {
-  return RIGHT_TO_LEFT_PATTERN.test(name) ? `\u2068${name}\u2069` : name;
+  return RIGHT_TO_LEFT_PATTERN.test(name) ? `\u200E\u2068${name}\u2069` : name;
 }
 
 export function formatDelta(delta: number): string {

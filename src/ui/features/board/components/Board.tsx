@@ -39,10 +39,6 @@ export function Board({ renderHalf, children, ...panelProps }: BoardProps): Reac
   const [firstSide, secondSide] = getSideOrder(match);
   useScoreAnnouncement(match);
 
-  function getClearance(panelWidth: number = 0): number {
-    return isLandscape ? panelWidth / 2 - 8 * scale : 0;
-  }
-
   function renderTeam(side: Side, innerEdge: keyof EdgeInsets): ReactElement {
     return (
       <TeamHalf
@@ -52,8 +48,8 @@ export function Board({ renderHalf, children, ...panelProps }: BoardProps): Reac
         scale={scale}
         isMirrored={innerEdge === 'left'}
         insets={{ ...insets, [innerEdge]: 0 }}
-        headerClearance={getClearance(topPanel?.width)}
-        badgeClearance={getClearance(bottomPanel?.width)}
+        topPanel={isLandscape ? topPanel : null}
+        bottomPanel={isLandscape ? bottomPanel : null}
         renderHalf={renderHalf}
       />
     );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { hasClock } from '@domain/match/clock';
 import { getCurrentTarget, hasSeveralGames } from '@domain/match/games';
@@ -13,6 +13,10 @@ import { BOARD_COLOURS } from '@ui/shared/theme/palette';
 import { useBoardMetrics } from '../hooks/useBoardMetrics';
 import { BoardClock, type BoardClockProps } from './BoardClock';
 import { BoardText } from './BoardText';
+
+const styles = StyleSheet.create({
+  games: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', maxWidth: '100%' },
+});
 
 /** The clock, or the period if there is none, or "Final"; then the scores of finished games. */
 export function BoardHeadline(clockProps: BoardClockProps): ReactElement {
@@ -33,17 +37,22 @@ export function BoardHeadline(clockProps: BoardClockProps): ReactElement {
           {formatPeriod(t, match.rules, match.period)}
         </BoardText>
       )}
-      {hasSeveralGames(match.rules) && match.games.length > 0 && (
-        <BoardText
-          testID="games"
-          size={19 * scale}
-          colour={BOARD_COLOURS.muted}
-          style={layoutStyles.centredText}
-        >
-          {match.games.map(game => formatBoardScore(match, game)).join('   ')}
-        </BoardText>
-      )}
+      {hasSeveralGames(match.rules) && match.games.length > 0 && <GameScores match={match} />}
     </>
+  );
+}
+
+function GameScores({ match }: { match: Match }): ReactElement {
+  const { scale } = useBoardMetrics();
+  const size = (match.games.length > 4 ? 17 : 19) * scale;
+  return (
+    <View testID="games" style={[styles.games, { columnGap: size / 2 }]}>
+      {match.games.map((game, index) => (
+        <BoardText key={index} size={size} colour={BOARD_COLOURS.muted}>
+          {formatBoardScore(match, game)}
+        </BoardText>
+      ))}
+    </View>
   );
 }
 

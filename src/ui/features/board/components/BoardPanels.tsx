@@ -49,7 +49,7 @@ export function LandscapePanels({
   const radius = 22 * scale;
   const topPanelStyle = {
     minWidth: 190 * scale,
-    maxWidth: 290 * scale,
+    maxWidth: 310 * scale,
     minHeight: insets.top + 74 * scale,
     paddingTop: insets.top,
     paddingHorizontal: 12 * scale,

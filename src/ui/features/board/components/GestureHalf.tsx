@@ -63,7 +63,7 @@ export function GestureHalf({
   return (
     <GestureDetector gesture={gesture}>
       <View
-        role="button"
+        accessibilityHint={isEnabled ? t('actions.addPoint') : undefined}
         collapsable={false}
         accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={event =>

@@ -73,14 +73,14 @@ export function TeamBadges({ match, side, scale, isMirrored }: TeamBadgesProps):
   const flagText = getFlagText(t, match, side);
   return (
     <View style={{ height: BADGE_HEIGHT * scale }}>
-      <View style={[styles.badges, isMirrored && styles.mirroredBadges, { gap: 6 * scale }]}>
+      <View style={[styles.badges, isMirrored && styles.mirroredBadges, { gap: 5 * scale }]}>
         {hasSeveralGames(match.rules) && (
           <Badge scale={scale}>
             {Array.from({ length: getGamesToWin(match.rules) }, (_, index) => (
               <Icon
                 key={index}
                 name={index < gamesWon ? 'circle' : 'circle-outline'}
-                size={21 * scale}
+                size={20 * scale}
                 colour={BOARD_COLOURS.text}
               />
             ))}
@@ -105,7 +105,7 @@ export function TeamBadges({ match, side, scale, isMirrored }: TeamBadgesProps):
         )}
         {flagText !== null && (
           <Badge isHighlighted scale={scale}>
-            <BoardText isUppercase size={24 * scale} colour={BOARD_COLOURS.onHighlight}>
+            <BoardText isUppercase size={22 * scale} colour={BOARD_COLOURS.onHighlight}>
               {flagText}
             </BoardText>
           </Badge>
@@ -125,7 +125,7 @@ interface BadgeProps {
 function Badge({ scale, isHighlighted = false, testID, children }: BadgeProps): ReactElement {
   const size = {
     height: BADGE_HEIGHT * scale,
-    paddingHorizontal: 8 * scale,
+    paddingHorizontal: 7 * scale,
     borderRadius: 10 * scale,
   };
   return (

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
 import { getScores, type Match } from '@domain/match/match';
 import type { Side } from '@domain/match/team';
 
+import type { Size } from '../hooks/useMeasuredSize';
 import { getDigitCount, ScoreDigits } from './ScoreDigits';
 import { describeTeamHalf, TeamBadges } from './TeamBadges';
 import { TeamHeader } from './TeamHeader';
@@ -19,16 +20,19 @@ interface TeamHalfProps {
   /** True for the right-hand half of a side-by-side layout. */
   isMirrored: boolean;
   insets?: Partial<EdgeInsets>;
-  /** The widths that the board's centre panels cover at this half's inner edge. */
-  headerClearance?: number;
-  badgeClearance?: number;
+  /** The board's centre panels, which overlap this half's inner corners. */
+  topPanel?: Size | null;
+  bottomPanel?: Size | null;
   /** Replaces the half's root view, to make it interactive. */
   renderHalf?: HalfRenderer;
 }
 
-const styles = StyleSheet.create({ half: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  half: { flex: 1, overflow: 'hidden' },
+  badgeRow: { justifyContent: 'flex-end' },
+});
 
-const renderStaticHalf: HalfRenderer = (_side, viewProps) => <View role="group" {...viewProps} />;
+const renderStaticHalf: HalfRenderer = (_side, viewProps) => <View {...viewProps} />;
 
 export function TeamHalf({
   match,
@@ -36,16 +40,29 @@ export function TeamHalf({
   scale,
   isMirrored,
   insets = {},
-  headerClearance = 0,
-  badgeClearance = 0,
+  topPanel = null,
+  bottomPanel = null,
   renderHalf = renderStaticHalf,
 }: TeamHalfProps): ReactElement {
   const { t } = useTranslation();
   const { top = 0, right = 0, bottom = 0, left = 0 } = insets;
-  const innerMargin = isMirrored ? 'marginLeft' : 'marginRight';
+  const paddingTop = top + 8 * scale;
+  const paddingBottom = bottom + 10 * scale;
+
+  /** Keeps a row beside `panel`, and makes it tall enough that the score clears the panel too. */
+  function getRowStyle(panel: Size | null, outerPadding: number): ViewStyle | null {
+    return (
+      panel && {
+        [isMirrored ? 'marginLeft' : 'marginRight']: panel.width / 2 - 10 * scale,
+        minHeight: panel.height - outerPadding - 8 * scale,
+      }
+    );
+  }
+
   return renderHalf(side, {
     testID: `half-${side}`,
     accessible: true,
+    role: 'group',
     'aria-label': describeTeamHalf(t, match, side),
     'aria-live': 'polite',
     style: [
@@ -53,19 +70,19 @@ export function TeamHalf({
       {
         backgroundColor: match[side].colour,
         gap: 14 * scale,
-        paddingTop: top + 8 * scale,
+        paddingTop,
         paddingRight: Math.max(right, 14 * scale),
-        paddingBottom: bottom + 10 * scale,
+        paddingBottom,
         paddingLeft: Math.max(left, 14 * scale),
       },
     ],
     children: (
       <>
-        <View style={{ [innerMargin]: headerClearance }}>
+        <View style={getRowStyle(topPanel, paddingTop)}>
           <TeamHeader {...match[side]} scale={scale} isMirrored={isMirrored} />
         </View>
         <ScoreDigits side={side} score={getScores(match)[side]} digitCount={getDigitCount(match)} />
-        <View style={{ [innerMargin]: badgeClearance }}>
+        <View style={[styles.badgeRow, getRowStyle(bottomPanel, paddingBottom)]}>
           <TeamBadges match={match} side={side} scale={scale} isMirrored={isMirrored} />
         </View>
       </>

@@ -9,6 +9,8 @@ import { fitName } from '../fitName';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { BoardText } from './BoardText';
 
+const MIN_SCALE_FOR_TWO_LINES = 0.55;
+
 interface TeamHeaderProps extends Team {
   scale: number;
   /** Aligns the header to the right edge. */
@@ -39,6 +41,7 @@ function TeamHeaderView({ scale, isMirrored, ...team }: TeamHeaderProps): ReactE
       <View style={styles.text} onLayout={handleLayout}>
         <BoardText
           size={fitName(team.name, textArea?.width ?? Infinity, 34 * scale)}
+          numberOfLines={scale < MIN_SCALE_FOR_TWO_LINES ? 1 : 2}
           style={alignment}
         >
           {team.name}

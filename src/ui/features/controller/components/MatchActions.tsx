@@ -11,7 +11,7 @@ import { ControlButton } from './ControlButton';
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
-  group: { flex: 1.35, flexDirection: 'row', gap: 6 },
+  group: { flex: 1.75, flexDirection: 'row', gap: 6 },
   undoTitle: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });
 
@@ -61,7 +61,7 @@ function UndoButton(): ReactElement {
     <ControlButton {...buttonProps}>
       <View style={styles.undoTitle}>
         <Icon name="undo" size={20} />
-        <Typography variant="control" allowFontScaling={false}>
+        <Typography variant="caption" numberOfLines={1} allowFontScaling={false}>
           {t('actions.undoLast')}
         </Typography>
       </View>

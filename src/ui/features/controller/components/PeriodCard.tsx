@@ -41,7 +41,7 @@ export function PeriodCard({ scoring }: { scoring: Scoring }): ReactElement {
   const target = getCurrentTarget(match);
   const details = isFinished
     ? describeResult(t, match)
-    : match.games.map(game => formatBoardScore(match, game)).join('  ');
+    : match.games.map(game => formatBoardScore(match, game)).join(', ');
   const headingProps: TypographyProps =
     showsClock || details !== ''
       ? { ...FIXED_LINE, variant: 'overline', tone: 'muted' }

@@ -28,7 +28,7 @@ const useStyles = createThemedStyles(palette => ({
   centreColumn: { flex: 1.7, gap: SPACING.sm },
   topBar: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
   mirror: { flex: 1 },
-  pads: { flex: 1.9, flexDirection: 'row', gap: SPACING.sm },
+  pads: { flex: 2, flexDirection: 'row', gap: SPACING.sm },
 }));
 
 export function ControllerScreen(): ReactElement | null {

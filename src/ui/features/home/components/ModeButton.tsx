@@ -34,8 +34,7 @@ export function ModeButton({
   return (
     <Touchable
       role="button"
-      label={label}
-      accessibilityHint={hint}
+      label={`${label}. ${hint}`}
       style={[cardStyles.card, cardStyles.horizontal, isPrimary && styles.primary]}
       onPress={onPress}
     >

@@ -38,6 +38,8 @@ export function NumberRule({
     >
       <NumberInput
         ref={field.ref}
+        // A field that is revealed because of its error must scroll into view.
+        autoFocus={fieldState.invalid}
         width={76}
         label={label}
         placeholder={isOptional ? t('setup.none') : undefined}

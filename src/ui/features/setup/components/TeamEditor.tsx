@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@ui/shared/components/Card';
 import { Chip } from '@ui/shared/components/Chip';
@@ -61,18 +61,20 @@ export function TeamEditor({ slot, sideControl, children }: TeamEditorProps): Re
   return (
     <Card>
       <View style={[layoutStyles.row, styles.nameRow]}>
-        <Touchable
-          role="button"
-          testID={`photo-${team.side}`}
-          label={`${t(team.photoUri ? 'photo.change' : 'photo.add')}, ${t(`sides.${team.side}`)}`}
-          aria-expanded={openPanel === 'photo'}
-          onPress={() => togglePanel('photo')}
-        >
+        <View testID={`photo-${team.side}`}>
           <TeamAvatar team={team} size={48} />
-          <View style={styles.cameraBadge}>
-            <Icon name="camera-outline" size={15} />
-          </View>
-        </Touchable>
+          <Touchable
+            role="button"
+            style={StyleSheet.absoluteFill}
+            label={`${t(team.photoUri ? 'photo.change' : 'photo.add')}, ${t(`sides.${team.side}`)}`}
+            aria-expanded={openPanel === 'photo'}
+            onPress={() => togglePanel('photo')}
+          >
+            <View style={styles.cameraBadge}>
+              <Icon name="camera-outline" size={15} />
+            </View>
+          </Touchable>
+        </View>
         <TextField
           ref={field.ref}
           selectTextOnFocus

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import type { Match } from '@domain/match/match';
 import { formatScore, getResultScore } from '@domain/match/outcome';
-import type { Team } from '@domain/match/team';
+import { SIDES } from '@domain/match/team';
 import { Card } from '@ui/shared/components/Card';
 import { Icon } from '@ui/shared/components/Icon';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
@@ -18,9 +18,11 @@ import { createThemedStyles } from '@ui/shared/theme/themedStyles';
 const MAX_SCORE_FONT_SIZE = 64;
 
 const useStyles = createThemedStyles(palette => ({
-  teams: { flexDirection: 'row', gap: SPACING.xs },
-  team: { flex: 1, alignItems: 'center', gap: SPACING.xs },
-  teamName: { alignSelf: 'stretch', textAlign: 'center' },
+  teams: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  names: { flexDirection: 'row', justifyContent: 'space-between', marginTop: -SPACING.sm },
+  // A short name is centred under its avatar, and a long one extends under the score.
+  teamName: { minWidth: '26%', maxWidth: '48%', textAlign: 'center' },
+  avatar: { width: '26%', alignItems: 'center' },
   result: {
     alignSelf: 'center',
     maxWidth: '100%',
@@ -35,22 +37,11 @@ export function ResultCard({ match }: { match: Match }): ReactElement {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const scoreText = formatScore(getResultScore(match));
-  // Keeps the score within about 40% of the width, which leaves the rest to the names.
+  // Keeps the score within about 40% of the width.
   const fontSize = Math.min(
     MAX_SCORE_FONT_SIZE,
     (0.8 * useWindowDimensions().width) / scoreText.length,
   );
-
-  function renderTeam(team: Team): ReactElement {
-    return (
-      <View style={styles.team}>
-        <TeamAvatar team={team} size={56} />
-        <Typography variant="label" maxFontSizeMultiplier={1.4} style={styles.teamName}>
-          {team.name}
-        </Typography>
-      </View>
-    );
-  }
 
   return (
     <Card>
@@ -58,7 +49,9 @@ export function ResultCard({ match }: { match: Match }): ReactElement {
         {`${t(`sports.${match.sport}`)} · ${formatDate(i18n, 'dateTime', match.createdAt)}`}
       </Typography>
       <View style={styles.teams}>
-        {renderTeam(match.home)}
+        <View style={styles.avatar}>
+          <TeamAvatar team={match.home} size={56} />
+        </View>
         <Typography
           testID="final-score"
           variant="digits"
@@ -67,7 +60,21 @@ export function ResultCard({ match }: { match: Match }): ReactElement {
         >
           {scoreText}
         </Typography>
-        {renderTeam(match.away)}
+        <View style={styles.avatar}>
+          <TeamAvatar team={match.away} size={56} />
+        </View>
+      </View>
+      <View style={styles.names}>
+        {SIDES.map(side => (
+          <Typography
+            key={side}
+            variant="label"
+            maxFontSizeMultiplier={1.4}
+            style={styles.teamName}
+          >
+            {match[side].name}
+          </Typography>
+        ))}
       </View>
       <View style={[layoutStyles.row, styles.result]}>
         <Icon name={match.winner === 'draw' ? 'equal' : 'trophy'} size={16} tone="onAccent" />

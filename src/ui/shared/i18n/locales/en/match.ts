@@ -59,7 +59,7 @@ export const matchText = {
     matchPoint: 'Match point',
     hints: {
       tap: 'Tap to score',
-      swipe: 'Swipe down for −1',
+      swipe: 'Swipe down for −1',
       hold: 'Hold for more',
       clock: 'Tap the clock to start or pause',
     },
