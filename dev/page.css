@@ -48,3 +48,10 @@ body {
 input {
   outline: none;
 }
+
+/* Yoga's defaults: text shrinks only if asked to, and then even below its longest word. */
+:where([dir='auto']) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}

@@ -20,7 +20,7 @@ import { createLocalKeyValueStore } from './localKeyValueStore';
 import { RelayClient } from './relayClient';
 import { createRelayDiscovery, createRelayNetworkMonitor } from './relayDiscovery';
 import { createRelaySockets } from './relaySockets';
-import { suppressRetargetedClicks } from './touchClicks';
+import { suppressGestureClicks } from './gestureClicks';
 
 const SAMPLE_MATCH_COUNT = 12;
 
@@ -60,7 +60,7 @@ export function createBrowserDevice(options: DeviceOptions): {
   const documents = createLocalKeyValueStore(`${prefix}/files`, () => flags.isFull);
   const files = createKeyValueFileSystem(documents, createMemoryKeyValueStore());
   const players = { score: new Audio(scoreUrl), horn: new Audio(hornUrl) };
-  suppressRetargetedClicks();
+  suppressGestureClicks();
 
   const services: Services = {
     keyValueStore,

@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+
+import { getChromiumLaunchOptions } from '../../dev/node/chromium';
+
+export default defineConfig({
+  testMatch: '*.spec.ts',
+  globalSetup: './globalSetup.ts',
+  outputDir: '../../test-results',
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: { launchOptions: getChromiumLaunchOptions(), actionTimeout: 15_000 },
+});

@@ -1,0 +1,159 @@
+import Papa from 'papaparse';
+import { extractText } from 'unpdf';
+
+import {
+  downloadExport,
+  endMatch,
+  expect,
+  expectScore,
+  pickPhoto,
+  readOutputs,
+  test,
+} from './fixtures';
+
+test.describe('History with sample matches', () => {
+  test.beforeEach(async ({ phone }) => {
+    await phone.loadSampleMatches();
+    await phone.tapButton('History');
+  });
+
+  test('exports the filtered results as CSV', async ({ phone }) => {
+    await phone.selectOption('Football');
+    await expect(phone.getById('match-row')).toHaveCount(2);
+    await phone.tapButton('Export results');
+    const { bytes } = await downloadExport(phone, 'Export CSV');
+    expect(Papa.parse(bytes.toString(), { header: true }).data).toMatchObject(
+      Array(2).fill({ sport: 'football', home_team: 'Rovers' }),
+    );
+  });
+
+  test('exports all results as one PDF table', async ({ phone }) => {
+    await phone.tapButton('Export results');
+    const { bytes } = await downloadExport(phone, 'Export PDF');
+    const { text } = await extractText(new Uint8Array(bytes), { mergePages: true });
+    expect(text.match(/Falcons \d+–\d+ Otters/g)).toHaveLength(3);
+  });
+
+  test('has an empty state for a filter, with export disabled', async ({ phone }) => {
+    await phone.selectOption('Custom');
+    await expect(phone.getText('No matches in this sport')).toBeVisible();
+    await expect(phone.getButton('Export results')).toBeDisabled();
+  });
+
+  test('deletes without a gesture', async ({ phone }) => {
+    await phone.selectOption('Football');
+    await phone.tapButton('Remove Rovers v Harbour');
+    await phone.tapId('confirm');
+    await expect(phone.getById('match-row')).toHaveCount(1);
+  });
+
+  test('Home lists the three most recent', async ({ phone }) => {
+    await phone.tapButton('Back');
+    await expect(phone.getById('recent-match')).toContainText(['Falcons', 'Year 9', 'Rovers']);
+  });
+});
+
+test('an unfinished match is marked in History and resumes from there', async ({ phone }) => {
+  await phone.startMatch('Single device');
+  await phone.tapId('half-home', 4);
+  await phone.tapButton('Menu', 'Back to Home', 'Single device', 'Start');
+  await endMatch(phone);
+  await phone.tapButton('Menu', 'Back to Home', 'History', /^Falcons 4.*Unfinished/);
+  await expectScore(phone, 4, 0);
+});
+
+for (const names of [
+  ['Åsa/Zoë, "A" <b>', '=SUM(A1:A9)'],
+  ['東京 🏀', 'النسور'],
+]) {
+  test(`${names.join(' and ')} stay text on screen and in the printed page`, async ({ phone }) => {
+    await phone.startMatch('Single device', { names });
+    await expect(phone.page.getByTestId(/^half-/)).toContainText(names);
+    await endMatch(phone);
+    await phone.tapButton('Summary');
+    const [request] = await Promise.all([
+      phone.page.waitForRequest('**/preview/pdf'),
+      downloadExport(phone, 'Export PDF'),
+    ]);
+    const printedPage = await phone.page.context().newPage();
+    await printedPage.setContent(request.postData());
+    await expect(printedPage.locator('.team-name')).toHaveText(names);
+  });
+}
+
+test('a failing save is shown, and catches up', async ({ phone }) => {
+  await phone.startMatch('Single device');
+  await expectScore(phone, 0, 0);
+  await phone.page.evaluate(() => window.preview.setStorageFull(true));
+  await phone.tapId('half-home', 2);
+  await expect(phone.getText('Not saving')).toBeVisible();
+  await phone.page.evaluate(() => window.preview.setStorageFull(false));
+  await expect(phone.getText('Not saving')).toBeHidden();
+  await phone.page.reload();
+  await expectScore(phone, 2, 0);
+});
+
+test('a damaged match is reported, and the others open', async ({ phone }) => {
+  await phone.loadSampleMatches();
+  await phone.page.evaluate(() =>
+    localStorage.setItem(
+      Object.keys(localStorage)
+        .filter(key => key.includes('/match/'))
+        .sort()
+        .at(-1),
+      '{',
+    ),
+  );
+  await phone.page.reload();
+  await expect(phone.getText('set aside')).toBeVisible();
+  await expect(phone.getById('recent-match')).toContainText(['Year 9', 'Rovers', 'North']);
+});
+
+test.describe('Settings', () => {
+  test.beforeEach(({ phone }) => phone.tapButton('Settings'));
+
+  test('the device name is what a display shows', async ({ phone }) => {
+    await phone.tapButton(/^Device name/);
+    await phone.getField('Device name').fill('  Court  2 ');
+    await phone.tapId('confirm');
+    await phone.page.reload();
+    await phone.tapButton('Be the display');
+    await expect(phone.getText('Court 2')).toBeVisible();
+  });
+
+  test('the default sport and clock direction prefill Match Setup', async ({ phone }) => {
+    await phone.tapButton(/^Default sport/);
+    await phone.selectOption('Custom');
+    await phone.tapButton(/^Clock direction/);
+    await phone.selectOption('Count up');
+    await phone.page.reload();
+    await phone.tapButton('Single device');
+    await expect(phone.getById('rules-sentence')).toHaveText('2 periods of 10:00, counting up');
+  });
+
+  test('the switches turn off keep-awake and score feedback', async ({ phone }) => {
+    await phone.page.getByRole('switch', { name: 'Keep screen awake' }).tap();
+    await phone.page.getByRole('switch', { name: 'Sound or haptic on score' }).tap();
+    await phone.page.reload();
+    await phone.startMatch('Single device');
+    await phone.playScores([1, 0]);
+    expect(await readOutputs(phone)).toEqual({ sounds: [], haptics: [], isKeptAwake: false });
+  });
+
+  test('Clear all data leaves a fresh install', async ({ phone }) => {
+    await phone.tapButton('Back', 'Single device');
+    await pickPhoto(phone, 'home');
+    await phone.tapButton('Start', 'Menu', 'Back to Home', 'Settings', 'Clear all data');
+    await phone.tapId('confirm');
+    await expect(phone.getText('No matches yet')).toBeVisible();
+    await expect
+      .poll(() => phone.page.evaluate(() => Object.keys(localStorage).join()))
+      .not.toMatch(/match\/|event\/|\.jpg/);
+  });
+});
+
+test('the app follows a French device', async ({ openDevice }) => {
+  const phone = await openDevice('Téléphone', { locale: 'fr-FR' });
+  await phone.tapButton('Un seul appareil', 'Commencer');
+  await expect(phone.getById('period')).toHaveText('Quart-temps 1');
+});
