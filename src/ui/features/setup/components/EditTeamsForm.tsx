@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { Button } from '@ui/shared/components/Button';
 import { SheetBody } from '@ui/shared/components/Sheet';
 import { Typography } from '@ui/shared/components/Typography';
 
+import { createResolver } from '../createResolver';
 import { usePhotoCleanup } from '../hooks/usePhotoCleanup';
 import { TEAM_SLOTS } from '../teamSlots';
 import { TeamEditor } from './TeamEditor';
@@ -24,7 +24,7 @@ export function EditTeamsForm({ match, onSave }: EditTeamsFormProps): ReactEleme
   const { t } = useTranslation();
   const teams = { first: match.home, second: match.away };
   const form = useForm({
-    resolver: standardSchemaResolver(editTeamsSchema),
+    resolver: createResolver(editTeamsSchema),
     defaultValues: { teams },
   });
   const submit = form.handleSubmit(result => onSave(result.teams));

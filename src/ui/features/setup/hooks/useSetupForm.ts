@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
@@ -18,6 +17,8 @@ import { selectSettings } from '@state/settings/settingsSlice';
 import { useAppDispatch, useAppSelector } from '@ui/shared/hooks/store';
 import { resetStack, useAppNavigation } from '@ui/shared/navigation/routes';
 
+import { createResolver } from '../createResolver';
+
 interface SetupForm {
   form: UseFormReturn<SetupFormValues, unknown, SetupFormResult>;
   submit(): void;
@@ -35,7 +36,7 @@ export function useSetupForm(mode: MatchMode): SetupForm {
   const hasStartedRef = useRef(false);
 
   const form = useForm<SetupFormValues, unknown, SetupFormResult>({
-    resolver: standardSchemaResolver(setupFormSchema),
+    resolver: createResolver(setupFormSchema),
     defaultValues: {
       teams: {
         first: {
