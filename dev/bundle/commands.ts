@@ -30,25 +30,34 @@ export function runCodegen(platform: Platform, outputDirectory: string): void {
   ]);
 }
 
-/** Does not minify, like the native release builds, which leave optimization to hermesc. */
-export function runMetro(platform: Platform, bundlePath: string, sourceMapPath: string): void {
+/** Writes `<bundlePath>.map` too. The default `flags` are those of the native release builds. */
+export function runMetro(
+  platform: Platform,
+  bundlePath: string,
+  flags: string[] = ['--minify=false'],
+): void {
   runCommand(process.execPath, [
     REACT_NATIVE_CLI_PATH,
     'bundle',
     '--entry-file=index.js',
     `--platform=${platform}`,
     '--dev=false',
-    '--minify=false',
+    ...flags,
     '--max-workers=2',
     `--bundle-output=${bundlePath}`,
-    `--sourcemap-output=${sourceMapPath}`,
+    `--sourcemap-output=${bundlePath}.map`,
   ]);
 }
 
-export function runHermesc(bundlePath: string, bytecodePath: string): void {
+/** The default `flags` are Android's release flags, which move debug information to a source map. */
+export function runHermesc(
+  bundlePath: string,
+  bytecodePath: string,
+  flags: string[] = ['-output-source-map'],
+): void {
   const hermescPath = HERMESC_PATHS[process.platform];
   if (!hermescPath) {
     throw new Error(`hermes-compiler has no executable for platform "${process.platform}".`);
   }
-  runCommand(hermescPath, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  runCommand(hermescPath, ['-O', '-w', '-emit-binary', ...flags, '-out', bytecodePath, bundlePath]);
 }

@@ -44,7 +44,7 @@ function buildPlatform(platform: Platform): PlatformBuild {
 
   console.log(`\n${platform}: running codegen, Metro and hermesc`);
   runCodegen(platform, `${OUTPUT_DIRECTORY}/codegen/${platform}`);
-  runMetro(platform, bundlePath, sourceMapPath);
+  runMetro(platform, bundlePath);
   runHermesc(bundlePath, bytecodePath);
 
   const sourceMap: { sources: string[] } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
