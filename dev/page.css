@@ -55,3 +55,14 @@ input {
   min-width: 0;
   max-width: 100%;
 }
+
+/* A phone animates a transform without redrawing the view's content. */
+[style*='transform'] {
+  will-change: transform;
+}
+
+/* On a phone a covered screen keeps its layout. Without one, its list would render every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

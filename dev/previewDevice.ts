@@ -84,7 +84,11 @@ export class PreviewDevice {
   }
 
   async longPress(testId: string, durationMs: number = 800): Promise<void> {
-    await this.dispatchTouch('touchStart', await this.findTouchPoint(this.getById(testId)));
+    await this.holdTouch(await this.findTouchPoint(this.getById(testId)), durationMs);
+  }
+
+  async holdTouch(point: Point, durationMs: number): Promise<void> {
+    await this.dispatchTouch('touchStart', point);
     await this.page.waitForTimeout(durationMs);
     await this.dispatchTouch('touchEnd');
   }

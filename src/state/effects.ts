@@ -1,5 +1,5 @@
 import { buffers, eventChannel, type EventChannel } from 'redux-saga';
-import { call, cancel, fork, select, take, type SagaGenerator } from 'typed-redux-saga';
+import { call, cancel, fork, getContext, select, take, type SagaGenerator } from 'typed-redux-saga';
 
 import type { Unsubscribe } from '@domain/ports/subscription';
 
@@ -47,8 +47,11 @@ export function* waitForChange<Value>(
   selector: (state: RootState) => Value,
   previousValue: Value,
 ): SagaGenerator<void> {
-  while ((yield* select(selector)) === previousValue) {
-    yield* take('*');
+  const getState = yield* getContext<() => RootState>('getState');
+  const hasChanged = (): boolean => selector(getState()) !== previousValue;
+  // As a pattern, the check runs on every action without resuming this saga.
+  if (!hasChanged()) {
+    yield* take(hasChanged);
   }
 }
 

@@ -70,6 +70,7 @@ export function createAppStore(context: AppContext): AppStore {
       }).concat(sagaMiddleware),
     devTools: false,
   });
+  sagaMiddleware.setContext({ getState: store.getState });
   const tasks = ROOT_SAGAS.map(saga => sagaMiddleware.run(saga, context));
   return { ...store, stop: () => tasks.forEach(task => task.cancel()) };
 }

@@ -33,14 +33,14 @@ function findLayoutFaults() {
     'button, input, [role=radio], [role=checkbox], [role=switch]',
   )) {
     const { width, height } = element.getBoundingClientRect();
-    if (element.checkVisibility() && Math.min(width, height) < 43.9) {
+    if (element.checkVisibility({ visibilityProperty: true }) && Math.min(width, height) < 43.9) {
       faults.push(`Target of ${width} × ${height}: ${element.ariaLabel}`);
     }
   }
   for (const element of root.querySelectorAll('[dir=auto]')) {
     const { left, right } = element.getBoundingClientRect();
     if (
-      element.checkVisibility() &&
+      element.checkVisibility({ visibilityProperty: true }) &&
       (left < -1 || right > window.innerWidth + 1) &&
       !isInSideScroller(element)
     ) {

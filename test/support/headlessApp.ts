@@ -88,13 +88,13 @@ export class HeadlessApp {
     this.dispatch(pairingRequested({ targetKey: 'target', addresses: [address], passcode }));
   }
 
-  /** Resolves as soon as `predicate` holds. For apps on real time. */
+  /** Resolves to the time at which `predicate` first holds. For apps on real time. */
   waitUntil(predicate) {
     return new Promise(resolve => {
       const checkPredicate = () => {
         if (predicate(this.state)) {
           unsubscribe();
-          resolve();
+          resolve(performance.now());
         }
       };
       const unsubscribe = this.store.subscribe(checkPredicate);

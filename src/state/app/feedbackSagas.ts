@@ -1,7 +1,6 @@
-import { put, select, takeEvery, type SagaGenerator } from 'typed-redux-saga';
+import { fork, put, select, take, takeEvery, type SagaGenerator } from 'typed-redux-saga';
 
 import type { AppContext } from '../context';
-import { waitFor } from '../effects';
 import { pointRejected, sessionUpdated } from '../scoring/scoringSlice';
 import { selectSettings } from '../settings/settingsSlice';
 import { timeUpSignalled } from './appActions';
@@ -18,18 +17,7 @@ export function* signalTimeUpIfRecent(context: AppContext, timeUpAt: number): Sa
 export function* runFeedbackSagas(context: AppContext): SagaGenerator<void> {
   const { sound, haptics } = context.services;
 
-  yield* takeEvery(sessionUpdated, function* ({ payload: { events } }) {
-    const { feedback } = yield* select(selectSettings);
-    const pointEvent = events.find(event => event.type === 'point');
-    if (feedback && pointEvent) {
-      // Lets the state reach the socket before these native calls are queued.
-      yield* waitFor(context, 0);
-      haptics.playPattern('score');
-      if (pointEvent.delta > 0) {
-        sound.playSound('score');
-      }
-    }
-  });
+  yield* fork(playScoreFeedback, context);
 
   yield* takeEvery(pointRejected, function* () {
     const { feedback } = yield* select(selectSettings);
@@ -42,4 +30,20 @@ export function* runFeedbackSagas(context: AppContext): SagaGenerator<void> {
     sound.playSound('horn');
     haptics.playPattern('timeUp');
   });
+}
+
+function* playScoreFeedback({ services }: AppContext): SagaGenerator<void> {
+  while (true) {
+    const { events } = (yield* take(sessionUpdated)).payload;
+    const pointEvent = events.find(event => event.type === 'point');
+    if (pointEvent && (yield* select(selectSettings)).feedback) {
+      // Deferred, so that the state reaches the socket before these native calls are queued.
+      services.time.startTimer(() => {
+        services.haptics.playPattern('score');
+        if (pointEvent.delta > 0) {
+          services.sound.playSound('score');
+        }
+      }, 0);
+    }
+  }
 }

@@ -1,8 +1,9 @@
-import { cancel, fork, put, take, type SagaGenerator } from 'typed-redux-saga';
+import { channel } from 'redux-saga';
+import { put, select, take, takeEvery, type SagaGenerator } from 'typed-redux-saga';
 
 import type { Match } from '@domain/match/match';
 import type { AppContext } from '@state/context';
-import { waitFor, watchSelector } from '@state/effects';
+import { waitForChange } from '@state/effects';
 import { selectActiveMatch } from '@state/scoring/scoringSlice';
 
 import { ackOverdueChanged, stateAcknowledged } from './controllerSlice';
@@ -11,28 +12,28 @@ import { ackOverdueChanged, stateAcknowledged } from './controllerSlice';
 const ACK_TIMEOUT_MS = 300;
 
 /** Tracks whether the display has been behind the controller's latest `rev` for too long. */
-export function* watchAckTimeout(context: AppContext): SagaGenerator<void> {
-  const { time } = context.services;
-  let overdueAt: number | null = null;
-  yield* watchSelector(selectActiveMatch, function* (match) {
-    // A new change does not extend the deadline of an earlier one that is still unacknowledged.
-    overdueAt ??= time.getMonotonicTimeMs() + ACK_TIMEOUT_MS;
-    const timeout = yield* fork(reportOverdueAfter, context, overdueAt - time.getMonotonicTimeMs());
-    yield* waitForAck(match);
-    yield* cancel(timeout);
-    overdueAt = null;
+export function* watchAckTimeout({ services }: AppContext): SagaGenerator<void> {
+  const timeouts = channel<true>();
+  yield* takeEvery(timeouts, () => put(ackOverdueChanged(true)));
+  while (true) {
+    const cancelTimeout = services.time.startTimer(() => timeouts.put(true), ACK_TIMEOUT_MS);
+    let acknowledgedMatch: Match | null;
+    try {
+      acknowledgedMatch = yield* waitForLatestAck();
+    } finally {
+      cancelTimeout();
+    }
     yield* put(ackOverdueChanged(false));
-  });
+    yield* waitForChange(selectActiveMatch, acknowledgedMatch);
+  }
 }
 
-function* reportOverdueAfter(context: AppContext, delayMs: number): SagaGenerator<void> {
-  yield* waitFor(context, Math.max(0, delayMs));
-  yield* put(ackOverdueChanged(true));
-}
-
-function* waitForAck({ id, rev }: Match): SagaGenerator<void> {
-  let ack;
-  do {
-    ack = (yield* take(stateAcknowledged)).payload;
-  } while (ack.matchId !== id || ack.rev !== rev);
+function* waitForLatestAck(): SagaGenerator<Match | null> {
+  while (true) {
+    const { matchId, rev } = (yield* take(stateAcknowledged)).payload;
+    const match = yield* select(selectActiveMatch);
+    if (match === null || (match.id === matchId && match.rev === rev)) {
+      return match;
+    }
+  }
 }

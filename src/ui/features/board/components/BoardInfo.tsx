@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
 });
 
 /** The clock, or the period if there is none, or "Final"; then the scores of finished games. */
-export function BoardHeadline(clockProps: BoardClockProps): ReactElement {
+function BoardHeadlineView(clockProps: BoardClockProps): ReactElement {
   const { t } = useTranslation();
   const { scale } = useBoardMetrics();
   const { match } = clockProps;
@@ -57,7 +57,7 @@ function GameScores({ match }: { match: Match }): ReactElement {
 }
 
 /** The period, unless the headline shows it, and the target score. */
-export function BoardCaption({ match }: { match: Match }): ReactElement {
+function BoardCaptionView({ match }: { match: Match }): ReactElement {
   const { t } = useTranslation();
   const { scale, isLandscape } = useBoardMetrics();
   const size = (isLandscape ? 30 : 19) * scale;
@@ -78,3 +78,17 @@ export function BoardCaption({ match }: { match: Match }): ReactElement {
     </View>
   );
 }
+
+/** Compares by value, because a linked display gets a new match object with every point. */
+function areEqualExceptForPoints(previous: BoardClockProps, next: BoardClockProps): boolean {
+  const serializeMatch = ({ match }: BoardClockProps): string =>
+    JSON.stringify({ ...match, homeScore: 0, awayScore: 0, server: null, rev: 0 });
+  return (
+    previous.clockOffsetMs === next.clockOffsetMs &&
+    previous.onClockPress === next.onClockPress &&
+    serializeMatch(previous) === serializeMatch(next)
+  );
+}
+
+export const BoardHeadline = memo(BoardHeadlineView, areEqualExceptForPoints);
+export const BoardCaption = memo(BoardCaptionView, areEqualExceptForPoints);

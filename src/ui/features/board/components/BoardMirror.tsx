@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   },
 });
 
-/** The controller's compact copy of the board. */
+/** The controller's compact copy of the board. It has no pulse: the pressed button is the feedback. */
 export function BoardMirror({ match, style, onSwapSides }: BoardMirrorProps): ReactElement {
   const [size, handleLayout] = useMeasuredSize();
   const fittedScale = size
@@ -41,7 +41,14 @@ export function BoardMirror({ match, style, onSwapSides }: BoardMirrorProps): Re
   return (
     <View style={[styles.mirror, style]} onLayout={handleLayout}>
       {getSideOrder(match).map((side, index) => (
-        <TeamHalf key={side} match={match} side={side} scale={scale} isMirrored={index > 0} />
+        <TeamHalf
+          key={side}
+          match={match}
+          side={side}
+          scale={scale}
+          isMirrored={index > 0}
+          hasPulse={false}
+        />
       ))}
       <View style={styles.cardLayer}>
         <GameEndCard key={match.id} match={match} scale={1.5 * scale} onSwapSides={onSwapSides} />

@@ -26,6 +26,7 @@ interface ScoreDigitsProps {
   score: number;
   /** The number of digits to leave room for, so that both teams' scores have one size. */
   digitCount: number;
+  hasPulse: boolean;
 }
 
 const styles = StyleSheet.create({
@@ -35,7 +36,7 @@ const styles = StyleSheet.create({
 });
 
 /** Fills its area with the score. Pulses when the score rises, and shakes when a change is refused. */
-function ScoreDigitsView({ side, score, digitCount }: ScoreDigitsProps): ReactElement {
+function ScoreDigitsView({ side, score, digitCount, hasPulse }: ScoreDigitsProps): ReactElement {
   const [area, handleLayout] = useMeasuredSize();
   const rejectionCount = useAppSelector(state => selectRejectionCounts(state)[side]);
   const pulseScale = useSharedValue(1);
@@ -45,7 +46,7 @@ function ScoreDigitsView({ side, score, digitCount }: ScoreDigitsProps): ReactEl
   }));
 
   useOnChange(score, previousScore => {
-    if (score > previousScore) {
+    if (hasPulse && score > previousScore) {
       pulseScale.set(
         withSequence(withTiming(1.06, { duration: 70 }), withTiming(1, { duration: 160 })),
       );

@@ -1,22 +1,16 @@
-import type { TFunction } from 'i18next';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { areFoulsShown, hasReachedFoulLimit } from '@domain/match/fouls';
-import { countGamesWon, getGamesToWin, getPointStake, hasSeveralGames } from '@domain/match/games';
-import { getFouls, getScores, type Match } from '@domain/match/match';
-import type { Side } from '@domain/match/team';
 import { Icon, SPORT_ICONS } from '@ui/shared/components/Icon';
 import { BOARD_COLOURS } from '@ui/shared/theme/palette';
 
+import { getFlagText, type TeamStatus } from '../teamStatus';
 import { BoardText } from './BoardText';
 
 const BADGE_HEIGHT = 36;
 
-interface TeamBadgesProps {
-  match: Match;
-  side: Side;
+interface TeamBadgesProps extends TeamStatus {
   scale: number;
   isMirrored: boolean;
 }
@@ -37,46 +31,16 @@ const styles = StyleSheet.create({
   underlined: { textDecorationLine: 'underline' },
 });
 
-function getFlagText(t: TFunction, match: Match, side: Side): string | null {
-  if (match.winner === side) {
-    return t('result.winner');
-  }
-  const stake = getPointStake(match, side);
-  if (stake === 'gamePoint') {
-    return t(`board.gamePoint.${match.rules.gameName}`);
-  }
-  return stake && t('board.matchPoint');
-}
-
-/** Returns everything that a team's half shows, for screen readers. */
-export function describeTeamHalf(t: TFunction, match: Match, side: Side): string {
-  const { rules } = match;
-  return [
-    match[side].name,
-    t(`sides.${side}`),
-    String(getScores(match)[side]),
-    hasSeveralGames(rules) &&
-      t(`board.gamesWon.${rules.gameName}`, { count: countGamesWon(match)[side] }),
-    match.server === side && t('board.serving'),
-    areFoulsShown(match) && t('board.fouls', { fouls: getFouls(match)[side] }),
-    hasReachedFoulLimit(match, side) && t('board.foulLimitReached'),
-    getFlagText(t, match, side),
-  ]
-    .filter(Boolean)
-    .join(', ');
-}
-
-export function TeamBadges({ match, side, scale, isMirrored }: TeamBadgesProps): ReactElement {
+function TeamBadgesView({ scale, isMirrored, ...status }: TeamBadgesProps): ReactElement {
   const { t } = useTranslation();
-  const gamesWon = countGamesWon(match)[side];
-  const isAtFoulLimit = hasReachedFoulLimit(match, side);
-  const flagText = getFlagText(t, match, side);
+  const { side, gamesWon, fouls, isAtFoulLimit } = status;
+  const flagText = getFlagText(t, status);
   return (
     <View style={{ height: BADGE_HEIGHT * scale }}>
       <View style={[styles.badges, isMirrored && styles.mirroredBadges, { gap: 5 * scale }]}>
-        {hasSeveralGames(match.rules) && (
+        {gamesWon !== null && (
           <Badge scale={scale}>
-            {Array.from({ length: getGamesToWin(match.rules) }, (_, index) => (
+            {Array.from({ length: status.gamesToWin }, (_, index) => (
               <Icon
                 key={index}
                 name={index < gamesWon ? 'circle' : 'circle-outline'}
@@ -86,7 +50,7 @@ export function TeamBadges({ match, side, scale, isMirrored }: TeamBadgesProps):
             ))}
           </Badge>
         )}
-        {areFoulsShown(match) && (
+        {fouls !== null && (
           <Badge testID={`fouls-${side}`} scale={scale} isHighlighted={isAtFoulLimit}>
             <BoardText
               isUppercase
@@ -94,13 +58,13 @@ export function TeamBadges({ match, side, scale, isMirrored }: TeamBadgesProps):
               colour={isAtFoulLimit ? BOARD_COLOURS.onHighlight : BOARD_COLOURS.text}
               style={isAtFoulLimit && styles.underlined}
             >
-              {t('board.fouls', { fouls: getFouls(match)[side] })}
+              {t('board.fouls', { fouls })}
             </BoardText>
           </Badge>
         )}
-        {match.server === side && (
+        {status.isServing && (
           <Badge testID={`serve-${side}`} scale={scale}>
-            <Icon name={SPORT_ICONS[match.sport]} size={26 * scale} colour={BOARD_COLOURS.text} />
+            <Icon name={SPORT_ICONS[status.sport]} size={26 * scale} colour={BOARD_COLOURS.text} />
           </Badge>
         )}
         {flagText !== null && (
@@ -134,3 +98,5 @@ function Badge({ scale, isHighlighted = false, testID, children }: BadgeProps): 
     </View>
   );
 }
+
+export const TeamBadges = memo(TeamBadgesView);

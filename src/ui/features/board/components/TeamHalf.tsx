@@ -7,8 +7,9 @@ import { getScores, type Match } from '@domain/match/match';
 import type { Side } from '@domain/match/team';
 
 import type { Size } from '../hooks/useMeasuredSize';
+import { describeTeamStatus, getTeamStatus } from '../teamStatus';
 import { getDigitCount, ScoreDigits } from './ScoreDigits';
-import { describeTeamHalf, TeamBadges } from './TeamBadges';
+import { TeamBadges } from './TeamBadges';
 import { TeamHeader } from './TeamHeader';
 
 export type HalfRenderer = (side: Side, viewProps: ViewProps) => ReactElement;
@@ -19,6 +20,7 @@ interface TeamHalfProps {
   scale: number;
   /** True for the right-hand half of a side-by-side layout. */
   isMirrored: boolean;
+  hasPulse?: boolean;
   insets?: Partial<EdgeInsets>;
   /** The board's centre panels, which overlap this half's inner corners. */
   topPanel?: Size | null;
@@ -39,6 +41,7 @@ export function TeamHalf({
   side,
   scale,
   isMirrored,
+  hasPulse = true,
   insets = {},
   topPanel = null,
   bottomPanel = null,
@@ -46,6 +49,8 @@ export function TeamHalf({
 }: TeamHalfProps): ReactElement {
   const { t } = useTranslation();
   const { top = 0, right = 0, bottom = 0, left = 0 } = insets;
+  const score = getScores(match)[side];
+  const status = getTeamStatus(match, side);
   const paddingTop = top + 8 * scale;
   const paddingBottom = bottom + 10 * scale;
 
@@ -63,7 +68,12 @@ export function TeamHalf({
     testID: `half-${side}`,
     accessible: true,
     role: 'group',
-    'aria-label': describeTeamHalf(t, match, side),
+    'aria-label': [
+      match[side].name,
+      t(`sides.${side}`),
+      score,
+      ...describeTeamStatus(t, status),
+    ].join(', '),
     'aria-live': 'polite',
     style: [
       styles.half,
@@ -81,9 +91,14 @@ export function TeamHalf({
         <View style={getRowStyle(topPanel, paddingTop)}>
           <TeamHeader {...match[side]} scale={scale} isMirrored={isMirrored} />
         </View>
-        <ScoreDigits side={side} score={getScores(match)[side]} digitCount={getDigitCount(match)} />
+        <ScoreDigits
+          side={side}
+          score={score}
+          hasPulse={hasPulse}
+          digitCount={getDigitCount(match)}
+        />
         <View style={[styles.badgeRow, getRowStyle(bottomPanel, paddingBottom)]}>
-          <TeamBadges match={match} side={side} scale={scale} isMirrored={isMirrored} />
+          <TeamBadges {...status} scale={scale} isMirrored={isMirrored} />
         </View>
       </>
     ),

@@ -1,21 +1,20 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useReducer, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Match } from '@domain/match/match';
 import { getPhotoHash } from '@domain/match/team';
-import { selectDisplay, selectDisplayStatus } from '@state/link/display/displaySlice';
+import { selectDisplay } from '@state/link/display/displaySlice';
 import { Board, BoardText, GameEndCard, useBoardMetrics } from '@ui/features/board';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
-import { LinkStatusIcon } from '@ui/shared/components/LinkStatusIcon';
 import { PhotoResolverContext } from '@ui/shared/components/TeamAvatar';
-import { Touchable } from '@ui/shared/components/Touchable';
 import { useAppSelector } from '@ui/shared/hooks/store';
 import { useHasElapsed } from '@ui/shared/hooks/timing';
 import { RADIUS, SPACING } from '@ui/shared/theme/metrics';
 import { BOARD_COLOURS } from '@ui/shared/theme/palette';
 
-const OPTIONS_HOLD_MS = 2000;
+import { ConnectionDot } from './ConnectionDot';
+
 const TOAST_VISIBLE_MS = 3000;
 
 export interface LinkedDisplayProps {
@@ -24,7 +23,6 @@ export interface LinkedDisplayProps {
 }
 
 const styles = StyleSheet.create({
-  dot: { alignItems: 'center', justifyContent: 'center' },
   toastLayer: {
     position: 'absolute',
     left: SPACING.lg,
@@ -49,8 +47,7 @@ export function LinkedBoard({
 }: LinkedDisplayProps & { match: Match }): ReactElement {
   const { t } = useTranslation();
   const { scale } = useBoardMetrics();
-  const status = useAppSelector(selectDisplayStatus);
-  const [dotTapCount, setDotTapCount] = useState(0);
+  const [dotTapCount, countDotTap] = useReducer((count: number) => count + 1, 0);
   // A stopped clock does not depend on the offset, so new estimates must not redraw it.
   const clockOffsetMs = useAppSelector(state =>
     match.clockRunning ? selectDisplay(state).board.clockOffsetMs : 0,
@@ -63,23 +60,7 @@ export function LinkedBoard({
   );
 
   const connectionDot = (
-    <Touchable
-      role="button"
-      testID="link-status"
-      aria-live="polite"
-      label={`${t(`linkStatus.${status}`)}, ${t('display.controlledBy', { name: controllerName })}`}
-      accessibilityActions={[{ name: 'options', label: t('display.options') }]}
-      delayLongPress={OPTIONS_HOLD_MS}
-      style={styles.dot}
-      onAccessibilityAction={onOpenOptions}
-      onPress={() => setDotTapCount(dotTapCount + 1)}
-      onLongPress={onOpenOptions}
-    >
-      <LinkStatusIcon status={status} size={20 * scale} />
-      {status !== 'connected' && (
-        <BoardText size={13 * scale}>{t(`linkStatus.${status}`)}</BoardText>
-      )}
-    </Touchable>
+    <ConnectionDot controllerName={controllerName} onTap={countDotTap} onHold={onOpenOptions} />
   );
 
   return (

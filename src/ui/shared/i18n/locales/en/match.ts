@@ -39,9 +39,9 @@ export const matchText = {
     draw: 'Draw',
     inProgress: 'In progress',
     final: 'Final',
-    winner: 'Winner',
   },
   board: {
+    winner: 'Winner',
     target: 'To {{target}}',
     fouls: 'Fouls {{fouls}}',
     foulLimitReached: 'Foul limit reached',

@@ -39,9 +39,9 @@ export const matchText = {
     draw: 'Match nul',
     inProgress: 'En cours',
     final: 'Terminé',
-    winner: 'Vainqueur',
   },
   board: {
+    winner: 'Vainqueur',
     target: 'En {{target}}',
     fouls: 'Fautes {{fouls}}',
     foulLimitReached: 'Limite de fautes atteinte',
