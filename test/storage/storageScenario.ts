@@ -6,8 +6,10 @@ import { Simulation } from '../support/simulation';
 import { createPhotoBase64 } from '../support/testServices';
 
 /** Starts the app on a copy of `disk`, which holds the store's entries and the files. */
-export async function startAppOnDisk(disk = { entries: [], files: [] }) {
-  const simulation = new Simulation();
+export async function startAppOnDisk(
+  disk = { entries: [], files: [] },
+  simulation = new Simulation(),
+) {
   const entries = new Map(disk.entries);
   const files = new Map(disk.files);
   const fileStore = createMemoryKeyValueStore(files);

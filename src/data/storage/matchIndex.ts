@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { matchSchema, type Match } from '@domain/match/match';
+import type { Match } from '@domain/match/match';
+import { sportKeySchema } from '@domain/match/rules';
 
 import { getIndexPageKey, STORAGE_KEYS } from './keys';
 import type { RecordStore } from './recordStore';
@@ -8,7 +9,8 @@ import type { RecordStore } from './recordStore';
 const PAGE_SIZE = 100;
 const MAX_PAGE_NUMBER = 100_000;
 
-const entrySchema = matchSchema.pick({ id: true, sport: true, createdAt: true });
+// History reads every entry, so their formats are left for the match record's schema to check.
+const entrySchema = z.object({ id: z.string(), sport: sportKeySchema, createdAt: z.string() });
 const pageSchema = z.array(entrySchema);
 const pageNumberSchema = z.number().int().min(0).max(MAX_PAGE_NUMBER);
 
