@@ -2,7 +2,7 @@ import type { Browser, BrowserContextOptions, CDPSession, Locator, Page } from '
 
 import type { SportKey } from '@domain/match/rules';
 import type { Side } from '@domain/match/team';
-import { GAME_END_LOCKOUT_MS } from '@domain/match/transitions/points';
+import { GAME_END_LOCKOUT_MS } from '@domain/match/transitions/endings';
 
 export const SAMPLE_PASSCODE = '482913';
 export const PHONE_PORTRAIT = { width: 390, height: 844 };

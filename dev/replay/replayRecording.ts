@@ -31,13 +31,13 @@ function listDifferences(expected: object, actual: Record<string, unknown>): str
 function replayRallies({ sport, bestOf, rallies, servers, expected }: RallyRecording): string[] {
   const player = new MatchPlayer(createSampleSetup(sport, bestOf ? { periods: bestOf } : {}));
   for (const [index, winner] of [...rallies].entries()) {
-    const { state, rules, period, server } = player.match;
+    const { state, server } = player.match;
     if (state === 'finished') {
       return [`the match ended after ${index} of ${rallies.length} rallies`];
     }
     if (servers) {
       const side = decodeSide(servers[index]);
-      const isToss = index === 0 || (server === null && isDecidingGame(rules, period));
+      const isToss = index === 0 || (server === null && isDecidingGame(player.match));
       if (isToss) {
         player.applyAction({ type: 'setServer', side });
       } else if (server !== side) {

@@ -2,7 +2,7 @@ import type { MatchAction } from './action';
 import { getReadingMs } from './clock';
 import { createTeam } from './createSession';
 import type { Match } from './match';
-import { chooseServer, deriveServer, hasServe } from './serve';
+import { chooseServer, deriveServer, hasServe, listValidServeChoices } from './serve';
 import { undoActionSchema, type MatchSession, type SessionUpdate } from './session';
 import {
   checkClock,
@@ -34,7 +34,10 @@ export function applyMatchAction(
   if (session.match.state === 'finished' && !ACTIONS_AFTER_FINISH.includes(action.type)) {
     return null;
   }
-  let update = runTransition({ session, events: [] }, action, nowMs);
+  // Undoing a -1 brings its rally back, and with it any choice made after that rally.
+  const serveChoices =
+    action.type === 'undo' ? session.serveChoices : listValidServeChoices(session);
+  let update = runTransition({ session: { ...session, serveChoices }, events: [] }, action, nowMs);
   if (!update) {
     return null;
   }

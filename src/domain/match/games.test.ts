@@ -141,3 +141,17 @@ it.each([
   const { events } = applyActions(playScores(startMatch('badminton'), score), 'endPeriod');
   expect(events.at(-1)).toMatchObject({ type: 'period', team: expectedWinner });
 });
+
+it('ends only one game on a double tap of End game', () => {
+  const player = playScores(startMatch('badminton'), [21, 0], [0, 5]);
+  expect(applyActions(player, 'endPeriod', 'endPeriod').match).toMatchObject({
+    period: 3,
+    state: 'live',
+  });
+});
+
+it('plays the last set to the full target unless the sets are level', () => {
+  expect(playScores(startMatch('volleyball', { periods: 2 }), [25, 0], [0, 15]).match.state).toBe(
+    'live',
+  );
+});

@@ -11,22 +11,25 @@ export function hasSeveralGames(rules: Rules): boolean {
   return hasGames(rules) && rules.periods > 1;
 }
 
-export function isDecidingGame(rules: Rules, period: number): boolean {
-  return hasSeveralGames(rules) && period === rules.periods;
+/** True in the last of several games, if the earlier ones left the teams level. */
+export function isDecidingGame({ rules, period, games }: Match): boolean {
+  const earlierGamesWon = countGamesWon({ games: games.slice(0, period - 1) });
+  return hasSeveralGames(rules) && period === rules.periods && getLeader(earlierGamesWon) === null;
 }
 
 export function getGamesToWin(rules: Rules): number {
   return Math.floor(rules.periods / 2) + 1;
 }
 
-export function getCurrentTarget({ rules, period }: Match): number | null {
-  if (rules.targetScore === null || !isDecidingGame(rules, period)) {
+export function getCurrentTarget(match: Match): number | null {
+  const { rules } = match;
+  if (rules.targetScore === null || !isDecidingGame(match)) {
     return rules.targetScore;
   }
   return Math.min(rules.targetScore, rules.decidingTarget ?? rules.targetScore);
 }
 
-export function countGamesWon(match: Match): SideCounts {
+export function countGamesWon(match: Pick<Match, 'games'>): SideCounts {
   const countFor = (side: Side): number =>
     match.games.filter(game => getLeader(game) === side).length;
   return { home: countFor('home'), away: countFor('away') };

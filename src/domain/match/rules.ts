@@ -57,7 +57,7 @@ export const rulesSchema = z.object({
   winBy: createIntegerSchema(RULE_RANGES.winBy),
   /** Reaching the cap wins the game whatever the margin. */
   scoreCap: createIntegerSchema(RULE_RANGES.targetScore).nullable(),
-  /** Replaces `targetScore` in the last of several games. */
+  /** Replaces `targetScore` in the deciding game. */
   decidingTarget: createIntegerSchema(RULE_RANGES.targetScore).nullable(),
   gameName: z.enum(['game', 'set']),
   serveRule: serveRuleSchema,

@@ -72,3 +72,14 @@ it('stays with the last rally winner when an older point is removed', () => {
   player.addPoints('home', -1);
   expect(player.match.server).toBe('away');
 });
+
+it.each([
+  ['in the same game', [2, 1], 'A'],
+  ['in the next game', [22, 20], 'AAA'],
+])('ignores a choice %s once the point before it is undone', (_name, score, rallies) => {
+  const player = playScores(startMatch('badminton'), score);
+  player.applyAction({ type: 'setServer', side: 'home' });
+  player.applyAction({ type: 'undo' });
+  player.playRallies(rallies);
+  expect(player.match.server).toBe('away');
+});

@@ -29,6 +29,22 @@ export function chooseServer(session: MatchSession, side: Side): ServeChoice[] {
   return [...firstServers, { period, rallyCount, side }];
 }
 
+/** Drops choices that were made after rallies since removed, before other rallies replace those. */
+export function listValidServeChoices({
+  match,
+  rallyWinners,
+  serveChoices,
+}: MatchSession): ServeChoice[] {
+  // A fixed rotation does not depend on who won the rallies.
+  if (match.rules.serveRule === 'everyTwoPoints') {
+    return serveChoices;
+  }
+  return serveChoices.filter(
+    ({ period, rallyCount }) =>
+      period < match.period || (period === match.period && rallyCount <= rallyWinners.length),
+  );
+}
+
 /** Derives the next server, so that undo and -1 need no rule of their own. Null if unknown. */
 export function deriveServer(session: MatchSession): Side | null {
   const { match, rallyWinners, serveChoices } = session;
@@ -58,7 +74,7 @@ function deriveAlternatingFirstServer({ match, serveChoices }: MatchSession): Si
   const firstServer = serveChoices.findLast(
     choice => choice.rallyCount === 0 && choice.period < match.period,
   );
-  if (!firstServer || isDecidingGame(match.rules, match.period)) {
+  if (!firstServer || isDecidingGame(match)) {
     return null;
   }
   return alternateSide(firstServer.side, match.period - firstServer.period);

@@ -10,11 +10,14 @@ const MAX_NAME_CODE_UNITS = MAX_NAME_LENGTH * 16;
 
 // Zero-width spaces, soft hyphens and direction marks arrive with pasted text; a lone surrogate
 // cannot be encoded. Joiners are kept because emoji and several scripts need them.
-const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]|\p{Cs}/gu;
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+const LONE_SURROGATE = /^[\uD800-\uDFFF]$/;
 
 /** Returns `text` in NFC, trimmed, on one line and with single spaces. */
 export function normalizeName(text: string): string {
-  return text
+  return [...text]
+    .filter(character => !LONE_SURROGATE.test(character))
+    .join('')
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()

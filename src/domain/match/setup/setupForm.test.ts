@@ -31,6 +31,7 @@ describe('names', () => {
   it.each([
     ['  Red \t Star\n', 'Red Star'],
     ['\u200BZoe\u0308\u00A0', 'Zoë'],
+    ['Cut\uDFC0', 'Cut'],
     ['Cut \uD83C', 'Cut'],
     ['👨‍👩‍👧‍👦'.repeat(24), '👨‍👩‍👧‍👦'.repeat(24)],
   ])('accepts %j', (text, expectedName) => {

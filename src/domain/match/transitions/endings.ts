@@ -4,9 +4,16 @@ import { countGamesWon, getGamesToWin } from '../games';
 import { getScores } from '../match';
 import { getMatchLeader } from '../outcome';
 import { getPeriodEnding } from '../periods';
-import type { SessionUpdate } from '../session';
+import type { MatchSession, SessionUpdate } from '../session';
 import { getLeader } from '../team';
 import { appendEvent, patchMatch, patchSession } from './transition';
+
+/** Scoring is ignored for this long after a game ends, so a double tap cannot affect the next. */
+export const GAME_END_LOCKOUT_MS = 400;
+
+export function hasGameJustEnded({ gameEndedAt }: MatchSession, nowMs: number): boolean {
+  return gameEndedAt !== null && Math.abs(nowMs - gameEndedAt) < GAME_END_LOCKOUT_MS;
+}
 
 export function endMatch(update: SessionUpdate, nowMs: number): SessionUpdate {
   const { match } = update.session;
@@ -41,7 +48,7 @@ export function endGame(update: SessionUpdate, nowMs: number): SessionUpdate {
 export function endPeriod(update: SessionUpdate, nowMs: number): SessionUpdate | null {
   switch (getPeriodEnding(update.session.match)) {
     case 'endGame':
-      return endGame(update, nowMs);
+      return hasGameJustEnded(update.session, nowMs) ? null : endGame(update, nowMs);
     case 'nextPeriod':
     case 'overtimeOrDraw':
       return startNextPeriod(appendEvent(update, { type: 'period' }, nowMs));

@@ -3,11 +3,8 @@ import { getFouls, getScores, MAX_FOULS, MAX_SCORE, type Match } from '../match'
 import { hasServe, recordRally } from '../serve';
 import type { SessionUpdate } from '../session';
 import type { Side } from '../team';
-import { endGame } from './endings';
+import { endGame, hasGameJustEnded } from './endings';
 import { appendEvent, patchMatch, patchSession } from './transition';
-
-/** Scoring is ignored for this long after a game ends, so a double tap cannot open the next. */
-export const GAME_END_LOCKOUT_MS = 400;
 
 /** Returns the part of `delta` that keeps the score within its range. */
 export function clampPointDelta(match: Match, side: Side, delta: number): number {
@@ -21,11 +18,10 @@ export function addPoints(
   requestedDelta: number,
   nowMs: number,
 ): SessionUpdate | null {
-  const { match, gameEndedAt, rallyWinners } = update.session;
-  const isLockedOut = gameEndedAt !== null && Math.abs(nowMs - gameEndedAt) < GAME_END_LOCKOUT_MS;
+  const { match, rallyWinners } = update.session;
   const isAllowedStep = requestedDelta === -1 || match.rules.pointSteps.includes(requestedDelta);
   const delta = clampPointDelta(match, side, requestedDelta);
-  if (isLockedOut || !isAllowedStep || delta === 0) {
+  if (hasGameJustEnded(update.session, nowMs) || !isAllowedStep || delta === 0) {
     return null;
   }
 

@@ -93,6 +93,12 @@ it.each([
     '0.0',
     false,
   ],
+  [
+    'stops a running clock that returns to 0',
+    ['startClock', 600_000, 'endPeriod', 'startClock', 10_000],
+    '0.0',
+    false,
+  ],
   ['does not treat time-up as an action', [BASKET, 'startClock', 600_000], '0.0', false],
 ])('%s', (_name, steps, expectedText, expectedRunning) => {
   const player = playSteps(...steps, 'undo');

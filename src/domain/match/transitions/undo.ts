@@ -1,4 +1,4 @@
-import { getElapsedMs, setElapsedMs } from '../clock';
+import { getElapsedMs, getMaxElapsedMs, setElapsedMs, stopClock } from '../clock';
 import type { Match } from '../match';
 import type { MatchSession, SessionUpdate, UndoStep } from '../session';
 import { appendEvent, patchSession } from './transition';
@@ -99,9 +99,11 @@ function restoreClock(match: Match, step: UndoStep, elapsedMs: number, nowMs: nu
   }
   // The clock may have been started or paused since, so only the time that it ran is added.
   const ranSinceStepMs = Math.max(0, elapsedMs - step.clock.elapsedAfterMs);
-  return setElapsedMs(
+  const restoredMatch = setElapsedMs(
     { ...match, timeUpAt: earlierMatch.timeUpAt },
     getElapsedMs(earlierMatch, step.at) + ranSinceStepMs,
     nowMs,
   );
+  const hasRunOut = restoredMatch.clockMs === getMaxElapsedMs(restoredMatch);
+  return hasRunOut ? stopClock(restoredMatch, nowMs) : restoredMatch;
 }

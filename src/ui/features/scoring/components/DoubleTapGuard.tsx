@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { GAME_END_LOCKOUT_MS } from '@domain/match/transitions/points';
+import { GAME_END_LOCKOUT_MS } from '@domain/match/transitions/endings';
 import { useHasElapsed } from '@ui/shared/hooks/timing';
 
 /** Covers buttons that have just appeared, so the second half of a double tap cannot press them. */
