@@ -1,4 +1,5 @@
 import { DEFAULT_PORT } from '@domain/link/protocol';
+import { addressTyped } from '@state/link/controller/controllerSlice';
 
 import { BOTH_CONNECTED, createPairedDevices } from '../support/simulation';
 
@@ -159,4 +160,14 @@ it('does not offer Pair again when another display answers at the last address',
   ];
   await advance(10_000);
   expect(controller.state.controller).toMatchObject({ status: 'reconnecting', rejection: null });
+});
+
+it('resumes at a typed address when the display moves and multicast is blocked', async () => {
+  const { network, controller, display, advance, getStatuses } = await createPairedDevices();
+  network.blocksMulticast = true;
+  await display.restartAfter(0, () => (display.host.address = network.allocateAddress()));
+  await advance(40_000);
+  controller.dispatch(addressTyped(display.address));
+  await advance(4100);
+  expect(getStatuses()).toEqual(BOTH_CONNECTED);
 });

@@ -54,6 +54,13 @@ describe('matches', () => {
     expect(display.state.display).toMatchObject({ status: 'connected', board: { match: null } });
   });
 
+  it('keeps a single-device match off the display', async () => {
+    const { controller, display, advance } = await createPairedDevices();
+    controller.startMatch('football', { mode: 'single' });
+    await advance(100);
+    expect(display.shownMatch).toBeNull();
+  });
+
   it('saves a point before sending it', async () => {
     const { controller, network } = await createPairedDevices();
     const savedScores = [];

@@ -66,7 +66,9 @@ export class HeadlessApp {
   }
 
   startMatch(sport = 'basketball', setupOverrides = {}) {
-    this.dispatch(matchStartRequested({ ...createSampleSetup(sport), ...setupOverrides }));
+    this.dispatch(
+      matchStartRequested({ ...createSampleSetup(sport), mode: 'paired', ...setupOverrides }),
+    );
   }
 
   applyAction(action) {

@@ -131,7 +131,7 @@ export class Simulation {
 
   addController(sport = 'basketball', name = 'Referee phone') {
     const controller = this.addDevice(name);
-    controller.startMatch(sport, { mode: 'paired' });
+    controller.startMatch(sport);
     controller.openScreen('Controller');
     return controller;
   }

@@ -32,3 +32,11 @@ it('does not add drift up to a jump', () => {
     expect(clock.acceptJump()).toBe(0);
   }
 });
+
+it('detects a backward jump in the background, which sleep cannot cause', () => {
+  const { readings, clock } = createClock();
+  clock.setForeground(false);
+  readings.wallMs -= 60_000;
+  clock.setForeground(true);
+  expect(clock.acceptJump()).toBe(-60_000);
+});

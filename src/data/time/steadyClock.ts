@@ -11,30 +11,32 @@ export interface SteadyClock {
   getNowMs(): number;
   /** Adopts the device's time. Returns the size of the jump in milliseconds, or 0. */
   acceptJump(): number;
-  /** The monotonic clock stops during sleep, so jumps are only detectable in the foreground. */
+  /** The monotonic clock stops during sleep, so in the background a forward jump is elapsed time. */
   setForeground(isForeground: boolean): void;
 }
 
 export function createSteadyClock(time: TimeSource): SteadyClock {
   const measureOffsetMs = (): number => time.getWallTimeMs() - time.getMonotonicTimeMs();
-  let acceptedOffsetMs: number | null = measureOffsetMs();
+  let acceptedOffsetMs = measureOffsetMs();
+  let isInForeground = true;
 
   function measureJumpMs(): number {
-    const jumpMs = acceptedOffsetMs === null ? 0 : measureOffsetMs() - acceptedOffsetMs;
-    return Math.abs(jumpMs) < JUMP_THRESHOLD_MS ? 0 : Math.round(jumpMs);
+    const jumpMs = Math.round(measureOffsetMs() - acceptedOffsetMs);
+    const maybeSleep = !isInForeground && jumpMs > 0;
+    return maybeSleep || Math.abs(jumpMs) < JUMP_THRESHOLD_MS ? 0 : jumpMs;
   }
 
   return {
     getNowMs: () => time.getWallTimeMs() - measureJumpMs(),
     acceptJump() {
       const jumpMs = measureJumpMs();
-      if (acceptedOffsetMs !== null) {
-        acceptedOffsetMs = measureOffsetMs();
-      }
+      acceptedOffsetMs = measureOffsetMs();
       return jumpMs;
     },
     setForeground(isForeground) {
-      acceptedOffsetMs = isForeground ? measureOffsetMs() : null;
+      // Accepts any sleep, and leaves a real jump pending.
+      acceptedOffsetMs = measureOffsetMs() - measureJumpMs();
+      isInForeground = isForeground;
     },
   };
 }

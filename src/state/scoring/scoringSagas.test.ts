@@ -104,3 +104,19 @@ it.each([
   release(app);
   expect(outputs.isKeptAwake).toBe(false);
 });
+
+it('sounds no horn for its own match while it is a display', async () => {
+  const { app, advance } = startBoard();
+  app.applyAction({ type: 'startClock' });
+  app.openScreen('Display');
+  await advance(600_000);
+  expect([app.match.state, app.hornCount]).toEqual(['paused', 0]);
+});
+
+it('keeps the clock running if the time was set back while the app was closed', async () => {
+  const { app, advance } = startBoard();
+  app.applyAction({ type: 'startClock' });
+  await app.restartAfter(0, () => app.shiftWallClock(-3_600_000));
+  await advance(10_000);
+  expect(app.readClockMs()).toBe(590_000);
+});

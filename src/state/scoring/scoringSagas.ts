@@ -10,6 +10,7 @@ import type { MatchSession } from '@domain/match/session';
 import { clampPointDelta } from '@domain/match/transitions/points';
 
 import { wallClockJumped } from '../app/appActions';
+import { selectLiveScreen } from '../app/appSlice';
 import { signalTimeUpIfRecent } from '../app/feedbackSagas';
 import type { AppContext } from '../context';
 import { waitUntil, watchSelector } from '../effects';
@@ -34,6 +35,7 @@ export function* runScoringSagas(context: AppContext): SagaGenerator<void> {
     wallClockJumped.type,
   ]);
   yield* restoreActiveMatch(context);
+  yield* restartFutureClock(context);
   yield* fork(watchTimeUp, context);
 
   while (true) {
@@ -61,7 +63,12 @@ function* commitAction(context: AppContext, action: MatchAction): SagaGenerator<
   yield* put(sessionUpdated(update));
 
   const { timeUpAt } = update.session.match;
-  if (action.type === 'checkClock' && timeUpAt !== null) {
+  // A display shows another device's match, so its own must not sound the horn.
+  if (
+    action.type === 'checkClock' &&
+    timeUpAt !== null &&
+    (yield* select(selectLiveScreen)) !== 'Display'
+  ) {
     yield* signalTimeUpIfRecent(context, timeUpAt);
   }
 }
@@ -84,6 +91,15 @@ function* restoreActiveMatch({ storage }: AppContext): SagaGenerator<void> {
     yield* put(sessionUpdated({ session, events: [] }));
   } else if (matchId !== null) {
     storage.activeMatchId.write(null);
+  }
+}
+
+/** If the time was set back while the app was closed, the clock would stand still that long. */
+function* restartFutureClock(context: AppContext): SagaGenerator<void> {
+  const nowMs = context.clock.getNowMs();
+  const startedAt = (yield* select(selectActiveMatch))?.clockStartedAt ?? nowMs;
+  if (startedAt > nowMs) {
+    yield* commitAction(context, { type: 'shiftWallClock', deltaMs: nowMs - startedAt });
   }
 }
 

@@ -49,6 +49,12 @@ export function selectActiveMatch(state: { scoring: ScoringState }): Match | nul
   return state.scoring.session?.match ?? null;
 }
 
+/** The match for a paired display. A single-device match stays on this device. */
+export function selectLinkedMatch(state: { scoring: ScoringState }): Match | null {
+  const match = selectActiveMatch(state);
+  return match?.mode === 'paired' ? match : null;
+}
+
 export function selectUnfinishedMatch(state: { scoring: ScoringState }): Match | null {
   const match = selectActiveMatch(state);
   return match?.state === 'finished' ? null : match;

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { LiveScreen } from '@domain/app/screen';
 import { liveScreenChanged, selectLiveScreen } from '@state/app/appSlice';
-import { selectIsControllerPaired } from '@state/link/controller/controllerSlice';
 import { selectUnfinishedMatch } from '@state/scoring/scoringSlice';
 import type { RootState } from '@state/store';
 import { Button } from '@ui/shared/components/Button';
@@ -35,9 +34,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
 
 function selectMatchScreen(state: RootState): LiveScreen | null {
   const match = selectUnfinishedMatch(state);
-  return (
-    selectLiveScreen(state) ?? (match && getScoringScreen(match, selectIsControllerPaired(state)))
-  );
+  return selectLiveScreen(state) ?? (match && getScoringScreen(match));
 }
 
 function ErrorScreen({ onRetry }: { onRetry(): void }): ReactElement {

@@ -4,7 +4,7 @@ import { put, select, take, takeEvery, type SagaGenerator } from 'typed-redux-sa
 import type { Match } from '@domain/match/match';
 import type { AppContext } from '@state/context';
 import { waitForChange } from '@state/effects';
-import { selectActiveMatch } from '@state/scoring/scoringSlice';
+import { selectLinkedMatch } from '@state/scoring/scoringSlice';
 
 import { ackOverdueChanged, stateAcknowledged } from './controllerSlice';
 
@@ -24,14 +24,14 @@ export function* watchAckTimeout({ services }: AppContext): SagaGenerator<void> 
       cancelTimeout();
     }
     yield* put(ackOverdueChanged(false));
-    yield* waitForChange(selectActiveMatch, acknowledgedMatch);
+    yield* waitForChange(selectLinkedMatch, acknowledgedMatch);
   }
 }
 
 function* waitForLatestAck(): SagaGenerator<Match | null> {
   while (true) {
     const { matchId, rev } = (yield* take(stateAcknowledged)).payload;
-    const match = yield* select(selectActiveMatch);
+    const match = yield* select(selectLinkedMatch);
     if (match === null || (match.id === matchId && match.rev === rev)) {
       return match;
     }

@@ -26,6 +26,8 @@ export type Rejection = 'unknown' | 'version' | 'bye';
 export interface ControllerState {
   status: LinkStatus;
   pairing: ControllerPairing | null;
+  /** Redialled too, for a display that has moved on a network without discovery. */
+  typedAddress: SocketAddress | null;
   isAckOverdue: boolean;
   rejection: Rejection | null;
   isPairing: boolean;
@@ -35,6 +37,7 @@ export interface ControllerState {
 const initialState: ControllerState = {
   status: 'waiting',
   pairing: null,
+  typedAddress: null,
   isAckOverdue: false,
   rejection: null,
   isPairing: false,
@@ -61,10 +64,14 @@ const controllerSlice = createSlice({
       state.pairing = action.payload;
       state.status = getNextLinkStatus(state.status, 'pairingRestored');
     },
+    addressTyped(state, action: PayloadAction<SocketAddress | null>) {
+      state.typedAddress = action.payload;
+    },
     displayAuthenticated(state, action: PayloadAction<ControllerPairing>) {
       state.pairing = action.payload;
       state.status = getNextLinkStatus(state.status, 'authenticated');
       state.rejection = null;
+      state.typedAddress = null;
     },
     controllerLinkEventOccurred(state, action: PayloadAction<LinkEvent>) {
       state.status = getNextLinkStatus(state.status, action.payload);
@@ -100,6 +107,7 @@ export const {
   pairingRequested,
   pairingEnded,
   pairingRestored,
+  addressTyped,
   displayAuthenticated,
   controllerLinkEventOccurred,
   ackOverdueChanged,

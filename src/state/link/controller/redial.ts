@@ -9,7 +9,7 @@ import { waitFor, waitForChange } from '@state/effects';
 import type { RootState } from '@state/store';
 
 import { selectDiscoveredDisplays, selectNetworkGeneration } from '../network/networkSlice';
-import { resumeRefused } from './controllerSlice';
+import { resumeRefused, selectController } from './controllerSlice';
 import { dialDisplay, type AuthenticatedDisplay } from './dialDisplay';
 
 /** Dials at once and then every 2 s, start to start, until the pairing has been resumed. */
@@ -32,14 +32,15 @@ export function* redialUntilResumed(
   }
 }
 
-function selectAdvertisedAddresses(state: RootState, pairing: ControllerPairing): SocketAddress[] {
+function selectCandidateAddresses(state: RootState, pairing: ControllerPairing): SocketAddress[] {
   const display = selectDiscoveredDisplays(state).find(({ id }) => id === pairing.displayId);
-  return display?.addresses ?? [];
+  const { typedAddress } = selectController(state);
+  return [typedAddress, ...(display?.addresses ?? [])].filter(address => address !== null);
 }
 
 /** Changes when the app or the network returns, or when the display reappears or moves. */
 function selectReachabilityKey(state: RootState, pairing: ControllerPairing): string {
-  const addresses = selectAdvertisedAddresses(state, pairing).map(formatAddress);
+  const addresses = selectCandidateAddresses(state, pairing).map(formatAddress);
   return [selectNetworkGeneration(state), ...addresses].join(' ');
 }
 
@@ -47,7 +48,7 @@ function* dialKnownAddresses(
   context: AppContext,
   pairing: ControllerPairing,
 ): SagaGenerator<AuthenticatedDisplay | null> {
-  const otherAddresses = (yield* select(selectAdvertisedAddresses, pairing)).filter(
+  const otherAddresses = (yield* select(selectCandidateAddresses, pairing)).filter(
     address => formatAddress(address) !== formatAddress(pairing.lastAddress),
   );
   for (const address of [pairing.lastAddress, ...otherAddresses]) {

@@ -24,7 +24,7 @@ import { getPhotoHash } from '@domain/match/team';
 import { appActivated, wallClockJumped } from '@state/app/appActions';
 import type { AppContext } from '@state/context';
 import { waitFor, waitForChange } from '@state/effects';
-import { matchActionRequested, selectActiveMatch } from '@state/scoring/scoringSlice';
+import { matchActionRequested, selectLinkedMatch } from '@state/scoring/scoringSlice';
 
 import type { SealedConnection } from '../connection';
 import { stateAcknowledged } from './controllerSlice';
@@ -94,14 +94,14 @@ function sendCounted(session: SyncSession, message: StateMessage | PhotoMessage)
 
 function* sendStates(session: SyncSession): SagaGenerator<void> {
   while (true) {
-    const match = yield* select(selectActiveMatch);
+    const match = yield* select(selectLinkedMatch);
     sendCounted(session, {
       type: 'state',
       match,
       rev: match?.rev ?? 0,
       ...takeTimeFields(session),
     });
-    yield* waitForChange(selectActiveMatch, match);
+    yield* waitForChange(selectLinkedMatch, match);
   }
 }
 
@@ -129,7 +129,7 @@ function* sendPhotos(session: SyncSession): SagaGenerator<void> {
 
 /** Waits for each part's `ack`, so that a point never queues behind more than one part. */
 function* sendPhoto(session: SyncSession, hash: string): SagaGenerator<void> {
-  const match = yield* select(selectActiveMatch);
+  const match = yield* select(selectLinkedMatch);
   const photoUri = match && listPhotoUris(match).find(uri => getPhotoHash(uri) === hash);
   const { photos } = session.context.storage;
   const bytes = photoUri ? yield* call(() => photos.readPhoto(photoUri)) : null;
@@ -161,7 +161,7 @@ function* receiveAck(session: SyncSession, ack: AckMessage): SagaGenerator<void>
   yield* put(stateAcknowledged(ack));
 
   // After a failed save and a restart, the display can hold a higher `rev` than the controller.
-  const match = yield* select(selectActiveMatch);
+  const match = yield* select(selectLinkedMatch);
   if (match?.id === matchId && rev > match.rev) {
     yield* put(matchActionRequested({ type: 'raiseRev', aboveRev: rev }));
   }

@@ -28,7 +28,10 @@ export function AddressField({ form }: { form: PairForm }): ReactElement {
         value={form.addressText ?? ''}
         hasError={hasError}
         onChangeText={form.setAddressText}
-        onBlur={() => setHasBlurred(true)}
+        onBlur={() => {
+          setHasBlurred(true);
+          form.commitAddress();
+        }}
       />
       <ErrorText message={hasError ? t('pair.addressError') : null} />
     </>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Match } from '@domain/match/match';
 import { getPhotoHash } from '@domain/match/team';
+import { selectDisplayAddress } from '@state/link/display/displayAddress';
 import { selectDisplay } from '@state/link/display/displaySlice';
 import { Board, BoardText, GameEndCard, useBoardMetrics } from '@ui/features/board';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
@@ -47,6 +48,7 @@ export function LinkedBoard({
 }: LinkedDisplayProps & { match: Match }): ReactElement {
   const { t } = useTranslation();
   const { scale } = useBoardMetrics();
+  const address = useAppSelector(selectDisplayAddress);
   const [dotTapCount, countDotTap] = useReducer((count: number) => count + 1, 0);
   // A stopped clock does not depend on the offset, so new estimates must not redraw it.
   const clockOffsetMs = useAppSelector(state =>
@@ -73,7 +75,7 @@ export function LinkedBoard({
         message={
           dotTapCount === 0
             ? t('display.controlledBy', { name: controllerName })
-            : t('display.holdHint')
+            : [t('display.holdHint'), address].filter(Boolean).join('\n')
         }
       />
     </PhotoResolverContext>

@@ -64,7 +64,6 @@ export function PasscodeInput({
         ))}
       </View>
       <TextInput
-        caretHidden
         disableFullscreenUI
         testID="passcode-input"
         aria-label={t('pair.passcode')}

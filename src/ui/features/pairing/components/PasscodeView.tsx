@@ -12,13 +12,12 @@ import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { Screen } from '@ui/shared/components/Screen';
 import { Typography } from '@ui/shared/components/Typography';
 import { useAppDispatch, useAppSelector } from '@ui/shared/hooks/store';
+import { useIsWindowShort } from '@ui/shared/hooks/windowSpace';
 import { MAX_CONTENT_WIDTH, SPACING } from '@ui/shared/theme/metrics';
 
 import { LockNotice, NetworkNotice } from './NetworkNotices';
 import { StatusPill } from './StatusPill';
 
-/** Below this height the instructions sit beside the passcode instead of above it. */
-const MIN_HEIGHT_FOR_STACKING = 480;
 /** The passcode's font size as a fraction of its card's width. */
 const PASSCODE_SIZE_RATIO = 0.27;
 
@@ -35,8 +34,8 @@ export function PasscodeView({ onBack }: { onBack(): void }): ReactElement {
   const { passcode, status, lock } = useAppSelector(selectDisplay);
   const deviceName = useAppSelector(selectLinkName);
   const address = useAppSelector(selectDisplayAddress);
-  const { width, height } = useWindowDimensions();
-  const isSideBySide = height < MIN_HEIGHT_FOR_STACKING;
+  const { width } = useWindowDimensions();
+  const isSideBySide = useIsWindowShort();
   const cardWidth = (Math.min(width, MAX_CONTENT_WIDTH) - 2 * SPACING.lg) / (isSideBySide ? 2 : 1);
   const groupStyle = [styles.group, isSideBySide && layoutStyles.fill];
 

@@ -5,6 +5,7 @@ import { normalizePasscode, PASSCODE_LENGTH } from '@domain/link/passcode';
 import type { DiscoveredDisplay } from '@domain/ports/linkTransport';
 import type { SocketAddress } from '@domain/ports/sockets';
 import {
+  addressTyped,
   pairingRequested,
   selectController,
   type PairingFailure,
@@ -32,6 +33,8 @@ export interface PairForm {
   isPairing: boolean;
   selectDisplay(display: DiscoveredDisplay): void;
   setAddressText(text: string): void;
+  /** Lets an existing pairing resume at the typed address. */
+  commitAddress(): void;
   setPasscodeText(text: string): void;
   submitAgain(): void;
 }
@@ -86,6 +89,7 @@ export function usePairForm(): PairForm {
       setAddressText(null);
     },
     setAddressText,
+    commitAddress: () => dispatch(addressTyped(parseAddress(addressText ?? ''))),
     setPasscodeText(text) {
       const passcode = normalizePasscode(text);
       const completed = passcode.length === PASSCODE_LENGTH ? passcode : null;

@@ -71,7 +71,7 @@ export const linkText = {
     pairLater: 'Start now, pair later',
     pairedMessage: 'Your matches show on this display until you unpair.',
     redialMessage:
-      'Keep scoring. The display catches up by itself when both phones are back on the same Wi-Fi.',
+      'Keep scoring. The display catches up by itself when both phones are back on the same Wi-Fi. If it doesn’t, tap the dot on the display and enter its address below.',
     rejectedMessage:
       'The display has ended this pairing. Enter its new code below. Your match is safe.',
     unpair: 'Unpair',

@@ -18,6 +18,7 @@ export const recordsText = {
   },
   summary: {
     title: 'Match summary',
+    finalBoard: 'Final board',
     lead: 'Lead',
     largestLead: '{{team}} led by up to {{lead}}',
     neverLed: '{{team}} never led',

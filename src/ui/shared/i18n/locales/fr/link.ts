@@ -72,7 +72,7 @@ export const linkText = {
     pairLater: 'Commencer, associer plus tard',
     pairedMessage: 'Vos matchs s’affichent sur cet écran jusqu’à la dissociation.',
     redialMessage:
-      'Continuez à marquer. L’écran se mettra à jour dès que les deux téléphones seront sur le même Wi-Fi.',
+      'Continuez à marquer. L’écran se mettra à jour dès que les deux téléphones seront sur le même Wi-Fi. Sinon, touchez le point sur l’écran et saisissez son adresse ci-dessous.',
     rejectedMessage:
       'L’écran a mis fin à cette association. Saisissez son nouveau code ci-dessous. Votre match est conservé.',
     unpair: 'Dissocier',

@@ -18,6 +18,7 @@ export const recordsText = {
   },
   summary: {
     title: 'Résumé du match',
+    finalBoard: 'Tableau final',
     lead: 'Écart',
     largestLead: '{{team}} : jusqu’à {{lead}} d’avance',
     neverLed: '{{team}} : jamais en tête',
