@@ -157,3 +157,24 @@ test('the app follows a French device', async ({ openDevice }) => {
   await phone.tapButton('Un seul appareil', 'Commencer');
   await expect(phone.getById('period')).toHaveText('Quart-temps 1');
 });
+
+test.describe("the last match's summary, after a restart,", () => {
+  test.beforeEach(async ({ phone }) => {
+    await phone.startMatch('Single device', { fields: { 'Target score': '3' } });
+    await phone.playScores([3, 1]);
+    await phone.page.reload();
+    await phone.tapId('recent-match');
+  });
+
+  test('starts a rematch', async ({ phone }) => {
+    await phone.tapButton('Rematch');
+    await expectScore(phone, 0, 0);
+    await expect(phone.getById('target')).toHaveText('To 3');
+  });
+
+  test('leads back to Undo', async ({ phone }) => {
+    await phone.tapButton('Final board');
+    await phone.tapId('undo');
+    await expectScore(phone, 2, 1);
+  });
+});

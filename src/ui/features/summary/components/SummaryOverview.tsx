@@ -10,6 +10,7 @@ import { SPACING } from '@ui/shared/theme/metrics';
 import type { LoadedReport } from '../hooks/useMatchReport';
 import { LeadChart } from './LeadChart';
 import { PeriodTable } from './PeriodTable';
+import { SummaryActions } from './SummaryActions';
 import { ResultCard } from './ResultCard';
 
 const styles = StyleSheet.create({ overview: { gap: SPACING.md, paddingBottom: SPACING.xs } });
@@ -21,6 +22,7 @@ export function SummaryOverview({ report }: { report: LoadedReport }): ReactElem
   return (
     <View style={styles.overview}>
       <ResultCard match={match} />
+      <SummaryActions match={match} />
       {missingEventCount > 0 && (
         <ErrorText message={t('summary.missingEvents', { count: missingEventCount })} />
       )}
