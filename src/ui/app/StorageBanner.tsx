@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { selectStorageStatus } from '@state/records/recordsSlice';
@@ -31,6 +31,7 @@ export function StorageBanner({ children }: { children: ReactNode }): ReactEleme
     <>
       {message !== null && (
         <SafeAreaView edges={['top', 'left', 'right']} style={styles.banner}>
+          <StatusBar barStyle="dark-content" />
           <View role="alert" aria-live="polite" style={[layoutStyles.row, styles.content]}>
             <Icon name="alert" size={20} colour={BOARD_COLOURS.onHighlight} />
             <Typography variant="caption" maxFontSizeMultiplier={1.3} style={styles.message}>

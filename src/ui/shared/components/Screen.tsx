@@ -1,16 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useIsWindowShort } from '../hooks/windowSpace';
 import { SPACING } from '../theme/metrics';
 import { createThemedStyles } from '../theme/themedStyles';
 import { IconButton } from './IconButton';
 import { layoutStyles } from './layoutStyles';
 import { Typography } from './Typography';
-
-/** Below this height the header scrolls away, to leave room for a field above the keyboard. */
-const MIN_HEIGHT_FOR_FIXED_HEADER = 480;
 
 interface ScreenLayoutProps {
   title: string;
@@ -42,8 +40,10 @@ export function Screen({
 }: ScreenLayoutProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { height } = useWindowDimensions();
-  const isHeaderFixed = hasOwnList || height >= MIN_HEIGHT_FOR_FIXED_HEADER;
+  const isWindowShort = useIsWindowShort();
+  // Not 0 while the storage banner is showing.
+  const screenTop = useSafeAreaFrame().y;
+  const isHeaderFixed = hasOwnList || !isWindowShort;
 
   const header = (
     <View style={[layoutStyles.contentColumn, layoutStyles.row, styles.header]}>
@@ -63,7 +63,11 @@ export function Screen({
   return (
     <SafeAreaView style={styles.page}>
       {/* Edge-to-edge Android no longer resizes the window, so both platforms need the padding. */}
-      <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={screenTop}
+        style={layoutStyles.fill}
+      >
         {isHeaderFixed && header}
         {hasOwnList ? (
           <View style={[layoutStyles.contentColumn, layoutStyles.fill]}>{children}</View>

@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsKeyboardShown, useIsWindowShort } from '../hooks/windowSpace';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { createThemedStyles } from '../theme/themedStyles';
 import { IconButton } from './IconButton';
@@ -44,41 +45,51 @@ const useStyles = createThemedStyles(palette => ({
  * The app's only modal, open while it is mounted. iOS cannot present a modal while another is
  * closing, so a flow of several steps changes one sheet's children instead of replacing it.
  */
-export function Sheet({ title, onClose, isForm = false, children }: SheetProps): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
+export function Sheet(props: SheetProps): ReactElement {
   const isMotionReduced = useReducedMotion();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
+      aria-label={props.title}
       animationType={isMotionReduced ? 'none' : 'fade'}
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      onRequestClose={onClose}
+      onRequestClose={props.onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        {!isForm && (
-          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
-        )}
-        <View
-          style={[
-            styles.sheet,
-            { marginTop: insets.top + SPACING.sm, paddingBottom: insets.bottom },
-          ]}
-        >
+      {/* The modal covers the whole window, so its insets can differ from the screen's. */}
+      <SafeAreaProvider>
+        <SheetPanel {...props} />
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+function SheetPanel({ title, onClose, isForm = false, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWindowShort = useIsWindowShort();
+  const hasRoomForHeader = !useIsKeyboardShown() || !isWindowShort;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      {!isForm && (
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+      )}
+      <View
+        style={[styles.sheet, { marginTop: insets.top + SPACING.sm, paddingBottom: insets.bottom }]}
+      >
+        {hasRoomForHeader && (
           <View style={[layoutStyles.row, styles.header]}>
             <Typography role="heading" variant="title" numberOfLines={2} style={layoutStyles.fill}>
               {title}
             </Typography>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
-          {children}
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
+        )}
+        {children}
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 

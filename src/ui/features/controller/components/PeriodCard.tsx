@@ -27,7 +27,8 @@ const styles = StyleSheet.create({
   },
   clock: { fontSize: 36, marginTop: -4, marginBottom: -3 },
   resetButton: { flexGrow: 0, flexBasis: 48 },
-  toggleButton: { flexGrow: 0.8, maxWidth: 140 },
+  // Yoga would add a minimum width to this button's share, at the clock's expense.
+  toggleButton: { flexGrow: 0.8, minWidth: 0, maxWidth: 140 },
 });
 
 const FIXED_LINE = { allowFontScaling: false, numberOfLines: 1, style: layoutStyles.shrink };

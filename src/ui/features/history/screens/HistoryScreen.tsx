@@ -68,7 +68,7 @@ export function HistoryScreen(): ReactElement {
       {entries.length > 0 && (
         <FlashList
           key={sport}
-          testID="history-list"
+
           data={entries}
           showsVerticalScrollIndicator={false}
           keyExtractor={entry => entry.id}
