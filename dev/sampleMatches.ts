@@ -40,7 +40,7 @@ function playTimedPeriod(player: MatchPlayer, randomInt: RandomInt): void {
 }
 
 /** Plays one of the fixtures to its end with random points. */
-export function playSampleMatch(index: number, startMs: number, seed: number): MatchPlayer {
+function playSampleMatch(index: number, startMs: number, seed: number): MatchPlayer {
   const [sport, ...teams] = FIXTURES[index % FIXTURES.length]!;
   const [home, away] = teams.map(([name, colour]) => ({
     name,

@@ -14,7 +14,7 @@ export function hasClock(rules: Rules): boolean {
 }
 
 /** Returns 0 if the rules have no clock. Overtime is never longer than a regular period. */
-export function getPeriodLengthMs(rules: Rules, period: number): number {
+function getPeriodLengthMs(rules: Rules, period: number): number {
   const regularSeconds = rules.periodSeconds ?? 0;
   const overtimeSeconds = Math.min(regularSeconds, rules.overtimeSeconds ?? regularSeconds);
   return (period > rules.periods ? overtimeSeconds : regularSeconds) * 1000;

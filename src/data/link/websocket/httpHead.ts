@@ -3,7 +3,7 @@ import { decodeUtf8, encodeUtf8 } from '@domain/text/bytes';
 import type { ByteQueue } from './byteQueue';
 import { HTTP_STATUSES, UpgradeError } from './upgradeError';
 
-export const MAX_HEAD_BYTES = 4096;
+const MAX_HEAD_BYTES = 4096;
 
 const CRLF = '\r\n';
 const HEAD_TERMINATOR = encodeUtf8(CRLF + CRLF);

@@ -139,7 +139,6 @@ export const rulesFormSchema = z
 
 export const setupFormSchema = z.object({ teams: teamsFormSchema, rules: rulesFormSchema });
 
-export type TeamsFormValues = z.input<typeof teamsFormSchema>;
 export type RulesFormValues = z.input<typeof rulesFormSchema>;
 export type SetupFormValues = z.input<typeof setupFormSchema>;
 export type SetupFormResult = z.output<typeof setupFormSchema>;

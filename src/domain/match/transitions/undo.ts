@@ -3,7 +3,7 @@ import type { Match } from '../match';
 import type { MatchSession, SessionUpdate, UndoStep } from '../session';
 import { appendEvent, patchSession } from './transition';
 
-export const MAX_UNDO_STEPS = 20;
+const MAX_UNDO_STEPS = 20;
 
 /** Within this time, undo restores the clock as if the action had not happened. */
 const CLOCK_UNDO_WINDOW_MS = 5000;
