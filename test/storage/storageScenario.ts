@@ -44,13 +44,16 @@ export function listStoredFiles({ files }) {
   return [...files.keys()].filter(path => path.includes('.')).sort();
 }
 
-/** Returns everything that a user could find in the app. */
-export function readUserData({ app, files }) {
+/** Returns everything that a user could find in the app, or that should have been deleted. */
+export function readUserData({ app, entries, files }) {
   const { matches } = app.storage;
   const sessions = matches.listEntries(null).flatMap(({ id }) => matches.loadSession(id) ?? []);
   return {
     sessions,
     events: sessions.map(session => matches.loadEvents(session)),
+    matchIdsWithEvents: new Set(
+      [...entries.keys()].flatMap(key => /^event\/(.+)\//.exec(key)?.[1] ?? []),
+    ),
     settings: app.state.settings,
     files: listStoredFiles({ files }),
     status: app.storage.getStatus(),
