@@ -67,8 +67,7 @@ function openSocket(address: SocketAddress, timeoutMs: number, route: Route): Pr
 /**
  * Android's default route is cellular while Wi-Fi has no internet access, and a phone that hosts
  * a hotspot cannot reach its clients through `wifi`. Until a route to the host is known, each call
- * splits its timeout between both. `default` goes first because the library leaks a thread on
- * every `wifi` attempt.
+ * splits its timeout between both.
  */
 function createAndroidClient(): Pick<Sockets, 'connect'> {
   let knownRoute: KnownRoute | null = null;

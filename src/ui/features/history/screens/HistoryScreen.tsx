@@ -18,6 +18,9 @@ import { HistoryRow } from '../components/HistoryRow';
 import { SportFilter } from '../components/SportFilter';
 import { useHistory } from '../hooks/useHistory';
 
+/** Fills a phone's screen in one layout pass instead of four. */
+const LIST_OVERRIDES = { initialDrawBatchSize: 8 };
+
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -70,6 +73,7 @@ export function HistoryScreen(): ReactElement {
           key={sport}
 
           data={entries}
+          overrideProps={LIST_OVERRIDES}
           showsVerticalScrollIndicator={false}
           keyExtractor={entry => entry.id}
           renderItem={({ item, index }) => (
