@@ -150,8 +150,8 @@ export class PreviewDevice {
     }
   }
 
-  async loadSampleMatches(): Promise<void> {
-    await this.page.evaluate(() => window.preview.loadSampleMatches());
+  async loadSampleMatches(count?: number): Promise<void> {
+    await this.page.evaluate(value => window.preview.loadSampleMatches(value), count);
     await this.getById('recent-match').first().waitFor();
   }
 

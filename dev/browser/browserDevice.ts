@@ -35,7 +35,7 @@ export interface PreviewControls {
   setWifi(isOn: boolean): void;
   setPermissionsDenied(isDenied: boolean): void;
   setStorageFull(isFull: boolean): void;
-  loadSampleMatches(): void;
+  loadSampleMatches(count?: number): void;
   wipe(): void;
   restart(): void;
   outputs: { sounds: SoundName[]; haptics: HapticPattern[]; isKeptAwake: boolean };
@@ -101,8 +101,8 @@ export function createBrowserDevice(options: DeviceOptions): {
       lifecycle.emit('active');
     },
     setStorageFull: isFull => (flags.isFull = isFull),
-    loadSampleMatches() {
-      storeSampleMatches(openStorage(services).matches, SAMPLE_MATCH_COUNT, Date.now());
+    loadSampleMatches(count = SAMPLE_MATCH_COUNT) {
+      storeSampleMatches(openStorage(services).matches, count, Date.now());
       controls.restart();
     },
     wipe() {

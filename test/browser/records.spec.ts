@@ -178,3 +178,14 @@ test.describe("the last match's summary, after a restart,", () => {
     await expectScore(phone, 2, 1);
   });
 });
+
+test('History loads older matches as it scrolls', async ({ phone }) => {
+  await phone.page.clock.install({ time: new Date(2027, 0, 31, 12) });
+  await phone.loadSampleMatches(60);
+  await phone.tapButton('History');
+  await phone.getById('match-row').first().hover();
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 600);
+    expect(await phone.getText(/^6 January$/).isVisible()).toBe(true);
+  }).toPass({ intervals: [100] });
+});

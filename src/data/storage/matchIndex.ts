@@ -24,19 +24,23 @@ export class MatchIndex {
     private readonly scanMatches: () => Match[],
   ) {}
 
-  /** Returns up to `maxCount` entries, newest first, reading only the pages that hold them. */
-  listNewest(maxCount: number): MatchIndexEntry[] {
+  /** Returns up to `maxCount` entries that satisfy `predicate`, newest first, and reads no further. */
+  listNewest(maxCount: number, predicate: (entry: MatchIndexEntry) => boolean): MatchIndexEntry[] {
     const entries: MatchIndexEntry[] = [];
     let pageNumber = this.getLastPageNumber();
     for (; pageNumber >= 0 && entries.length < maxCount; pageNumber--) {
       const page = this.readPage(pageNumber);
       if (!page) {
         this.rebuild();
-        return this.listNewest(maxCount);
+        return this.listNewest(maxCount, predicate);
       }
-      entries.push(...page.reverse());
+      for (const entry of page.reverse()) {
+        if (entries.length < maxCount && predicate(entry)) {
+          entries.push(entry);
+        }
+      }
     }
-    return entries.slice(0, maxCount);
+    return entries;
   }
 
   add(match: Match): void {

@@ -14,6 +14,10 @@ const deletionSchema = z.object({
   eventCount: matchSessionSchema.shape.eventCount,
 });
 
+function isOfSport(entry: MatchIndexEntry, sport: SportKey | null): boolean {
+  return sport === null || entry.sport === sport;
+}
+
 /** Stores matches and their events. One write commits each operation; see docs/storage.md. */
 export class MatchRepository {
   private readonly index: MatchIndex;
@@ -55,8 +59,14 @@ export class MatchRepository {
   }
 
   /** Lists the matches of `sport`, or all if it is null, newest first. Reads no match record. */
-  listEntries(sport: SportKey | null): MatchIndexEntry[] {
-    return this.index.listNewest(Infinity).filter(entry => sport === null || entry.sport === sport);
+  listEntries(sport: SportKey | null, maxCount: number = Infinity): MatchIndexEntry[] {
+    return this.index.listNewest(maxCount, entry => isOfSport(entry, sport));
+  }
+
+  hasFinishedMatch(sport: SportKey | null): boolean {
+    const isFinished = (entry: MatchIndexEntry): boolean =>
+      isOfSport(entry, sport) && this.loadSession(entry.id)?.match.state === 'finished';
+    return this.index.listNewest(1, isFinished).length > 0;
   }
 
   loadMatches(entries: MatchIndexEntry[]): Match[] {
@@ -64,7 +74,7 @@ export class MatchRepository {
   }
 
   loadRecentMatches(maxCount: number): Match[] {
-    const entries = this.index.listNewest(maxCount);
+    const entries = this.listEntries(null, maxCount);
     const matches = this.loadMatches(entries);
     // Loading drops the entries of damaged matches, which makes room for older ones.
     return matches.length < entries.length ? this.loadRecentMatches(maxCount) : matches;

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Match } from '@domain/match/match';
-import type { SportKey } from '@domain/match/rules';
 import { exportResults } from '@state/records/exportThunks';
 import { DeleteMatchSheet, ExportButtons } from '@ui/features/summary';
 import { Button } from '@ui/shared/components/Button';
@@ -24,8 +23,8 @@ const LIST_OVERRIDES = { initialDrawBatchSize: 8 };
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [sport, setSport] = useState<SportKey | null>(null);
-  const { entries, hasAnyMatch, hasFinishedEntry } = useHistory(sport);
+  const { sport, entries, hasAnyMatch, hasFinishedMatch, setSport, loadOlderEntries } =
+    useHistory();
   const [matchToDelete, setMatchToDelete] = useState<Match | null>(null);
   const [isExportOpen, setIsExportOpen] = useState(false);
   const closeDeletion = (): void => setMatchToDelete(null);
@@ -38,7 +37,7 @@ export function HistoryScreen(): ReactElement {
         <IconButton
           icon="export-variant"
           label={t('export.results')}
-          disabled={!hasFinishedEntry}
+          disabled={!hasFinishedMatch}
           onPress={() => setIsExportOpen(true)}
         />
       }
@@ -73,6 +72,8 @@ export function HistoryScreen(): ReactElement {
           key={sport}
 
           data={entries}
+          onEndReachedThreshold={2}
+          onEndReached={loadOlderEntries}
           overrideProps={LIST_OVERRIDES}
           showsVerticalScrollIndicator={false}
           keyExtractor={entry => entry.id}
