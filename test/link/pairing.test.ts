@@ -6,7 +6,11 @@ import { displayUnpairRequested } from '@state/link/display/displaySlice';
 import { clearAllData } from '@state/records/recordsThunks';
 import { settingsChanged } from '@state/settings/settingsSlice';
 
-import { connectScriptedClient, createHelloText } from '../support/scriptedPeer';
+import {
+  connectScriptedClient,
+  createHelloText,
+  startScriptedServer,
+} from '../support/scriptedPeer';
 import {
   BOTH_CONNECTED,
   createPairedDevices,
@@ -42,6 +46,12 @@ describe('with the right passcode', () => {
     controller.dispatch(settingsChanged({ deviceName: '👨‍👩‍👧‍👦'.repeat(24) }));
     await simulation.enterPasscode(controller, display);
     expect(display.state.display.pairing.peerName).toBe('👨‍👩‍👧‍👦👨‍👩‍👧‍👦…');
+  });
+
+  it('pairs a device whose default name is longer than a typed one can be', async () => {
+    const { simulation, controller } = await createUnpairedDevices();
+    const display = await simulation.addDisplay('x'.repeat(40));
+    expect(await simulation.enterPasscode(controller, display)).toBeNull();
   });
 
   it('shows Verifying between hello and auth', async () => {
@@ -95,6 +105,16 @@ describe('refusals', () => {
     const client = await connectScriptedClient(simulation, display.address);
     await client.sendFrame(createHelloText({ v: 2, nonce: [1, 2] }));
     expect(client.lastPlainMessage).toEqual({ type: 'authFail', reason: 'version' });
+  });
+
+  it('reports a display that refuses this version', async () => {
+    const { simulation, controller } = await createUnpairedDevices();
+    const newerDisplay = await startScriptedServer(simulation, (_hello, { webSocket }) =>
+      webSocket.send('{"type":"authFail","reason":"version"}'),
+    );
+    expect((await simulation.enterPasscode(controller, newerDisplay, PASSCODE)).reason).toBe(
+      'version',
+    );
   });
 
   it('refuses the previous passcode after New code', async () => {

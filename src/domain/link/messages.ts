@@ -3,10 +3,16 @@ import { z } from 'zod';
 import { consistentMatchSchema, matchIdSchema, timestampSchema } from '@domain/match/match';
 import { createIntegerSchema } from '@domain/match/rules';
 import { MAX_PHOTO_BYTES } from '@domain/match/team';
-import { nameSchema } from '@domain/text/names';
 
 import { LOCK_DURATION_MS, MAX_FAILED_ATTEMPTS } from './lock';
-import { ID_BYTES, KEY_BYTES, NONCE_BYTES, PHOTO_PART_BYTES, PROTOCOL_VERSION } from './protocol';
+import {
+  ID_BYTES,
+  KEY_BYTES,
+  MAX_DEVICE_NAME_BYTES,
+  NONCE_BYTES,
+  PHOTO_PART_BYTES,
+  PROTOCOL_VERSION,
+} from './protocol';
 
 const MAX_PHOTO_PART_COUNT = MAX_PHOTO_BYTES / PHOTO_PART_BYTES;
 const MAX_PHOTO_PART_BASE64_LENGTH = Math.ceil(PHOTO_PART_BYTES / 3) * 4;
@@ -15,6 +21,7 @@ export function createHexSchema(byteCount: number): z.ZodString {
   return z.string().regex(new RegExp(`^[0-9a-f]{${byteCount * 2}}$`));
 }
 
+export const deviceNameSchema = z.string().min(1).max(MAX_DEVICE_NAME_BYTES);
 export const displayIdSchema = createHexSchema(ID_BYTES);
 export const sessionIdSchema = createHexSchema(ID_BYTES);
 const nonceSchema = createHexSchema(NONCE_BYTES);
@@ -29,7 +36,7 @@ export const helloSchema = z
   .object({
     type: z.literal('hello'),
     v: z.literal(PROTOCOL_VERSION),
-    name: nameSchema,
+    name: deviceNameSchema,
     nonce: nonceSchema,
     share: shareSchema.optional(),
     sessionId: sessionIdSchema.optional(),
@@ -39,7 +46,7 @@ export const helloSchema = z
 export const nonceMessageSchema = z.object({
   type: z.literal('nonce'),
   id: displayIdSchema,
-  name: nameSchema,
+  name: deviceNameSchema,
   nonce: nonceSchema,
   share: shareSchema.optional(),
 });

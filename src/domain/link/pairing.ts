@@ -1,14 +1,12 @@
 import { z } from 'zod';
 
-import { nameSchema } from '@domain/text/names';
-
-import { createHexSchema, displayIdSchema, sessionIdSchema } from './messages';
+import { createHexSchema, deviceNameSchema, displayIdSchema, sessionIdSchema } from './messages';
 import { KEY_BYTES } from './protocol';
 
 export const pairingSchema = z.object({
   sessionId: sessionIdSchema,
   pairKey: createHexSchema(KEY_BYTES),
-  peerName: nameSchema,
+  peerName: deviceNameSchema,
 });
 
 export const controllerPairingSchema = pairingSchema.extend({
