@@ -6,7 +6,7 @@ export function createLocalKeyValueStore(prefix: string, isFull: () => boolean):
     Object.keys(localStorage)
       .filter(key => key.startsWith(prefix))
       .map(key => key.slice(prefix.length));
-  const remove = (key: string): void => localStorage.removeItem(prefix + key);
+  const removeKey = (key: string): void => localStorage.removeItem(prefix + key);
   return {
     getString: key => localStorage.getItem(prefix + key) ?? undefined,
     set(key, value) {
@@ -15,8 +15,8 @@ export function createLocalKeyValueStore(prefix: string, isFull: () => boolean):
       }
       localStorage.setItem(prefix + key, value);
     },
-    remove,
+    remove: removeKey,
     getAllKeys,
-    clearAll: () => getAllKeys().forEach(remove),
+    clearAll: () => getAllKeys().forEach(removeKey),
   };
 }

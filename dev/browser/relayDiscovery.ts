@@ -20,12 +20,12 @@ export function createRelayDiscovery(relay: RelayClient, isDenied: () => boolean
       return () => relay.runOverWifi(() => relay.sendRequest({ type: 'close', id }));
     },
     browse(listener) {
-      const report = (): void =>
+      const reportServices = (): void =>
         isDenied()
           ? listener.onError('denied')
           : listener.onServices(relay.isWifiOn ? services : []);
-      report();
-      return relay.events.subscribe(event => event.type === 'services' && report());
+      reportServices();
+      return relay.events.subscribe(event => event.type === 'services' && reportServices());
     },
     checkAccess: async () => (isDenied() ? 'denied' : 'granted'),
   };
@@ -34,13 +34,13 @@ export function createRelayDiscovery(relay: RelayClient, isDenied: () => boolean
 export function createRelayNetworkMonitor(relay: RelayClient): NetworkMonitor {
   return {
     subscribe(listener) {
-      const report = (): void =>
+      const reportNetworkState = (): void =>
         listener({
           hasLocalNetwork: relay.isWifiOn,
           ipAddress: relay.isWifiOn ? '127.0.0.1' : null,
         });
-      report();
-      return relay.wifiChanges.subscribe(report);
+      reportNetworkState();
+      return relay.wifiChanges.subscribe(reportNetworkState);
     },
   };
 }

@@ -45,14 +45,14 @@ export function createRelaySockets(relay: RelayClient): Sockets {
     listen: (port, listener) =>
       new Promise((resolve, reject) => {
         const id = crypto.randomUUID();
-        const close = (): void => relay.sendRequest({ type: 'close', id });
+        const closeServer = (): void => relay.sendRequest({ type: 'close', id });
         handlers.set(id, event => {
           if (event.type === 'accepted') {
             listener.onSocket(createSocket(event.socketId, event.remoteHost));
           } else if (event.type === 'closed') {
             listener.onError(new Error(`Server failed: port=${port}`));
           } else if (event.type === 'result' && event.port !== null) {
-            resolve({ port: event.port, close });
+            resolve({ port: event.port, close: closeServer });
           } else {
             reject(new Error(`Cannot listen: port=${port}`));
           }

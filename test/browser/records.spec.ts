@@ -93,7 +93,7 @@ test('a failing save is shown, and catches up', async ({ phone }) => {
   await expectScore(phone, 2, 0);
 });
 
-test('a damaged match is reported, and the others open', async ({ phone }) => {
+test('a corrupt match is reported, and the others open', async ({ phone }) => {
   await phone.loadSampleMatches();
   await phone.page.evaluate(() =>
     localStorage.setItem(

@@ -31,7 +31,7 @@ async function startDisplay(serviceOverrides = {}) {
 const computeSha256 = text => createHash('sha256').update(text).digest();
 const createIv = counter => Buffer.from(counter.toString(16).padStart(24, '0'), 'hex');
 
-async function authenticate({ host, port }, pairing = null) {
+async function authenticateController({ host, port }, pairing = null) {
   const webSocket = new WebSocket(`ws://${host}:${port}/`);
   await once(webSocket, 'open');
 
@@ -94,7 +94,7 @@ async function authenticate({ host, port }, pairing = null) {
 
 it('shows the documented example from an independent controller', async () => {
   const { display, address } = await startDisplay();
-  const { exchangeMessage } = await authenticate(address);
+  const { exchangeMessage } = await authenticateController(address);
   expect(await exchangeMessage(EXAMPLE_STATE)).toEqual({
     type: 'ack',
     matchId: EXAMPLE_STATE.match.id,
@@ -105,7 +105,7 @@ it('shows the documented example from an independent controller', async () => {
 
 it('ignores a lower rev, and acknowledges the one that it holds', async () => {
   const { display, address } = await startDisplay();
-  const { exchangeMessage } = await authenticate(address);
+  const { exchangeMessage } = await authenticateController(address);
   await exchangeMessage(EXAMPLE_STATE);
   const ack = await exchangeMessage({
     ...EXAMPLE_STATE,
@@ -117,9 +117,9 @@ it('ignores a lower rev, and acknowledges the one that it holds', async () => {
 
 it('resumes with the documented keys', async () => {
   const { address } = await startDisplay();
-  const pairing = await authenticate(address);
+  const pairing = await authenticateController(address);
   await pairing.exchangeMessage(EXAMPLE_STATE);
-  const { exchangeMessage } = await authenticate(address, pairing);
+  const { exchangeMessage } = await authenticateController(address, pairing);
   expect(await exchangeMessage({ type: 'ping', now: Date.now() })).toEqual({ type: 'pong' });
 });
 

@@ -14,10 +14,10 @@ function openFixture(role, simulation = new Simulation()) {
   );
 }
 
-it('opens every match and event without damage', async () => {
+it('opens every match and event without corruption', async () => {
   const { events, status } = readUserData(await openFixture('controller'));
   expect(events.map(matchEvents => matchEvents.length)).toEqual([4, 10]);
-  expect(status).toEqual({ saveProblem: null, hasUnseenDamage: false });
+  expect(status).toEqual({ saveProblem: null, hasUnseenCorruption: false });
 });
 
 it('keeps the settings', async () => {

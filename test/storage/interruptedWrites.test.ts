@@ -68,6 +68,6 @@ it('keeps every earlier match whole if the app stops while starting a new one', 
   for (let failedIndex = 0; failedIndex < writeCount; failedIndex++) {
     const { reopenedData } = await runWithFailures(disk, startMatch, index => index >= failedIndex);
     expect(reopenedData.events.slice(-2)).toEqual(readUserData(disk).events);
-    expect(reopenedData.status.hasUnseenDamage).toBe(false);
+    expect(reopenedData.status.hasUnseenCorruption).toBe(false);
   }
 });

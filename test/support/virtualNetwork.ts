@@ -121,15 +121,16 @@ class VirtualHost {
 
   private async sendSyn({ host, port }, timeoutMs) {
     const { network } = this;
-    const sleep = delayMs => new Promise(resolve => network.time.startTimer(resolve, delayMs));
+    const waitForDelay = delayMs =>
+      new Promise(resolve => network.time.startTimer(resolve, delayMs));
     for (let waitedMs = 0; !network.canReach(this.address, host);) {
-      await sleep(SYN_RETRANSMIT_MS);
+      await waitForDelay(SYN_RETRANSMIT_MS);
       waitedMs += SYN_RETRANSMIT_MS;
       if (waitedMs >= timeoutMs) {
         throw new Error(`ETIMEDOUT: host=${host}`);
       }
     }
-    await sleep(2 * network.latencyMs);
+    await waitForDelay(2 * network.latencyMs);
     const remote = network.findHost(host);
     const server = remote?.servers.get(port);
     if (!server) {

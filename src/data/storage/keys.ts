@@ -8,7 +8,7 @@ export const STORAGE_KEYS = {
   format: 'format',
   activeMatchId: 'app/activeMatchId',
   screen: 'app/screen',
-  unseenDamage: 'app/unseenDamage',
+  unseenCorruption: 'app/unseenCorruption',
   lastIndexPage: 'index/lastPage',
   pendingDeletion: 'pending/deletion',
   pendingPhotoCleanup: 'pending/photoCleanup',

@@ -17,7 +17,7 @@ const pageNumberSchema = z.number().int().min(0).max(MAX_PAGE_NUMBER);
 /** The fields of a match that never change, so that scoring never rewrites the index. */
 export type MatchIndexEntry = z.infer<typeof entrySchema>;
 
-/** Lists matches in creation order, in pages. It is rebuilt from the matches if it is damaged. */
+/** Lists matches in creation order, in pages. It is rebuilt from the matches if it is corrupt. */
 export class MatchIndex {
   constructor(
     private readonly records: RecordStore,

@@ -42,7 +42,7 @@ export class MatchRepository {
     this.records.write(getMatchKey(matchId), session);
   }
 
-  /** Returns null, and drops the index entry, if the match is missing or damaged. */
+  /** Returns null, and drops the index entry, if the match is missing or corrupt. */
   loadSession(matchId: string): MatchSession | null {
     const session = this.records.read(getMatchKey(matchId), matchSessionSchema);
     if (!session) {
@@ -51,7 +51,7 @@ export class MatchRepository {
     return session;
   }
 
-  /** Omits damaged events, so the result can be shorter than `session.eventCount`. */
+  /** Omits corrupt events, so the result can be shorter than `session.eventCount`. */
   loadEvents({ match, eventCount }: MatchSession): ScoreEvent[] {
     return Array.from({ length: eventCount }, (_, index) =>
       this.records.read(getEventKey(match.id, index), scoreEventSchema),
@@ -76,7 +76,7 @@ export class MatchRepository {
   loadRecentMatches(maxCount: number): Match[] {
     const entries = this.listEntries(null, maxCount);
     const matches = this.loadMatches(entries);
-    // Loading drops the entries of damaged matches, which makes room for older ones.
+    // Loading drops the entries of corrupt matches, which makes room for older ones.
     return matches.length < entries.length ? this.loadRecentMatches(maxCount) : matches;
   }
 

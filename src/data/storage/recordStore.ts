@@ -15,7 +15,7 @@ export interface StoredRecord<Value> {
 export class RecordStore {
   constructor(
     readonly store: BufferedStore,
-    private readonly onDamage: () => void,
+    private readonly onCorruption: () => void,
   ) {}
 
   read<Value>(key: string, schema: z.ZodType<Value>): Value | null {
@@ -51,7 +51,7 @@ export class RecordStore {
       copyNumber += 1;
     }
     this.store.write(`${QUARANTINE_KEY_PREFIX}${key}/${copyNumber}`, text);
-    this.onDamage();
+    this.onCorruption();
     // Queued behind the copy, so the original survives if the copy cannot be written.
     this.store.write(key, undefined);
   }

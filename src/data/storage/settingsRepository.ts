@@ -5,7 +5,7 @@ import { settingsSchema, type Settings } from '@domain/settings/settings';
 import { getSettingKey } from './keys';
 import type { RecordStore } from './recordStore';
 
-/** Each setting is a record of its own, so a damaged one falls back alone. */
+/** Each setting is a record of its own, so a corrupt one falls back alone. */
 export class SettingsRepository {
   constructor(private readonly records: RecordStore) {}
 

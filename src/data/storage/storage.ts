@@ -26,7 +26,7 @@ import { SettingsRepository } from './settingsRepository';
 export interface StorageStatus {
   saveProblem: 'writeFailed' | 'newerFormat' | null;
   /** A record was quarantined, and the user has not yet dismissed the notice. */
-  hasUnseenDamage: boolean;
+  hasUnseenCorruption: boolean;
 }
 
 export interface AppStorage {
@@ -42,7 +42,7 @@ export interface AppStorage {
   displayBoard: StoredRecord<DisplayBoard>;
   getStatus(): StorageStatus;
   onStatusChange(listener: () => void): Unsubscribe;
-  acknowledgeDamage(): void;
+  acknowledgeCorruption(): void;
   retryFailedWrites(): void;
   /** Throws, and changes nothing, if the store cannot be cleared. */
   clearAll(): void;
@@ -54,14 +54,14 @@ export function openStorage(
   const statusChanges = createEmitter<[]>();
   const guardedStore = guardNewerFormat(services.keyValueStore);
   const store = new BufferedStore(guardedStore, statusChanges.emit);
-  const records = new RecordStore(store, () => setUnseenDamage(true));
+  const records = new RecordStore(store, () => setUnseenCorruption(true));
   const format = records.openRecord(STORAGE_KEYS.format, z.literal(FORMAT_VERSION));
-  const unseenDamage = records.openRecord(STORAGE_KEYS.unseenDamage, z.literal(true));
+  const unseenCorruption = records.openRecord(STORAGE_KEYS.unseenCorruption, z.literal(true));
   const matches = new MatchRepository(records);
   const photos = new PhotoRepository(records, services.files, services.crypto);
 
-  function setUnseenDamage(value: true | null): void {
-    unseenDamage.write(value);
+  function setUnseenCorruption(value: true | null): void {
+    unseenCorruption.write(value);
     statusChanges.emit();
   }
 
@@ -96,10 +96,10 @@ export function openStorage(
     displayBoard: records.openRecord(STORAGE_KEYS.displayBoard, displayBoardSchema),
     getStatus: () => ({
       saveProblem: getSaveProblem(),
-      hasUnseenDamage: unseenDamage.read() === true,
+      hasUnseenCorruption: unseenCorruption.read() === true,
     }),
     onStatusChange: statusChanges.subscribe,
-    acknowledgeDamage: () => setUnseenDamage(null),
+    acknowledgeCorruption: () => setUnseenCorruption(null),
     retryFailedWrites: () => store.flush(),
     clearAll() {
       store.clearAll();

@@ -24,7 +24,7 @@ function* watchStorageStatus(context: AppContext): SagaGenerator<void> {
   yield* watchSubscription<true>(
     listener => storage.onStatusChange(() => listener(true)),
     function* () {
-      // A screen can find damage while it renders, and React forbids a dispatch then.
+      // A screen can find corruption while it renders, and React forbids a dispatch then.
       yield* waitFor(context, 0);
       yield* put(storageStatusChanged(storage.getStatus()));
     },

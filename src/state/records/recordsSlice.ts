@@ -13,7 +13,7 @@ export interface RecordsState {
 
 const initialState: RecordsState = {
   version: 0,
-  storageStatus: { saveProblem: null, hasUnseenDamage: false },
+  storageStatus: { saveProblem: null, hasUnseenCorruption: false },
 };
 
 const recordsSlice = createSlice({

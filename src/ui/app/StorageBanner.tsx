@@ -23,8 +23,8 @@ const styles = StyleSheet.create({
 export function StorageBanner({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { storage } = useAppContext();
-  const { saveProblem, hasUnseenDamage } = useAppSelector(selectStorageStatus);
-  const problem = saveProblem ?? (hasUnseenDamage ? 'damaged' : null);
+  const { saveProblem, hasUnseenCorruption } = useAppSelector(selectStorageStatus);
+  const problem = saveProblem ?? (hasUnseenCorruption ? 'corrupt' : null);
   const message = problem && t(`storage.${problem}`);
   useAnnouncement(message);
   return (
@@ -37,8 +37,12 @@ export function StorageBanner({ children }: { children: ReactNode }): ReactEleme
             <Typography variant="caption" maxFontSizeMultiplier={1.3} style={styles.message}>
               {message}
             </Typography>
-            {problem === 'damaged' && (
-              <Button isCompact label={t('common.dismiss')} onPress={storage.acknowledgeDamage} />
+            {problem === 'corrupt' && (
+              <Button
+                isCompact
+                label={t('common.dismiss')}
+                onPress={storage.acknowledgeCorruption}
+              />
             )}
           </View>
         </SafeAreaView>

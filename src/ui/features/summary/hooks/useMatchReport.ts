@@ -4,7 +4,7 @@ import { buildMatchReport, type MatchReport } from '@domain/match/report';
 import { useMatchQuery } from '@ui/shared/hooks/store';
 
 export interface LoadedReport extends MatchReport {
-  /** The number of events that were damaged and could not be loaded. */
+  /** The number of events that were corrupt and could not be loaded. */
   missingEventCount: number;
 }
 

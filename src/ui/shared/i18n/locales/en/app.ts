@@ -51,7 +51,7 @@ export const appText = {
     writeFailed: 'Not saving. Keep the app open and free some storage; saving will catch up.',
     newerFormat:
       'Not saving. Your data is from a newer Scorelark and is untouched. Update the app to open it.',
-    damaged: 'Some saved data was damaged and has been set aside. Everything else is safe.',
+    corrupt: 'Some saved data was damaged and has been set aside. Everything else is safe.',
   },
   crash: {
     title: 'Something went wrong',

@@ -52,7 +52,7 @@ export const appText = {
       'Enregistrement impossible. Gardez l’appli ouverte et libérez de l’espace : il reprendra tout seul.',
     newerFormat:
       'Enregistrement impossible. Vos données viennent d’une version plus récente et sont intactes. Mettez l’appli à jour.',
-    damaged: 'Des données endommagées ont été mises de côté. Tout le reste est intact.',
+    corrupt: 'Des données endommagées ont été mises de côté. Tout le reste est intact.',
   },
   crash: {
     title: 'Un problème est survenu',

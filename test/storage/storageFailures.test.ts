@@ -22,28 +22,28 @@ describe.each(['', '{"match":{"id":', 'null', '[]'])('a match stored as %j', tex
     expect(readUserData(reopened).sessions).toEqual(reopened.expectedData.sessions.slice(0, 1));
   });
 
-  it('is set aside', async () => {
+  it('is quarantined', async () => {
     const reopened = await reopenWithValue(matchId => `match/${matchId}`, text);
     readUserData(reopened);
     expect(reopened.entries.get(`quarantine/${reopened.key}/1`)).toBe(text);
   });
 });
 
-it('reports damage, also after a restart, until the user dismisses it', async () => {
+it('reports corruption, also after a restart, until the user dismisses it', async () => {
   const { app, advance } = await reopenWithValue(() => 'setting/keepAwake', '"maybe"');
   app.restart();
-  expect(app.state.records.storageStatus.hasUnseenDamage).toBe(true);
-  app.storage.acknowledgeDamage();
+  expect(app.state.records.storageStatus.hasUnseenCorruption).toBe(true);
+  app.storage.acknowledgeCorruption();
   await advance(0);
-  expect(app.state.records.storageStatus.hasUnseenDamage).toBe(false);
+  expect(app.state.records.storageStatus.hasUnseenCorruption).toBe(false);
 });
 
-it('falls back for a damaged setting alone', async () => {
+it('falls back for a corrupt setting alone', async () => {
   const { app } = await reopenWithValue(() => 'setting/keepAwake', '"maybe"');
   expect(app.state.settings).toMatchObject({ keepAwake: true, deviceName: 'Gym tablet' });
 });
 
-it('keeps a match and its other events if one event is damaged', async () => {
+it('keeps a match and its other events if one event is corrupt', async () => {
   const reopened = await reopenWithValue(matchId => `event/${matchId}/0`, '{');
   const { sessions, events } = readUserData(reopened);
   expect(sessions).toEqual(reopened.expectedData.sessions);
@@ -51,14 +51,14 @@ it('keeps a match and its other events if one event is damaged', async () => {
 });
 
 it.each(['index/page/0', 'index/lastPage', 'format', 'app/activeMatchId'])(
-  'loses no match if %s is damaged',
+  'loses no match if %s is corrupt',
   async key => {
     const reopened = await reopenWithValue(() => key, '\u0000garbage');
     expect(readUserData(reopened).sessions).toEqual(reopened.expectedData.sessions);
   },
 );
 
-it('keeps the photo of a match that was set aside', async () => {
+it('keeps the photo of a match that was quarantined', async () => {
   const running = await startPopulatedApp();
   const { app, entries, finishedMatch } = running;
   const key = `match/${finishedMatch.id}`;
@@ -69,7 +69,7 @@ it('keeps the photo of a match that was set aside', async () => {
   expect(listStoredFiles(running)).toEqual([`/documents/photos/${finishedMatch.home.photoUri}`]);
 });
 
-it('keeps a damaged record in place while its copy cannot be written', async () => {
+it('keeps a corrupt record in place while its copy cannot be written', async () => {
   const running = await startPopulatedApp();
   const key = `match/${running.finishedMatch.id}`;
   running.entries.set(key, '{');
