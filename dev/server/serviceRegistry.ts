@@ -1,10 +1,11 @@
+import { createEmitter } from '@data/emitter';
 import type { Advertisement, DiscoveredService } from '@domain/ports/discovery';
 import type { Unsubscribe } from '@domain/ports/subscription';
 
 /** A list that stands in for mDNS. Like a responder, it renames a service whose name is taken. */
 export class ServiceRegistry {
   private readonly services = new Set<DiscoveredService>();
-  private readonly listeners = new Set<(services: DiscoveredService[]) => void>();
+  private readonly changes = createEmitter<[DiscoveredService[]]>();
 
   addService(advertisement: Advertisement, host: string): Unsubscribe {
     const takenNames = [...this.services].map(({ name }) => name);
@@ -22,12 +23,12 @@ export class ServiceRegistry {
   }
 
   subscribe(listener: (services: DiscoveredService[]) => void): Unsubscribe {
-    this.listeners.add(listener);
+    const unsubscribe = this.changes.subscribe(listener);
     listener([...this.services]);
-    return () => this.listeners.delete(listener);
+    return unsubscribe;
   }
 
   private notifyListeners(): void {
-    this.listeners.forEach(listener => listener([...this.services]));
+    this.changes.emit([...this.services]);
   }
 }

@@ -1,4 +1,5 @@
 import type { ScoreEvent } from '@domain/match/event';
+import { hasGames } from '@domain/match/games';
 import type { Match } from '@domain/match/match';
 import type { Rules, SportKey } from '@domain/match/rules';
 
@@ -34,7 +35,7 @@ export interface ExportText {
 }
 
 export function getPeriodScoresLabel(rules: Rules): ExportLabel {
-  if (rules.targetScore === null) {
+  if (!hasGames(rules)) {
     return 'scoresByPeriod';
   }
   return rules.gameName === 'set' ? 'scoresBySet' : 'scoresByGame';

@@ -9,7 +9,7 @@ import type { RecordStore } from './recordStore';
 const PAGE_SIZE = 100;
 const MAX_PAGE_NUMBER = 100_000;
 
-// History reads every entry, so their formats are left for the match record's schema to check.
+// Pages are read whole, so the formats of these fields are left to the match record's schema.
 const entrySchema = z.object({ id: z.string(), sport: sportKeySchema, createdAt: z.string() });
 const pageSchema = z.array(entrySchema);
 const pageNumberSchema = z.number().int().min(0).max(MAX_PAGE_NUMBER);

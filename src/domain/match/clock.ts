@@ -75,6 +75,14 @@ export function canStartClock(match: Match): boolean {
   return hasClock(match.rules) && !match.clockRunning && match.clockMs < getMaxElapsedMs(match);
 }
 
+/** Returns what pressing the clock does, or null if it can be neither started nor paused. */
+export function getClockToggle(match: Match): 'start' | 'pause' | null {
+  if (match.clockRunning) {
+    return 'pause';
+  }
+  return canStartClock(match) ? 'start' : null;
+}
+
 export function stopClock(match: Match, nowMs: number): Match {
   return {
     ...match,

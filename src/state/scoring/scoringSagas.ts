@@ -6,7 +6,7 @@ import type { MatchAction } from '@domain/match/action';
 import { applyMatchAction } from '@domain/match/applyAction';
 import { getTimeUpDueAt } from '@domain/match/clock';
 import { createSession, type MatchSetup } from '@domain/match/createSession';
-import type { MatchSession } from '@domain/match/session';
+import type { MatchSession, SessionUpdate } from '@domain/match/session';
 import { clampPointDelta } from '@domain/match/transitions/points';
 
 import { wallClockJumped } from '../app/appActions';
@@ -53,29 +53,31 @@ export function* runScoringSagas(context: AppContext): SagaGenerator<void> {
 }
 
 /** Applies the rules, saves the result, and only then lets it be sent and drawn. */
-function* commitAction(context: AppContext, action: MatchAction): SagaGenerator<void> {
+function* commitAction(
+  context: AppContext,
+  action: MatchAction,
+): SagaGenerator<SessionUpdate | null> {
   const session = yield* select(selectSession);
   const update = session && applyMatchAction(session, action, context.clock.getNowMs());
-  if (!update) {
-    return;
+  if (update) {
+    context.storage.matches.saveUpdate(update);
+    yield* put(sessionUpdated(update));
   }
-  context.storage.matches.saveUpdate(update);
-  yield* put(sessionUpdated(update));
+  return update;
+}
 
-  const { timeUpAt } = update.session.match;
+function* recordTimeUpIfDue(context: AppContext): SagaGenerator<void> {
+  const update = yield* commitAction(context, { type: 'checkClock' });
+  const timeUpAt = update?.session.match.timeUpAt ?? null;
   // A display shows another device's match, so its own must not sound the horn.
-  if (
-    action.type === 'checkClock' &&
-    timeUpAt !== null &&
-    (yield* select(selectLiveScreen)) !== 'Display'
-  ) {
+  if (timeUpAt !== null && (yield* select(selectLiveScreen)) !== 'Display') {
     yield* signalTimeUpIfRecent(context, timeUpAt);
   }
 }
 
 function* applyRequestedAction(context: AppContext, action: MatchAction): SagaGenerator<void> {
   // A tap can arrive between time-up and the timer that reports it.
-  yield* commitAction(context, { type: 'checkClock' });
+  yield* recordTimeUpIfDue(context);
   const match = yield* select(selectActiveMatch);
   if (match && action.type === 'point' && clampPointDelta(match, action.side, action.delta) === 0) {
     yield* put(pointRejected(action.side));

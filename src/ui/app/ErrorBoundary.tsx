@@ -34,7 +34,7 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
 
 function selectMatchScreen(state: RootState): LiveScreen | null {
   const match = selectUnfinishedMatch(state);
-  return selectLiveScreen(state) ?? (match && getScoringScreen(match));
+  return selectLiveScreen(state) ?? (match && getScoringScreen(match.mode));
 }
 
 function ErrorScreen({ onRetry }: { onRetry(): void }): ReactElement {

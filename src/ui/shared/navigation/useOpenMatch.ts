@@ -1,13 +1,13 @@
 import { useCallback } from 'react';
 
-import type { Match } from '@domain/match/match';
+import type { Match, MatchMode } from '@domain/match/match';
 import { matchResumeRequested } from '@state/scoring/scoringSlice';
 
 import { useAppDispatch } from '../hooks/store';
 import { resetStack, useAppNavigation } from './routes';
 
-export function getScoringScreen(match: Match): 'Board' | 'Controller' {
-  return match.mode === 'paired' ? 'Controller' : 'Board';
+export function getScoringScreen(mode: MatchMode): 'Board' | 'Controller' {
+  return mode === 'paired' ? 'Controller' : 'Board';
 }
 
 /** Returns a function that resumes an unfinished match, or opens a finished one's summary. */
@@ -20,7 +20,7 @@ export function useOpenMatch(): (match: Match) => void {
         navigation.navigate('Summary', { matchId: match.id });
       } else {
         dispatch(matchResumeRequested({ matchId: match.id }));
-        resetStack(navigation, getScoringScreen(match));
+        resetStack(navigation, getScoringScreen(match.mode));
       }
     },
     [navigation, dispatch],

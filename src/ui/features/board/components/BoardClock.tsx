@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { canStartClock } from '@domain/match/clock';
+import { getClockToggle } from '@domain/match/clock';
 import type { Match } from '@domain/match/match';
 import { Icon } from '@ui/shared/components/Icon';
 import { Touchable } from '@ui/shared/components/Touchable';
@@ -22,13 +22,6 @@ const PRESS_ICONS = { pause: 'pause', start: 'play', moreActions: 'skip-next' } 
 
 const styles = StyleSheet.create({ button: { flexDirection: 'row', alignItems: 'center' } });
 
-function getPressAction(match: Match): keyof typeof PRESS_ICONS {
-  if (match.clockRunning) {
-    return 'pause';
-  }
-  return canStartClock(match) ? 'start' : 'moreActions';
-}
-
 export function BoardClock({ match, clockOffsetMs, onClockPress }: BoardClockProps): ReactElement {
   const { t } = useTranslation();
   const { scale } = useBoardMetrics();
@@ -45,7 +38,7 @@ export function BoardClock({ match, clockOffsetMs, onClockPress }: BoardClockPro
   if (!onClockPress) {
     return reading;
   }
-  const pressAction = getPressAction(match);
+  const pressAction = getClockToggle(match) ?? 'moreActions';
   return (
     <Touchable
       role="button"

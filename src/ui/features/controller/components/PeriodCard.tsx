@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { canStartClock, hasClock } from '@domain/match/clock';
+import { getClockToggle, hasClock } from '@domain/match/clock';
 import { getCurrentTarget } from '@domain/match/games';
 import type { Match } from '@domain/match/match';
 import { formatBoardScore } from '@domain/match/outcome';
@@ -79,7 +79,7 @@ export function PeriodCard({ scoring }: { scoring: Scoring }): ReactElement {
             tone="onAccent"
             icon={match.clockRunning ? 'pause' : 'play'}
             label={t(match.clockRunning ? 'actions.pause' : 'actions.start')}
-            disabled={!match.clockRunning && !canStartClock(match)}
+            disabled={getClockToggle(match) === null}
             style={styles.toggleButton}
             onPress={scoring.toggleClock}
           />

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 
 import type { MatchAction } from '@domain/match/action';
-import { canStartClock } from '@domain/match/clock';
+import { getClockToggle } from '@domain/match/clock';
 import type { Match } from '@domain/match/match';
 import { getPeriodEnding } from '@domain/match/periods';
 import type { Side } from '@domain/match/team';
@@ -50,8 +50,9 @@ export function useScoring(match: Match): Scoring {
     applyAction,
     applyAndCloseSheet,
     toggleClock() {
-      if (match.clockRunning || canStartClock(match)) {
-        applyAction({ type: match.clockRunning ? 'pauseClock' : 'startClock' });
+      const toggle = getClockToggle(match);
+      if (toggle !== null) {
+        applyAction({ type: toggle === 'pause' ? 'pauseClock' : 'startClock' });
       } else {
         // The count-down is at 0, and the menu has the ways on: Next period and Set clock.
         setSheet('menu');

@@ -16,6 +16,7 @@ import { matchStartRequested } from '@state/scoring/scoringSlice';
 import { selectSettings } from '@state/settings/settingsSlice';
 import { useAppDispatch, useAppSelector } from '@ui/shared/hooks/store';
 import { resetStack, useAppNavigation } from '@ui/shared/navigation/routes';
+import { getScoringScreen } from '@ui/shared/navigation/useOpenMatch';
 
 import { createResolver } from '../createResolver';
 
@@ -70,7 +71,7 @@ export function useSetupForm(mode: MatchMode): SetupForm {
     if (mode === 'paired' && !isPaired) {
       resetStack(navigation, 'Home', 'Pair');
     } else {
-      resetStack(navigation, mode === 'paired' ? 'Controller' : 'Board');
+      resetStack(navigation, getScoringScreen(mode));
     }
   }
 

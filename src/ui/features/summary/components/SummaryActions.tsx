@@ -16,7 +16,7 @@ export function SummaryActions({ match }: { match: Match }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const isActiveMatch = useAppSelector(state => selectActiveMatch(state)?.id === match.id);
-  const openScoringScreen = (): void => resetStack(navigation, getScoringScreen(match));
+  const openScoringScreen = (): void => resetStack(navigation, getScoringScreen(match.mode));
 
   function startRematch(): void {
     dispatch(matchStartRequested(match));
