@@ -1,10 +1,10 @@
 import type { MatchAction } from '@domain/match/action';
 import { applyMatchAction } from '@domain/match/applyAction';
-import { createSession, type MatchSetup } from '@domain/match/createSession';
+import { createSnapshot, type MatchSetup } from '@domain/match/createSnapshot';
 import type { ScoreEvent } from '@domain/match/event';
 import type { Match } from '@domain/match/match';
 import type { Rules, SportKey } from '@domain/match/rules';
-import type { MatchSession } from '@domain/match/session';
+import type { MatchSnapshot } from '@domain/match/snapshot';
 import { TEAM_COLOURS, type Side } from '@domain/match/team';
 import { SPORT_TEMPLATES } from '@domain/match/templates';
 
@@ -26,23 +26,23 @@ export function decodeSide(code: string | undefined): Side {
 
 /** Plays a match through the shipped rules on simulated time. */
 export class MatchPlayer {
-  session: MatchSession;
+  snapshot: MatchSnapshot;
   nowMs: number;
   readonly events: ScoreEvent[] = [];
 
   constructor(setup: MatchSetup, matchId: string = 'match', startMs: number = SAMPLE_START_MS) {
-    this.session = createSession(setup, matchId, startMs);
+    this.snapshot = createSnapshot(setup, matchId, startMs);
     this.nowMs = startMs;
   }
 
   get match(): Match {
-    return this.session.match;
+    return this.snapshot.match;
   }
 
   applyAction(action: MatchAction): void {
-    const update = applyMatchAction(this.session, action, this.nowMs);
+    const update = applyMatchAction(this.snapshot, action, this.nowMs);
     if (update) {
-      this.session = update.session;
+      this.snapshot = update.snapshot;
       this.events.push(...update.events);
     }
   }

@@ -111,7 +111,7 @@ export async function runFaultSchedule(seed) {
   await advance(SETTLE_MS);
   advanceOracle();
   const expectedMatch = controller.match;
-  const storedEvents = controller.storage.matches.loadEvents(controller.state.scoring.session);
+  const storedEvents = controller.storage.matches.loadEvents(controller.state.scoring.snapshot);
   const clockErrorMs = display.readClockMs() - getReadingMs(oracle.match, oracle.nowMs);
   // Lets a time-up in the last millisecond reach the display.
   await advance(network.latencyMs);

@@ -65,7 +65,9 @@ describe('matches', () => {
     const { controller, network } = await createPairedDevices();
     const savedScores = [];
     network.traffic.subscribe(() =>
-      savedScores.push(controller.storage.matches.loadSession(controller.match.id).match.homeScore),
+      savedScores.push(
+        controller.storage.matches.loadSnapshot(controller.match.id).match.homeScore,
+      ),
     );
     controller.addPoints('home', 2);
     expect(savedScores).toEqual([2]);

@@ -32,8 +32,8 @@ it('keeps the settings', async () => {
 });
 
 it('reports the finished match', async () => {
-  const { sessions, events } = readUserData(await openFixture('controller'));
-  expect(buildMatchReport(sessions[1].match, events[1])).toMatchObject({
+  const { snapshots, events } = readUserData(await openFixture('controller'));
+  expect(buildMatchReport(snapshots[1].match, events[1])).toMatchObject({
     match: { winner: 'home', homeScore: 3, awayScore: 2, away: { name: '東京 🏀' } },
     periods: [
       { scores: { home: 3, away: 0 }, fouls: { home: 0, away: 1 } },
@@ -44,7 +44,7 @@ it('reports the finished match', async () => {
 
 it('keeps the photo', async () => {
   const running = await openFixture('controller');
-  const { photoUri } = readUserData(running).sessions[1].match.home;
+  const { photoUri } = readUserData(running).snapshots[1].match.home;
   expect(await running.app.storage.photos.readPhoto(photoUri)).toHaveLength(70);
 });
 

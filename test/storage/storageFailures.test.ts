@@ -19,7 +19,7 @@ async function reopenWithValue(getKey, value) {
 describe.each(['', '{"match":{"id":', 'null', '[]'])('a match stored as %j', text => {
   it('costs only itself', async () => {
     const reopened = await reopenWithValue(matchId => `match/${matchId}`, text);
-    expect(readUserData(reopened).sessions).toEqual(reopened.expectedData.sessions.slice(0, 1));
+    expect(readUserData(reopened).snapshots).toEqual(reopened.expectedData.snapshots.slice(0, 1));
   });
 
   it('is quarantined', async () => {
@@ -45,8 +45,8 @@ it('falls back for a corrupt setting alone', async () => {
 
 it('keeps a match and its other events if one event is corrupt', async () => {
   const reopened = await reopenWithValue(matchId => `event/${matchId}/0`, '{');
-  const { sessions, events } = readUserData(reopened);
-  expect(sessions).toEqual(reopened.expectedData.sessions);
+  const { snapshots, events } = readUserData(reopened);
+  expect(snapshots).toEqual(reopened.expectedData.snapshots);
   expect(events[1]).toEqual(reopened.expectedData.events[1].slice(1));
 });
 
@@ -54,7 +54,7 @@ it.each(['index/page/0', 'index/lastPage', 'format', 'app/activeMatchId'])(
   'loses no match if %s is corrupt',
   async key => {
     const reopened = await reopenWithValue(() => key, '\u0000garbage');
-    expect(readUserData(reopened).sessions).toEqual(reopened.expectedData.sessions);
+    expect(readUserData(reopened).snapshots).toEqual(reopened.expectedData.snapshots);
   },
 );
 
@@ -121,11 +121,11 @@ describe('while writes fail', () => {
     app.startMatch('volleyball');
     app.addPoints('away');
     await advance(10_000);
-    const { sessions, events } = readUserData(running);
+    const { snapshots, events } = readUserData(running);
     failingWrite.mockRestore();
     await advance(2001);
     expect(app.state.records.storageStatus.saveProblem).toBeNull();
-    expect(readUserData(await startAppOnDisk(running))).toMatchObject({ sessions, events });
+    expect(readUserData(await startAppOnDisk(running))).toMatchObject({ snapshots, events });
   });
 
   it('deleting a match still frees its space', async () => {

@@ -47,10 +47,10 @@ export function listStoredFiles({ files }) {
 /** Returns everything that a user could find in the app, or that should have been deleted. */
 export function readUserData({ app, entries, files }) {
   const { matches } = app.storage;
-  const sessions = matches.listEntries(null).flatMap(({ id }) => matches.loadSession(id) ?? []);
+  const snapshots = matches.listEntries(null).flatMap(({ id }) => matches.loadSnapshot(id) ?? []);
   return {
-    sessions,
-    events: sessions.map(session => matches.loadEvents(session)),
+    snapshots,
+    events: snapshots.map(snapshot => matches.loadEvents(snapshot)),
     matchIdsWithEvents: new Set(
       [...entries.keys()].flatMap(key => /^event\/(.+)\//.exec(key)?.[1] ?? []),
     ),

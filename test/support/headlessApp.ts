@@ -44,7 +44,7 @@ export class HeadlessApp {
 
   /** The match that this app scores. */
   get match() {
-    return this.state.scoring.session?.match ?? null;
+    return this.state.scoring.snapshot?.match ?? null;
   }
 
   /** The match that this app shows as a display. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { scoreEventSchema, type ScoreEvent } from '@domain/match/event';
 import { matchIdSchema, type Match } from '@domain/match/match';
 import type { SportKey } from '@domain/match/rules';
-import { matchSessionSchema, type MatchSession, type SessionUpdate } from '@domain/match/session';
+import { matchSnapshotSchema, type MatchSnapshot, type MatchUpdate } from '@domain/match/snapshot';
 
 import { getEventKey, getMatchKey, MATCH_KEY_PREFIX, STORAGE_KEYS } from './keys';
 import { MatchIndex, type MatchIndexEntry } from './matchIndex';
@@ -11,7 +11,7 @@ import type { RecordStore } from './recordStore';
 
 const deletionSchema = z.object({
   matchId: matchIdSchema,
-  eventCount: matchSessionSchema.shape.eventCount,
+  eventCount: matchSnapshotSchema.shape.eventCount,
 });
 
 function isOfSport(entry: MatchIndexEntry, sport: SportKey | null): boolean {
@@ -27,32 +27,32 @@ export class MatchRepository {
   }
 
   /** The index entry comes first: an entry without a match is skipped, the reverse would be lost. */
-  addMatch(update: SessionUpdate): void {
-    this.index.add(update.session.match);
+  addMatch(update: MatchUpdate): void {
+    this.index.add(update.snapshot.match);
     this.saveUpdate(update);
   }
 
-  /** Writing the session commits the events, because readers stop at its `eventCount`. */
-  saveUpdate({ session, events }: SessionUpdate): void {
-    const matchId = session.match.id;
-    const firstIndex = session.eventCount - events.length;
+  /** Writing the snapshot commits the events, because readers stop at its `eventCount`. */
+  saveUpdate({ snapshot, events }: MatchUpdate): void {
+    const matchId = snapshot.match.id;
+    const firstIndex = snapshot.eventCount - events.length;
     events.forEach((event, offset) =>
       this.records.write(getEventKey(matchId, firstIndex + offset), event),
     );
-    this.records.write(getMatchKey(matchId), session);
+    this.records.write(getMatchKey(matchId), snapshot);
   }
 
   /** Returns null, and drops the index entry, if the match is missing or corrupt. */
-  loadSession(matchId: string): MatchSession | null {
-    const session = this.records.read(getMatchKey(matchId), matchSessionSchema);
-    if (!session) {
+  loadSnapshot(matchId: string): MatchSnapshot | null {
+    const snapshot = this.records.read(getMatchKey(matchId), matchSnapshotSchema);
+    if (!snapshot) {
       this.index.remove(matchId);
     }
-    return session;
+    return snapshot;
   }
 
-  /** Omits corrupt events, so the result can be shorter than `session.eventCount`. */
-  loadEvents({ match, eventCount }: MatchSession): ScoreEvent[] {
+  /** Omits corrupt events, so the result can be shorter than `snapshot.eventCount`. */
+  loadEvents({ match, eventCount }: MatchSnapshot): ScoreEvent[] {
     return Array.from({ length: eventCount }, (_, index) =>
       this.records.read(getEventKey(match.id, index), scoreEventSchema),
     ).filter(event => event !== null);
@@ -65,12 +65,12 @@ export class MatchRepository {
 
   hasFinishedMatch(sport: SportKey | null): boolean {
     const isFinished = (entry: MatchIndexEntry): boolean =>
-      isOfSport(entry, sport) && this.loadSession(entry.id)?.match.state === 'finished';
+      isOfSport(entry, sport) && this.loadSnapshot(entry.id)?.match.state === 'finished';
     return this.index.listNewest(1, isFinished).length > 0;
   }
 
   loadMatches(entries: MatchIndexEntry[]): Match[] {
-    return entries.flatMap(entry => this.loadSession(entry.id)?.match ?? []);
+    return entries.flatMap(entry => this.loadSnapshot(entry.id)?.match ?? []);
   }
 
   loadRecentMatches(maxCount: number): Match[] {
@@ -81,7 +81,7 @@ export class MatchRepository {
   }
 
   deleteMatch(matchId: string): void {
-    const eventCount = this.loadSession(matchId)?.eventCount ?? 0;
+    const eventCount = this.loadSnapshot(matchId)?.eventCount ?? 0;
     this.records.write(STORAGE_KEYS.pendingDeletion, { matchId, eventCount });
     this.completePendingDeletion();
   }
@@ -109,6 +109,6 @@ export class MatchRepository {
   private scanMatches(): Match[] {
     return this.records.store
       .listKeys(MATCH_KEY_PREFIX)
-      .flatMap(key => this.records.read(key, matchSessionSchema)?.match ?? []);
+      .flatMap(key => this.records.read(key, matchSnapshotSchema)?.match ?? []);
   }
 }

@@ -8,7 +8,7 @@ import { applyMatchAction } from './applyAction';
 import { getScores } from './match';
 import { buildMatchReport, sumPeriods } from './report';
 import { SPORT_KEYS } from './rules';
-import { undoActionSchema } from './session';
+import { undoActionSchema } from './snapshot';
 
 const sideArbitrary = fc.constantFrom('home', 'away');
 const actionArbitrary = fc.oneof(
@@ -60,7 +60,7 @@ function checkRandomMatches(createCheck) {
     const check = createCheck(player);
     for (const [waitMs, action] of steps) {
       player.advanceTime(waitMs);
-      const previous = player.session;
+      const previous = player.snapshot;
       player.applyAction(action);
       check(previous, action);
     }
@@ -77,15 +77,15 @@ it('never takes a score or a foul count below 0', () => {
 
 it('raises rev with every change', () => {
   checkRandomMatches(player => previous => {
-    expect(player.match.rev).toBe(previous.match.rev + (player.session === previous ? 0 : 1));
+    expect(player.match.rev).toBe(previous.match.rev + (player.snapshot === previous ? 0 : 1));
   });
 });
 
 it('returns to the earlier board on undo', () => {
   checkRandomMatches(player => (previous, action) => {
-    if (player.session !== previous && undoActionSchema.options.includes(action.type)) {
-      const { session } = applyMatchAction(player.session, { type: 'undo' }, player.nowMs);
-      expect(session.match).toEqual({ ...previous.match, rev: previous.match.rev + 2 });
+    if (player.snapshot !== previous && undoActionSchema.options.includes(action.type)) {
+      const { snapshot } = applyMatchAction(player.snapshot, { type: 'undo' }, player.nowMs);
+      expect(snapshot.match).toEqual({ ...previous.match, rev: previous.match.rev + 2 });
     }
   });
 });
@@ -97,11 +97,14 @@ it('gives a match that is equal after saving and reloading', () => {
     let savedEventCount = 0;
     matches.addMatch(player);
     return () => {
-      matches.saveUpdate({ session: player.session, events: player.events.slice(savedEventCount) });
+      matches.saveUpdate({
+        snapshot: player.snapshot,
+        events: player.events.slice(savedEventCount),
+      });
       const reopened = openStorage(services).matches;
-      const session = reopened.loadSession(player.match.id);
-      expect(session).toEqual(player.session);
-      expect(reopened.loadEvents(session).slice(savedEventCount)).toEqual(
+      const snapshot = reopened.loadSnapshot(player.match.id);
+      expect(snapshot).toEqual(player.snapshot);
+      expect(reopened.loadEvents(snapshot).slice(savedEventCount)).toEqual(
         player.events.slice(savedEventCount),
       );
       savedEventCount = player.events.length;

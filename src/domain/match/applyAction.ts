@@ -1,9 +1,9 @@
 import type { MatchAction } from './action';
 import { getReadingMs } from './clock';
-import { createTeam } from './createSession';
+import { createTeam } from './createSnapshot';
 import type { Match } from './match';
 import { chooseServer, deriveServer, hasServe, listValidServeChoices } from './serve';
-import { undoActionSchema, type MatchSession, type SessionUpdate } from './session';
+import { undoActionSchema, type MatchSnapshot, type MatchUpdate } from './snapshot';
 import {
   checkClock,
   pauseClock,
@@ -14,7 +14,7 @@ import {
 } from './transitions/clockControl';
 import { endMatch, endPeriod } from './transitions/endings';
 import { addFoul, addPoints } from './transitions/points';
-import { patchMatch, patchSession } from './transitions/transition';
+import { patchMatch, patchSnapshot } from './transitions/transition';
 import { pushUndoStep, undoLastStep } from './transitions/undo';
 
 const ACTIONS_AFTER_FINISH: MatchAction['type'][] = [
@@ -27,28 +27,32 @@ const ACTIONS_AFTER_FINISH: MatchAction['type'][] = [
 
 /** The single entry point of the rules. Returns null if the action is ignored. */
 export function applyMatchAction(
-  session: MatchSession,
+  snapshot: MatchSnapshot,
   action: MatchAction,
   nowMs: number,
-): SessionUpdate | null {
-  if (session.match.state === 'finished' && !ACTIONS_AFTER_FINISH.includes(action.type)) {
+): MatchUpdate | null {
+  if (snapshot.match.state === 'finished' && !ACTIONS_AFTER_FINISH.includes(action.type)) {
     return null;
   }
   // Undoing a -1 brings its rally back, and with it any choice made after that rally.
   const serveChoices =
-    action.type === 'undo' ? session.serveChoices : listValidServeChoices(session);
-  let update = runTransition({ session: { ...session, serveChoices }, events: [] }, action, nowMs);
+    action.type === 'undo' ? snapshot.serveChoices : listValidServeChoices(snapshot);
+  let update = runTransition(
+    { snapshot: { ...snapshot, serveChoices }, events: [] },
+    action,
+    nowMs,
+  );
   if (!update) {
     return null;
   }
   const undoAction = undoActionSchema.options.find(type => type === action.type);
   if (undoAction) {
-    update = pushUndoStep(session, update, undoAction, nowMs);
+    update = pushUndoStep(snapshot, update, undoAction, nowMs);
   }
-  const { match } = update.session;
+  const { match } = update.snapshot;
   return patchMatch(update, {
     state: action.type === 'suspend' ? 'paused' : deriveState(match),
-    server: deriveServer(update.session),
+    server: deriveServer(update.snapshot),
     rev: match.rev + 1,
   });
 }
@@ -61,12 +65,12 @@ function deriveState(match: Match): Match['state'] {
 }
 
 function runTransition(
-  update: SessionUpdate,
+  update: MatchUpdate,
   action: MatchAction,
   nowMs: number,
-): SessionUpdate | null {
-  const { session } = update;
-  const { match } = session;
+): MatchUpdate | null {
+  const { snapshot } = update;
+  const { match } = snapshot;
   switch (action.type) {
     case 'point':
       return addPoints(update, action.side, action.delta, nowMs);
@@ -96,7 +100,7 @@ function runTransition(
       return patchMatch(update, { sidesSwapped: !match.sidesSwapped });
     case 'setServer':
       return hasServe(match.rules)
-        ? patchSession(update, { serveChoices: chooseServer(session, action.side) })
+        ? patchSnapshot(update, { serveChoices: chooseServer(snapshot, action.side) })
         : null;
     case 'editTeams':
       return patchMatch(update, {

@@ -1,6 +1,6 @@
 import { MAX_CLOCK_MS, type Match } from './match';
 import type { IntegerRange, Rules } from './rules';
-import type { ClockSnapshot } from './session';
+import type { ClockSnapshot } from './snapshot';
 
 export const RESET_CLOCK: ClockSnapshot = {
   clockMs: 0,

@@ -1,7 +1,7 @@
 import { getCurrentTarget, hasGames, isDecidingGame } from './games';
 import type { Match } from './match';
 import type { Rules } from './rules';
-import type { MatchSession, ServeChoice } from './session';
+import type { MatchSnapshot, ServeChoice } from './snapshot';
 import { getLeader, getOpponent, type Side } from './team';
 
 const RALLY_CODES: Record<Side, string> = { home: 'H', away: 'A' };
@@ -20,10 +20,10 @@ export function recordRally(rallyWinners: string, side: Side, delta: number): st
 }
 
 /** Records that `side` serves next. Earlier games' first servers are kept for alternation. */
-export function chooseServer(session: MatchSession, side: Side): ServeChoice[] {
-  const { period } = session.match;
-  const rallyCount = session.rallyWinners.length;
-  const firstServers = session.serveChoices.filter(
+export function chooseServer(snapshot: MatchSnapshot, side: Side): ServeChoice[] {
+  const { period } = snapshot.match;
+  const rallyCount = snapshot.rallyWinners.length;
+  const firstServers = snapshot.serveChoices.filter(
     choice => choice.rallyCount === 0 && (choice.period !== period || rallyCount > 0),
   );
   return [...firstServers, { period, rallyCount, side }];
@@ -34,7 +34,7 @@ export function listValidServeChoices({
   match,
   rallyWinners,
   serveChoices,
-}: MatchSession): ServeChoice[] {
+}: MatchSnapshot): ServeChoice[] {
   // A fixed rotation does not depend on who won the rallies.
   if (match.rules.serveRule === 'everyTwoPoints') {
     return serveChoices;
@@ -46,13 +46,13 @@ export function listValidServeChoices({
 }
 
 /** Derives the next server, so that undo and -1 need no rule of their own. Null if unknown. */
-export function deriveServer(session: MatchSession): Side | null {
-  const { match, rallyWinners, serveChoices } = session;
+export function deriveServer(snapshot: MatchSnapshot): Side | null {
+  const { match, rallyWinners, serveChoices } = snapshot;
   if (!hasServe(match.rules) || match.state === 'finished') {
     return null;
   }
   if (match.rules.serveRule === 'everyTwoPoints') {
-    return deriveRotatingServer(session);
+    return deriveRotatingServer(snapshot);
   }
   const currentChoice = serveChoices.find(
     choice => choice.period === match.period && choice.rallyCount === rallyWinners.length,
@@ -64,13 +64,13 @@ export function deriveServer(session: MatchSession): Side | null {
     return rallyWinners.endsWith(RALLY_CODES.home) ? 'home' : 'away';
   }
   if (match.rules.serveRule === 'alternatingGames') {
-    return deriveAlternatingFirstServer(session);
+    return deriveAlternatingFirstServer(snapshot);
   }
   const lastGame = match.games.at(-1);
   return lastGame ? getLeader(lastGame) : null;
 }
 
-function deriveAlternatingFirstServer({ match, serveChoices }: MatchSession): Side | null {
+function deriveAlternatingFirstServer({ match, serveChoices }: MatchSnapshot): Side | null {
   const firstServer = serveChoices.findLast(
     choice => choice.rallyCount === 0 && choice.period < match.period,
   );
@@ -80,7 +80,7 @@ function deriveAlternatingFirstServer({ match, serveChoices }: MatchSession): Si
   return alternateSide(firstServer.side, match.period - firstServer.period);
 }
 
-function deriveRotatingServer({ match, rallyWinners, serveChoices }: MatchSession): Side | null {
+function deriveRotatingServer({ match, rallyWinners, serveChoices }: MatchSnapshot): Side | null {
   const choice = serveChoices.at(-1);
   if (!choice) {
     return null;

@@ -1,7 +1,7 @@
 import { fork, put, select, take, takeEvery, type SagaGenerator } from 'typed-redux-saga';
 
 import type { AppContext } from '../context';
-import { pointRejected, sessionUpdated } from '../scoring/scoringSlice';
+import { pointRejected, matchUpdated } from '../scoring/scoringSlice';
 import { selectSettings } from '../settings/settingsSlice';
 import { timeUpSignalled } from './appActions';
 
@@ -34,7 +34,7 @@ export function* runFeedbackSagas(context: AppContext): SagaGenerator<void> {
 
 function* playScoreFeedback({ services }: AppContext): SagaGenerator<void> {
   while (true) {
-    const { events } = (yield* take(sessionUpdated)).payload;
+    const { events } = (yield* take(matchUpdated)).payload;
     const pointEvent = events.find(event => event.type === 'point');
     if (pointEvent && (yield* select(selectSettings)).feedback) {
       // Deferred, so that the state reaches the socket before these native calls are queued.

@@ -24,7 +24,7 @@ function playMatch(homeName = 'Falcons') {
 }
 
 function createMatchExport(app, format) {
-  const events = app.storage.matches.loadEvents(app.state.scoring.session);
+  const events = app.storage.matches.loadEvents(app.state.scoring.snapshot);
   return exportMatch(buildMatchReport(app.match, events), format, TEXT);
 }
 

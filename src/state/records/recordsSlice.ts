@@ -3,7 +3,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { StorageStatus } from '@data/storage/storage';
 
 import { allDataCleared, matchDeleted } from '../app/appActions';
-import { sessionUpdated } from '../scoring/scoringSlice';
+import { matchUpdated } from '../scoring/scoringSlice';
 
 export interface RecordsState {
   /** Rises whenever a stored match changes. Screens read matches from storage on demand. */
@@ -26,7 +26,7 @@ const recordsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addMatcher(isAnyOf(sessionUpdated, matchDeleted, allDataCleared), state => {
+    builder.addMatcher(isAnyOf(matchUpdated, matchDeleted, allDataCleared), state => {
       state.version += 1;
     }),
   selectors: {

@@ -72,7 +72,7 @@ it('rejects -1 at 0 without an event', () => {
   app.addPoints('away', -1);
   expect(app.state.scoring).toMatchObject({
     rejectionCounts: { home: 0, away: 1 },
-    session: { eventCount: 0 },
+    snapshot: { eventCount: 0 },
   });
 });
 

@@ -5,8 +5,8 @@ import { generateRandomHex } from '@data/randomHex';
 import type { MatchAction } from '@domain/match/action';
 import { applyMatchAction } from '@domain/match/applyAction';
 import { getTimeUpDueAt } from '@domain/match/clock';
-import { createSession, type MatchSetup } from '@domain/match/createSession';
-import type { MatchSession, SessionUpdate } from '@domain/match/session';
+import { createSnapshot, type MatchSetup } from '@domain/match/createSnapshot';
+import type { MatchSnapshot, MatchUpdate } from '@domain/match/snapshot';
 import { clampPointDelta } from '@domain/match/transitions/points';
 
 import { wallClockJumped } from '../app/appActions';
@@ -20,8 +20,8 @@ import {
   matchStartRequested,
   pointRejected,
   selectActiveMatch,
-  selectSession,
-  sessionUpdated,
+  selectSnapshot,
+  matchUpdated,
 } from './scoringSlice';
 
 const MATCH_ID_BYTES = 8;
@@ -56,19 +56,19 @@ export function* runScoringSagas(context: AppContext): SagaGenerator<void> {
 function* commitAction(
   context: AppContext,
   action: MatchAction,
-): SagaGenerator<SessionUpdate | null> {
-  const session = yield* select(selectSession);
-  const update = session && applyMatchAction(session, action, context.clock.getNowMs());
+): SagaGenerator<MatchUpdate | null> {
+  const snapshot = yield* select(selectSnapshot);
+  const update = snapshot && applyMatchAction(snapshot, action, context.clock.getNowMs());
   if (update) {
     context.storage.matches.saveUpdate(update);
-    yield* put(sessionUpdated(update));
+    yield* put(matchUpdated(update));
   }
   return update;
 }
 
 function* recordTimeUpIfDue(context: AppContext): SagaGenerator<void> {
   const update = yield* commitAction(context, { type: 'checkClock' });
-  const timeUpAt = update?.session.match.timeUpAt ?? null;
+  const timeUpAt = update?.snapshot.match.timeUpAt ?? null;
   // A display shows another device's match, so its own must not sound the horn.
   if (timeUpAt !== null && (yield* select(selectLiveScreen)) !== 'Display') {
     yield* signalTimeUpIfRecent(context, timeUpAt);
@@ -88,9 +88,9 @@ function* applyRequestedAction(context: AppContext, action: MatchAction): SagaGe
 
 function* restoreActiveMatch({ storage }: AppContext): SagaGenerator<void> {
   const matchId = storage.activeMatchId.read();
-  const session = matchId === null ? null : storage.matches.loadSession(matchId);
-  if (session) {
-    yield* put(sessionUpdated({ session, events: [] }));
+  const snapshot = matchId === null ? null : storage.matches.loadSnapshot(matchId);
+  if (snapshot) {
+    yield* put(matchUpdated({ snapshot, events: [] }));
   } else if (matchId !== null) {
     storage.activeMatchId.write(null);
   }
@@ -108,24 +108,25 @@ function* restartFutureClock(context: AppContext): SagaGenerator<void> {
 function* startMatch(context: AppContext, setup: MatchSetup): SagaGenerator<void> {
   yield* commitAction(context, { type: 'suspend' });
   const matchId = generateRandomHex(context.services.crypto, MATCH_ID_BYTES);
-  const session = createSession(setup, matchId, context.clock.getNowMs());
-  context.storage.matches.addMatch({ session, events: [] });
-  yield* activateSession(context, session);
+  const snapshot = createSnapshot(setup, matchId, context.clock.getNowMs());
+  context.storage.matches.addMatch({ snapshot, events: [] });
+  yield* activateSnapshot(context, snapshot);
 }
 
 function* resumeMatch(context: AppContext, matchId: string): SagaGenerator<void> {
   const activeMatch = yield* select(selectActiveMatch);
-  const session = activeMatch?.id === matchId ? null : context.storage.matches.loadSession(matchId);
-  if (session) {
+  const snapshot =
+    activeMatch?.id === matchId ? null : context.storage.matches.loadSnapshot(matchId);
+  if (snapshot) {
     yield* commitAction(context, { type: 'suspend' });
-    yield* activateSession(context, session);
+    yield* activateSnapshot(context, snapshot);
     yield* commitAction(context, { type: 'resume' });
   }
 }
 
-function* activateSession({ storage }: AppContext, session: MatchSession): SagaGenerator<void> {
-  storage.activeMatchId.write(session.match.id);
-  yield* put(sessionUpdated({ session, events: [] }));
+function* activateSnapshot({ storage }: AppContext, snapshot: MatchSnapshot): SagaGenerator<void> {
+  storage.activeMatchId.write(snapshot.match.id);
+  yield* put(matchUpdated({ snapshot, events: [] }));
 }
 
 function* watchTimeUp(context: AppContext): SagaGenerator<void> {

@@ -10,44 +10,44 @@ import {
 } from '../clock';
 import type { ScoreEvent } from '../event';
 import type { Match } from '../match';
-import type { ClockSnapshot, SessionUpdate } from '../session';
-import { appendEvent, patchMatch, patchSession } from './transition';
+import type { ClockSnapshot, MatchUpdate } from '../snapshot';
+import { appendEvent, patchMatch, patchSnapshot } from './transition';
 
 function recordClockChange(
-  update: SessionUpdate,
+  update: MatchUpdate,
   clockAction: ScoreEvent['clockAction'],
   fields: Partial<Match>,
   atMs: number,
-): SessionUpdate {
+): MatchUpdate {
   return appendEvent(patchMatch(update, fields), { type: 'clock', clockAction }, atMs);
 }
 
-export function startClock(update: SessionUpdate, nowMs: number): SessionUpdate | null {
-  return canStartClock(update.session.match)
+export function startClock(update: MatchUpdate, nowMs: number): MatchUpdate | null {
+  return canStartClock(update.snapshot.match)
     ? recordClockChange(update, 'start', { clockRunning: true, clockStartedAt: nowMs }, nowMs)
     : null;
 }
 
-export function pauseClock(update: SessionUpdate, nowMs: number): SessionUpdate | null {
-  const { match } = update.session;
+export function pauseClock(update: MatchUpdate, nowMs: number): MatchUpdate | null {
+  const { match } = update.snapshot;
   return match.clockRunning
     ? recordClockChange(update, 'pause', stopClock(match, nowMs), nowMs)
     : null;
 }
 
-export function resetClock(update: SessionUpdate, nowMs: number): SessionUpdate | null {
-  const { clockRunning, clockMs } = update.session.match;
+export function resetClock(update: MatchUpdate, nowMs: number): MatchUpdate | null {
+  const { clockRunning, clockMs } = update.snapshot.match;
   return clockRunning || clockMs > 0
     ? recordClockChange(update, 'reset', RESET_CLOCK, nowMs)
     : null;
 }
 
 export function setClock(
-  update: SessionUpdate,
+  update: MatchUpdate,
   readingMs: number,
   nowMs: number,
-): SessionUpdate | null {
-  const { match } = update.session;
+): MatchUpdate | null {
+  const { match } = update.snapshot;
   const elapsedMs = convertReadingToElapsed(match.rules, match.period, readingMs);
   const nextMatch = setElapsedMs(match, elapsedMs, nowMs);
   return hasClock(match.rules) && nextMatch.clockMs !== getElapsedMs(match, nowMs)
@@ -56,8 +56,8 @@ export function setClock(
 }
 
 /** Records time-up at the moment that it was due, which may be long before `nowMs`. */
-export function checkClock(update: SessionUpdate, nowMs: number): SessionUpdate | null {
-  const { match } = update.session;
+export function checkClock(update: MatchUpdate, nowMs: number): MatchUpdate | null {
+  const { match } = update.snapshot;
   const dueAt = getTimeUpDueAt(match);
   if (dueAt === null || nowMs < dueAt) {
     return null;
@@ -67,8 +67,8 @@ export function checkClock(update: SessionUpdate, nowMs: number): SessionUpdate 
 }
 
 /** Moves every timestamp that is compared with the current time by `deltaMs`. */
-export function shiftWallClock(update: SessionUpdate, deltaMs: number): SessionUpdate {
-  const { match, undoSteps, gameEndedAt } = update.session;
+export function shiftWallClock(update: MatchUpdate, deltaMs: number): MatchUpdate {
+  const { match, undoSteps, gameEndedAt } = update.snapshot;
   const shiftTime = (timeMs: number | null): number | null =>
     timeMs === null ? null : timeMs + deltaMs;
   const shiftClock = <Clock extends ClockSnapshot>(clock: Clock): Clock => ({
@@ -76,7 +76,7 @@ export function shiftWallClock(update: SessionUpdate, deltaMs: number): SessionU
     clockStartedAt: shiftTime(clock.clockStartedAt),
     timeUpAt: shiftTime(clock.timeUpAt),
   });
-  return patchSession(update, {
+  return patchSnapshot(update, {
     match: shiftClock(match),
     gameEndedAt: shiftTime(gameEndedAt),
     undoSteps: undoSteps.map(step => ({

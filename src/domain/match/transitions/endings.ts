@@ -4,19 +4,19 @@ import { countGamesWon, getGamesToWin } from '../games';
 import { getScores } from '../match';
 import { getMatchLeader } from '../outcome';
 import { getPeriodEnding } from '../periods';
-import type { MatchSession, SessionUpdate } from '../session';
+import type { MatchSnapshot, MatchUpdate } from '../snapshot';
 import { getLeader } from '../team';
-import { appendEvent, patchMatch, patchSession } from './transition';
+import { appendEvent, patchMatch, patchSnapshot } from './transition';
 
 /** Scoring is ignored for this long after a game ends, so a double tap cannot affect the next. */
 export const GAME_END_LOCKOUT_MS = 400;
 
-export function hasGameJustEnded({ gameEndedAt }: MatchSession, nowMs: number): boolean {
+export function hasGameJustEnded({ gameEndedAt }: MatchSnapshot, nowMs: number): boolean {
   return gameEndedAt !== null && Math.abs(nowMs - gameEndedAt) < GAME_END_LOCKOUT_MS;
 }
 
-export function endMatch(update: SessionUpdate, nowMs: number): SessionUpdate {
-  const { match } = update.session;
+export function endMatch(update: MatchUpdate, nowMs: number): MatchUpdate {
+  const { match } = update.snapshot;
   const winner = getMatchLeader(match);
   const next = patchMatch(update, {
     ...stopClock(match, nowMs),
@@ -28,15 +28,15 @@ export function endMatch(update: SessionUpdate, nowMs: number): SessionUpdate {
 }
 
 /** Gives the open game to its leader, or to nobody when level. */
-export function endGame(update: SessionUpdate, nowMs: number): SessionUpdate {
-  const { match } = update.session;
+export function endGame(update: MatchUpdate, nowMs: number): MatchUpdate {
+  const { match } = update.snapshot;
   const scores = getScores(match);
   const winner = getLeader(scores);
   let next = appendEvent(update, { type: 'period', team: winner, delta: winner ? 1 : 0 }, nowMs);
   next = patchMatch(next, { games: [...match.games, scores] });
-  next = patchSession(next, { gameEndedAt: nowMs, rallyWinners: '' });
+  next = patchSnapshot(next, { gameEndedAt: nowMs, rallyWinners: '' });
 
-  const gamesWon = countGamesWon(next.session.match);
+  const gamesWon = countGamesWon(next.snapshot.match);
   const hasMajority = Math.max(gamesWon.home, gamesWon.away) >= getGamesToWin(match.rules);
   if (hasMajority || match.period >= match.rules.periods) {
     return endMatch(next, nowMs);
@@ -45,10 +45,10 @@ export function endGame(update: SessionUpdate, nowMs: number): SessionUpdate {
 }
 
 /** Never ends a timed match: that takes an explicit `endMatch`. */
-export function endPeriod(update: SessionUpdate, nowMs: number): SessionUpdate | null {
-  switch (getPeriodEnding(update.session.match)) {
+export function endPeriod(update: MatchUpdate, nowMs: number): MatchUpdate | null {
+  switch (getPeriodEnding(update.snapshot.match)) {
     case 'endGame':
-      return hasGameJustEnded(update.session, nowMs) ? null : endGame(update, nowMs);
+      return hasGameJustEnded(update.snapshot, nowMs) ? null : endGame(update, nowMs);
     case 'nextPeriod':
     case 'overtimeOrDraw':
       return startNextPeriod(appendEvent(update, { type: 'period' }, nowMs));
@@ -57,8 +57,8 @@ export function endPeriod(update: SessionUpdate, nowMs: number): SessionUpdate |
   }
 }
 
-function startNextPeriod(update: SessionUpdate): SessionUpdate {
-  const { rules, period } = update.session.match;
+function startNextPeriod(update: MatchUpdate): MatchUpdate {
+  const { rules, period } = update.snapshot.match;
   const next = patchMatch(update, { ...RESET_CLOCK, period: period + 1 });
   return areFoulsResetAtStartOf(rules, period + 1)
     ? patchMatch(next, { homeFouls: 0, awayFouls: 0 })

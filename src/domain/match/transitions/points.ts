@@ -1,10 +1,10 @@
 import { getGameWinner } from '../games';
 import { getFouls, getScores, MAX_FOULS, MAX_SCORE, type Match } from '../match';
 import { hasServe, recordRally } from '../serve';
-import type { SessionUpdate } from '../session';
+import type { MatchUpdate } from '../snapshot';
 import type { Side } from '../team';
 import { endGame, hasGameJustEnded } from './endings';
-import { appendEvent, patchMatch, patchSession } from './transition';
+import { appendEvent, patchMatch, patchSnapshot } from './transition';
 
 /** Returns the part of `delta` that keeps the score within its range. */
 export function clampPointDelta(match: Match, side: Side, delta: number): number {
@@ -13,15 +13,15 @@ export function clampPointDelta(match: Match, side: Side, delta: number): number
 }
 
 export function addPoints(
-  update: SessionUpdate,
+  update: MatchUpdate,
   side: Side,
   requestedDelta: number,
   nowMs: number,
-): SessionUpdate | null {
-  const { match, rallyWinners } = update.session;
+): MatchUpdate | null {
+  const { match, rallyWinners } = update.snapshot;
   const isAllowedStep = requestedDelta === -1 || match.rules.pointSteps.includes(requestedDelta);
   const delta = clampPointDelta(match, side, requestedDelta);
-  if (hasGameJustEnded(update.session, nowMs) || !isAllowedStep || delta === 0) {
+  if (hasGameJustEnded(update.snapshot, nowMs) || !isAllowedStep || delta === 0) {
     return null;
   }
 
@@ -29,19 +29,19 @@ export function addPoints(
   scores[side] += delta;
   let next = patchMatch(update, { homeScore: scores.home, awayScore: scores.away });
   if (hasServe(match.rules)) {
-    next = patchSession(next, { rallyWinners: recordRally(rallyWinners, side, delta) });
+    next = patchSnapshot(next, { rallyWinners: recordRally(rallyWinners, side, delta) });
   }
   next = appendEvent(next, { type: 'point', team: side, delta }, nowMs);
   return getGameWinner(match, scores) ? endGame(next, nowMs) : next;
 }
 
 export function addFoul(
-  update: SessionUpdate,
+  update: MatchUpdate,
   side: Side,
   delta: number,
   nowMs: number,
-): SessionUpdate | null {
-  const fouls = getFouls(update.session.match);
+): MatchUpdate | null {
+  const fouls = getFouls(update.snapshot.match);
   fouls[side] += delta;
   if (fouls[side] < 0 || fouls[side] > MAX_FOULS) {
     return null;

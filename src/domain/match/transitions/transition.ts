@@ -1,28 +1,24 @@
 import { getElapsedMs } from '../clock';
 import type { ScoreEvent } from '../event';
 import type { Match } from '../match';
-import type { MatchSession, SessionUpdate } from '../session';
+import type { MatchSnapshot, MatchUpdate } from '../snapshot';
 
 // A transition takes an update and returns it extended, or null if the action is ignored.
 
 type EventFields = Pick<ScoreEvent, 'type'> &
   Partial<Pick<ScoreEvent, 'team' | 'delta' | 'clockAction' | 'undoneEventIds'>>;
 
-export function patchSession(update: SessionUpdate, fields: Partial<MatchSession>): SessionUpdate {
-  return { session: { ...update.session, ...fields }, events: update.events };
+export function patchSnapshot(update: MatchUpdate, fields: Partial<MatchSnapshot>): MatchUpdate {
+  return { snapshot: { ...update.snapshot, ...fields }, events: update.events };
 }
 
-export function patchMatch(update: SessionUpdate, fields: Partial<Match>): SessionUpdate {
-  return patchSession(update, { match: { ...update.session.match, ...fields } });
+export function patchMatch(update: MatchUpdate, fields: Partial<Match>): MatchUpdate {
+  return patchSnapshot(update, { match: { ...update.snapshot.match, ...fields } });
 }
 
 /** Appends an event that records the match's current period, clock and score. */
-export function appendEvent(
-  update: SessionUpdate,
-  fields: EventFields,
-  atMs: number,
-): SessionUpdate {
-  const { match, eventCount } = update.session;
+export function appendEvent(update: MatchUpdate, fields: EventFields, atMs: number): MatchUpdate {
+  const { match, eventCount } = update.snapshot;
   const event: ScoreEvent = {
     id: `${match.id}-${eventCount}`,
     matchId: match.id,
@@ -36,7 +32,7 @@ export function appendEvent(
     ...fields,
   };
   return {
-    session: { ...update.session, eventCount: eventCount + 1 },
+    snapshot: { ...update.snapshot, eventCount: eventCount + 1 },
     events: [...update.events, event],
   };
 }

@@ -1,7 +1,7 @@
 import { getElapsedMs, getMaxElapsedMs, setElapsedMs, stopClock } from '../clock';
 import type { Match } from '../match';
-import type { MatchSession, SessionUpdate, UndoStep } from '../session';
-import { appendEvent, patchSession } from './transition';
+import type { MatchSnapshot, MatchUpdate, UndoStep } from '../snapshot';
+import { appendEvent, patchSnapshot } from './transition';
 
 const MAX_UNDO_STEPS = 20;
 
@@ -17,12 +17,14 @@ function isWithinClockWindow(step: UndoStep, nowMs: number): boolean {
 }
 
 /** Drops expired starts and pauses, so that undoing an older point costs no clock time. */
-function listUndoableSteps(session: MatchSession, nowMs: number): UndoStep[] {
-  return session.undoSteps.filter(step => !isClockToggle(step) || isWithinClockWindow(step, nowMs));
+function listUndoableSteps(snapshot: MatchSnapshot, nowMs: number): UndoStep[] {
+  return snapshot.undoSteps.filter(
+    step => !isClockToggle(step) || isWithinClockWindow(step, nowMs),
+  );
 }
 
-export function getNextUndoStep(session: MatchSession, nowMs: number): UndoStep | null {
-  return listUndoableSteps(session, nowMs).at(-1) ?? null;
+export function getNextUndoStep(snapshot: MatchSnapshot, nowMs: number): UndoStep | null {
+  return listUndoableSteps(snapshot, nowMs).at(-1) ?? null;
 }
 
 /** Returns when `step` stops being undoable, or null if it never does. */
@@ -32,14 +34,14 @@ export function getUndoExpiry(step: UndoStep): number | null {
 
 /** Records how to return from `update` to `previous`. */
 export function pushUndoStep(
-  previous: MatchSession,
-  update: SessionUpdate,
+  previous: MatchSnapshot,
+  update: MatchUpdate,
   action: UndoStep['action'],
   nowMs: number,
-): SessionUpdate {
+): MatchUpdate {
   const { homeScore, awayScore, homeFouls, awayFouls, period } = previous.match;
   const { clockMs, clockRunning, clockStartedAt, timeUpAt } = previous.match;
-  const { match } = update.session;
+  const { match } = update.snapshot;
   const hasClockChanged = clockMs !== match.clockMs || clockStartedAt !== match.clockStartedAt;
   const step: UndoStep = {
     action,
@@ -62,16 +64,16 @@ export function pushUndoStep(
   while (undoSteps.filter(other => !isClockToggle(other)).length > MAX_UNDO_STEPS) {
     undoSteps.shift();
   }
-  return patchSession(update, { undoSteps });
+  return patchSnapshot(update, { undoSteps });
 }
 
-export function undoLastStep(update: SessionUpdate, nowMs: number): SessionUpdate | null {
-  const undoSteps = listUndoableSteps(update.session, nowMs);
+export function undoLastStep(update: MatchUpdate, nowMs: number): MatchUpdate | null {
+  const undoSteps = listUndoableSteps(update.snapshot, nowMs);
   const step = undoSteps.pop();
   if (!step) {
     return null;
   }
-  const { match } = update.session;
+  const { match } = update.snapshot;
   const reopenedMatch: Match = {
     ...match,
     ...step.counters,
@@ -80,7 +82,7 @@ export function undoLastStep(update: SessionUpdate, nowMs: number): SessionUpdat
     winner: null,
     finishedAt: null,
   };
-  const next = patchSession(update, {
+  const next = patchSnapshot(update, {
     match: restoreClock(reopenedMatch, step, getElapsedMs(match, nowMs), nowMs),
     undoSteps,
     rallyWinners: step.rallyWinners,

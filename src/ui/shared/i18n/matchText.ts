@@ -4,7 +4,7 @@ import type { ScoreEvent } from '@domain/match/event';
 import type { Match } from '@domain/match/match';
 import { getPeriodEnding, getPeriodName } from '@domain/match/periods';
 import type { Rules } from '@domain/match/rules';
-import type { UndoStep } from '@domain/match/session';
+import type { UndoStep } from '@domain/match/snapshot';
 import type { SideCounts } from '@domain/match/team';
 
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { hasClock } from '@domain/match/clock';
 import { getSmallestPointStep } from '@domain/match/games';
-import type { MatchSession } from '@domain/match/session';
-import { selectSession } from '@state/scoring/scoringSlice';
+import type { MatchSnapshot } from '@domain/match/snapshot';
+import { selectSnapshot } from '@state/scoring/scoringSlice';
 import { DoubleTapGuard, ScoringSheet, useScoring } from '@ui/features/scoring';
 import { Icon } from '@ui/shared/components/Icon';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
@@ -22,18 +22,18 @@ import { useBoardMetrics } from '../hooks/useBoardMetrics';
 
 /** Tap mode: one device both shows and scores the match. */
 export function BoardScreen(): ReactElement | null {
-  const session = useAppSelector(selectSession);
-  return session && <TapBoard session={session} />;
+  const snapshot = useAppSelector(selectSnapshot);
+  return snapshot && <TapBoard snapshot={snapshot} />;
 }
 
-function isBeforeFirstPoint({ match, undoSteps }: MatchSession): boolean {
+function isBeforeFirstPoint({ match, undoSteps }: MatchSnapshot): boolean {
   const isScoreless = match.homeScore + match.awayScore + match.games.length === 0;
   return isScoreless && !undoSteps.some(step => step.action === 'point');
 }
 
-function TapBoard({ session }: { session: MatchSession }): ReactElement {
+function TapBoard({ snapshot }: { snapshot: MatchSnapshot }): ReactElement {
   const { t } = useTranslation();
-  const { match } = session;
+  const { match } = snapshot;
   const { scale } = useBoardMetrics();
   const scoring = useScoring(match);
   const { applyAction, openSheet } = scoring;
@@ -72,7 +72,7 @@ function TapBoard({ session }: { session: MatchSession }): ReactElement {
         actions={finalActions}
         onClockPress={scoring.toggleClock}
       >
-        {!isFinished && isBeforeFirstPoint(session) && (
+        {!isFinished && isBeforeFirstPoint(snapshot) && (
           <GestureHints hasClock={hasClock(match.rules)} />
         )}
         <GameEndCard

@@ -43,7 +43,7 @@ function HistoryRowView({
   const { clock } = useAppContext();
   const openMatch = useOpenMatch();
   const match = useMatchQuery(
-    useCallback(matches => matches.loadSession(matchId)?.match, [matchId]),
+    useCallback(matches => matches.loadSnapshot(matchId)?.match, [matchId]),
   );
   if (!match) {
     return null;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectController } from '@state/link/controller/controllerSlice';
-import { selectSession } from '@state/scoring/scoringSlice';
+import { selectSnapshot } from '@state/scoring/scoringSlice';
 import { Button } from '@ui/shared/components/Button';
 import { Screen } from '@ui/shared/components/Screen';
 import { useAppSelector } from '@ui/shared/hooks/store';
@@ -20,7 +20,7 @@ export function PairScreen(): ReactElement {
   const navigation = useAppNavigation();
   const form = usePairForm();
   const { status, pairing } = useAppSelector(selectController);
-  const hasMatchBegun = useAppSelector(state => (selectSession(state)?.eventCount ?? 0) > 0);
+  const hasMatchBegun = useAppSelector(state => (selectSnapshot(state)?.eventCount ?? 0) > 0);
   const openController = (): void => resetStack(navigation, 'Controller');
 
   useOnChange(pairing?.sessionId, () => pairing && openController());

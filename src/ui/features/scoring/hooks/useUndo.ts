@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getNextUndoStep, getUndoExpiry } from '@domain/match/transitions/undo';
-import { matchActionRequested, selectSession } from '@state/scoring/scoringSlice';
+import { matchActionRequested, selectSnapshot } from '@state/scoring/scoringSlice';
 import { useAppContext, useAppDispatch, useAppSelector } from '@ui/shared/hooks/store';
 import { useRenderAfter } from '@ui/shared/hooks/timing';
 import { describeUndoAction } from '@ui/shared/i18n/matchText';
@@ -20,15 +20,15 @@ interface Undo {
 export function useUndo(): Undo {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const session = useAppSelector(selectSession);
+  const snapshot = useAppSelector(selectSnapshot);
   const nowMs = useAppContext().clock.getNowMs();
-  const step = session && getNextUndoStep(session, nowMs);
+  const step = snapshot && getNextUndoStep(snapshot, nowMs);
   const expiresAt = step && getUndoExpiry(step);
   useRenderAfter(expiresAt === null ? null : expiresAt - nowMs);
 
   const hasTeam = step?.action === 'point' || step?.action === 'foul';
   const target = step && {
-    teamName: hasTeam && step.team ? session.match[step.team].name : null,
+    teamName: hasTeam && step.team ? snapshot.match[step.team].name : null,
     actionText: describeUndoAction(t, step),
   };
   return {

@@ -12,14 +12,14 @@ export function useMatchReport(matchId: string): LoadedReport | null {
   return useMatchQuery(
     useCallback(
       matches => {
-        const session = matches.loadSession(matchId);
-        if (!session) {
+        const snapshot = matches.loadSnapshot(matchId);
+        if (!snapshot) {
           return null;
         }
-        const events = matches.loadEvents(session);
+        const events = matches.loadEvents(snapshot);
         return {
-          ...buildMatchReport(session.match, events),
-          missingEventCount: session.eventCount - events.length,
+          ...buildMatchReport(snapshot.match, events),
+          missingEventCount: snapshot.eventCount - events.length,
         };
       },
       [matchId],

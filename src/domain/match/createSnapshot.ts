@@ -1,6 +1,6 @@
 import type { MatchMode } from './match';
 import type { Rules } from './rules';
-import type { MatchSession } from './session';
+import type { MatchSnapshot } from './snapshot';
 import type { Side, Team, TeamProfile } from './team';
 
 export interface MatchSetup {
@@ -15,7 +15,7 @@ export function createTeam(matchId: string, side: Side, profile: TeamProfile): T
   return { id: `${matchId}-${side}`, name, side, photoUri, colour };
 }
 
-export function createSession(setup: MatchSetup, matchId: string, nowMs: number): MatchSession {
+export function createSnapshot(setup: MatchSetup, matchId: string, nowMs: number): MatchSnapshot {
   return {
     match: {
       id: matchId,

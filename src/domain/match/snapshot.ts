@@ -57,7 +57,7 @@ const serveChoiceSchema = z.object({
 /** The operator's statement that `side` serves after `rallyCount` rallies of `period`. */
 export type ServeChoice = z.infer<typeof serveChoiceSchema>;
 
-export const matchSessionSchema = z.object({
+export const matchSnapshotSchema = z.object({
   match: consistentMatchSchema,
   /** The length of the match's event log. */
   eventCount: z.number().int().min(0).max(MAX_PLAUSIBLE_EVENT_COUNT),
@@ -70,10 +70,10 @@ export const matchSessionSchema = z.object({
 });
 
 /** A match and the state needed to continue scoring it. Its size is independent of the log's. */
-export type MatchSession = z.infer<typeof matchSessionSchema>;
+export type MatchSnapshot = z.infer<typeof matchSnapshotSchema>;
 
-/** A new session and the events that led to it, which end at index `session.eventCount - 1`. */
-export interface SessionUpdate {
-  session: MatchSession;
+/** A new snapshot and the events that led to it, which end at index `snapshot.eventCount - 1`. */
+export interface MatchUpdate {
+  snapshot: MatchSnapshot;
   events: ScoreEvent[];
 }
