@@ -4,7 +4,7 @@ import { call, cancel, fork, getContext, select, take, type SagaGenerator } from
 import type { Unsubscribe } from '@domain/ports/subscription';
 
 import type { AppContext } from './context';
-import type { RootState } from './store';
+import type { RootState } from './rootReducer';
 
 /** Like redux-saga's `delay`, but on the injected time source. */
 export function* waitFor(context: AppContext, delayMs: number): SagaGenerator<void> {

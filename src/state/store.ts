@@ -1,5 +1,4 @@
 import {
-  combineReducers,
   configureStore,
   type Store,
   type ThunkAction,
@@ -9,31 +8,15 @@ import {
 import createSagaMiddleware from 'redux-saga';
 
 import { runAppSagas } from './app/appSagas';
-import { appReducer } from './app/appSlice';
 import { runFeedbackSagas } from './app/feedbackSagas';
 import type { AppContext } from './context';
 import { runControllerSagas } from './link/controller/controllerSagas';
-import { controllerReducer } from './link/controller/controllerSlice';
 import { runDisplaySagas } from './link/display/displaySagas';
-import { displayReducer } from './link/display/displaySlice';
 import { runNetworkSagas } from './link/network/networkSagas';
-import { networkReducer } from './link/network/networkSlice';
 import { runRecordsSagas } from './records/recordsSagas';
-import { recordsReducer } from './records/recordsSlice';
+import { rootReducer, type RootState } from './rootReducer';
 import { runScoringSagas } from './scoring/scoringSagas';
-import { scoringReducer } from './scoring/scoringSlice';
 import { runSettingsSagas } from './settings/settingsSagas';
-import { settingsReducer } from './settings/settingsSlice';
-
-const rootReducer = combineReducers({
-  app: appReducer,
-  settings: settingsReducer,
-  records: recordsReducer,
-  scoring: scoringReducer,
-  network: networkReducer,
-  controller: controllerReducer,
-  display: displayReducer,
-});
 
 // Each saga restores its slice synchronously, and may read the slices restored before it.
 const ROOT_SAGAS = [
@@ -47,7 +30,6 @@ const ROOT_SAGAS = [
   runRecordsSagas,
 ];
 
-export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, AppContext, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, AppContext, UnknownAction>;
 
@@ -64,9 +46,9 @@ export function createAppStore(context: AppContext): AppStore {
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: context },
-        // Both checks walk the whole state on every action, which delays taps in debug builds.
-        immutableCheck: false,
-        serializableCheck: false,
+        // Only debug builds run these checks, and their slowness there is no fault.
+        immutableCheck: { warnAfter: Infinity },
+        serializableCheck: { warnAfter: Infinity },
       }).concat(sagaMiddleware),
     devTools: false,
   });

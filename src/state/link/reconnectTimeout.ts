@@ -6,7 +6,7 @@ import { LOST_TIMEOUT_MS } from '@domain/link/protocol';
 
 import type { AppContext } from '../context';
 import { waitFor, watchSelector } from '../effects';
-import type { RootState } from '../store';
+import type { RootState } from '../rootReducer';
 
 /** Marks the link as lost when it has been reconnecting for too long. */
 export function* watchReconnectTimeout(

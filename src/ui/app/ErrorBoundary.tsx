@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { LiveScreen } from '@domain/app/screen';
 import { liveScreenChanged, selectLiveScreen } from '@state/app/appSlice';
 import { selectUnfinishedMatch } from '@state/scoring/scoringSlice';
-import type { RootState } from '@state/store';
+import type { RootState } from '@state/rootReducer';
 import { Button } from '@ui/shared/components/Button';
 import { Notice } from '@ui/shared/components/Notice';
 import { Screen } from '@ui/shared/components/Screen';

@@ -12,7 +12,7 @@ import { useStore } from 'react-redux';
 
 import { liveScreenSchema } from '@domain/app/screen';
 import { liveScreenChanged, selectLiveScreen } from '@state/app/appSlice';
-import type { RootState } from '@state/store';
+import type { RootState } from '@state/rootReducer';
 import { BoardScreen } from '@ui/features/board';
 import { ControllerScreen } from '@ui/features/controller';
 import { HistoryScreen } from '@ui/features/history';

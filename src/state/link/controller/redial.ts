@@ -6,7 +6,7 @@ import { REDIAL_INTERVAL_MS } from '@domain/link/protocol';
 import type { SocketAddress } from '@domain/ports/sockets';
 import type { AppContext } from '@state/context';
 import { waitFor, waitForChange } from '@state/effects';
-import type { RootState } from '@state/store';
+import type { RootState } from '@state/rootReducer';
 
 import { selectDiscoveredDisplays, selectNetworkGeneration } from '../network/networkSlice';
 import { resumeRefused, selectController } from './controllerSlice';

@@ -1,5 +1,5 @@
 import { formatAddress } from '@domain/link/address';
-import type { RootState } from '@state/store';
+import type { RootState } from '@state/rootReducer';
 
 import { selectDiscoveredDisplays, selectIpAddress } from '../network/networkSlice';
 import { selectDisplay } from './displaySlice';

@@ -11,7 +11,7 @@ import { selectLiveScreen } from '@state/app/appSlice';
 import { signalTimeUpIfRecent } from '@state/app/feedbackSagas';
 import type { AppContext } from '@state/context';
 import { waitUntil, watchSelector } from '@state/effects';
-import type { RootState } from '@state/store';
+import type { RootState } from '@state/rootReducer';
 
 import { watchReconnectTimeout } from '../reconnectTimeout';
 import { createDisplayRuntime, type DisplayRuntime } from './displayRuntime';

@@ -8,7 +8,7 @@ import { appActivated } from '@state/app/appActions';
 import { selectLiveScreen } from '@state/app/appSlice';
 import type { AppContext } from '@state/context';
 import { waitFor, watchSelector, watchSubscription } from '@state/effects';
-import type { RootState } from '@state/store';
+import type { RootState } from '@state/rootReducer';
 
 import { selectIsRedialling } from '../controller/controllerSlice';
 import {

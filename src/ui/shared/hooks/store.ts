@@ -4,7 +4,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import type { MatchRepository } from '@data/storage/matchRepository';
 import type { AppContext } from '@state/context';
 import { selectRecordsVersion } from '@state/records/recordsSlice';
-import type { AppDispatch, RootState } from '@state/store';
+import type { RootState } from '@state/rootReducer';
+import type { AppDispatch } from '@state/store';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
