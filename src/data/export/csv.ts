@@ -46,7 +46,7 @@ export function buildMatchCsv({ match, timeline }: MatchReport): string {
     period: ({ event }) => event.period,
     clock: ({ event }) => formatClockCell(match.rules, event),
     type: ({ event }) => event.type,
-    clock_action: ({ event }) => event.clockAction ?? null,
+    clock_action: ({ event }) => (event.type === 'clock' ? event.clockAction : null),
     side: ({ event }) => event.team,
     team: ({ event }) => event.team && match[event.team].name,
     delta: ({ event }) => event.delta,

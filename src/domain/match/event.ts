@@ -3,11 +3,10 @@ import { z } from 'zod';
 import { clockMsSchema, matchIdSchema, periodSchema, scoreSchema } from './match';
 import { sideSchema } from './team';
 
-export const scoreEventSchema = z.object({
+const baseEventSchema = z.object({
   /** `<matchId>-<index>`, where the index counts the match's events from 0. */
   id: z.string(),
   matchId: matchIdSchema,
-  type: z.enum(['point', 'foul', 'clock', 'period', 'undo', 'end']),
   /** For `period`, the game's winner. For `end`, the match's winner. */
   team: sideSchema.nullable(),
   /** Points or fouls added. For `period`, 1 if a game was won. Otherwise 0. */
@@ -20,11 +19,28 @@ export const scoreEventSchema = z.object({
   /** The board's score after the event. For `period`, the score when the period ended. */
   homeScore: scoreSchema,
   awayScore: scoreSchema,
-  /** Present on `clock` events. */
-  clockAction: z.enum(['start', 'pause', 'reset', 'set', 'timeUp']).optional(),
-  /** Present on `undo` events: the events that it reverses. */
-  undoneEventIds: z.array(z.string()).optional(),
 });
+
+export const scoreEventSchema = z.discriminatedUnion('type', [
+  baseEventSchema.extend({ type: z.literal('point') }),
+  baseEventSchema.extend({ type: z.literal('foul') }),
+  baseEventSchema.extend({
+    type: z.literal('clock'),
+    clockAction: z.enum(['start', 'pause', 'reset', 'set', 'timeUp']),
+  }),
+  baseEventSchema.extend({ type: z.literal('period') }),
+  baseEventSchema.extend({ type: z.literal('undo'), undoneEventIds: z.array(z.string()) }),
+  baseEventSchema.extend({ type: z.literal('end') }),
+]);
 
 /** One entry in a match's append-only log. */
 export type ScoreEvent = z.infer<typeof scoreEventSchema>;
+export type EventOfType<Type extends ScoreEvent['type']> = Extract<ScoreEvent, { type: Type }>;
+
+type BaseEvent = z.infer<typeof baseEventSchema>;
+
+/** What a transition states about an event. The rest comes from the match. */
+export type EventFields = {
+  [Type in ScoreEvent['type']]: Omit<EventOfType<Type>, keyof BaseEvent>;
+}[ScoreEvent['type']] &
+  Partial<Pick<BaseEvent, 'team' | 'delta'>>;

@@ -31,7 +31,9 @@ export interface MatchReport {
 }
 
 export function buildMatchReport(match: Match, events: ScoreEvent[]): MatchReport {
-  const undoneIds = new Set(events.flatMap(event => event.undoneEventIds ?? []));
+  const undoneIds = new Set(
+    events.flatMap(event => (event.type === 'undo' ? event.undoneEventIds : [])),
+  );
   const validEvents = events.filter(event => !undoneIds.has(event.id));
   const points = validEvents.filter(event => event.type === 'point');
   const fouls = validEvents.filter(event => event.type === 'foul');

@@ -8,14 +8,14 @@ import {
   setElapsedMs,
   stopClock,
 } from '../clock';
-import type { ScoreEvent } from '../event';
+import type { EventOfType } from '../event';
 import type { Match } from '../match';
 import type { ClockSnapshot, MatchUpdate } from '../snapshot';
 import { appendEvent, patchMatch, patchSnapshot } from './transition';
 
 function recordClockChange(
   update: MatchUpdate,
-  clockAction: ScoreEvent['clockAction'],
+  clockAction: EventOfType<'clock'>['clockAction'],
   fields: Partial<Match>,
   atMs: number,
 ): MatchUpdate {

@@ -1,12 +1,9 @@
 import { getElapsedMs } from '../clock';
-import type { ScoreEvent } from '../event';
+import type { EventFields, ScoreEvent } from '../event';
 import type { Match } from '../match';
 import type { MatchSnapshot, MatchUpdate } from '../snapshot';
 
 // A transition takes an update and returns it extended, or null if the action is ignored.
-
-type EventFields = Pick<ScoreEvent, 'type'> &
-  Partial<Pick<ScoreEvent, 'team' | 'delta' | 'clockAction' | 'undoneEventIds'>>;
 
 export function patchSnapshot(update: MatchUpdate, fields: Partial<MatchSnapshot>): MatchUpdate {
   return { snapshot: { ...update.snapshot, ...fields }, events: update.events };

@@ -69,7 +69,7 @@ export function describeEvent(t: TFunction, match: Match, event: ScoreEvent): st
     case 'foul':
       return `${team} ${describeUndoAction(t, { action: event.type, delta: event.delta })}`;
     case 'clock':
-      return t(`events.clock.${event.clockAction ?? 'set'}`);
+      return t(`events.clock.${event.clockAction}`);
     case 'period': {
       const period = formatPeriod(t, match.rules, event.period);
       return team ? t('events.gameWon', { period, team }) : t('events.periodEnded', { period });
