@@ -14,45 +14,6 @@ export const appText = {
     today: 'Today',
     yesterday: 'Yesterday',
   },
-  home: {
-    singleDevice: 'Single device',
-    singleDeviceHint: 'Tap the board to score',
-    beDisplay: 'Be the display',
-    beDisplayHint: 'Show the score from another phone',
-    beController: 'Be the controller',
-    beControllerHint: 'Run the board from the sideline',
-    pairedWith: 'Paired with {{name}}',
-    resume: 'Resume',
-    recentMatches: 'Recent matches',
-    noOtherMatches: 'Your first match is under way',
-  },
-  settings: {
-    title: 'Settings',
-    thisDevice: 'This device',
-    deviceName: 'Device name',
-    deviceNameHint: 'The other phone shows this name when you pair.',
-    keepAwake: 'Keep screen awake',
-    feedback: 'Sound or haptic on score',
-    newMatches: 'New matches',
-    defaultSport: 'Default sport',
-    clockDirection: 'Clock direction',
-    clockDirectionHint:
-      'For Custom, and for rally sports that you give a clock. Basketball starts as count down and football as count up.',
-    yourData: 'Your data',
-    privacy:
-      'Matches and photos stay on this device. Scorelark has no accounts and collects nothing.',
-    clearAll: 'Clear all data',
-    clearAllTitle: 'Clear all data?',
-    clearAllMessage:
-      'Every match, photo, export, pairing and setting on this device will be deleted. This can’t be undone.',
-    clearFailed: 'The data could not be cleared. Restart the app and try again.',
-  },
-  storage: {
-    writeFailed: 'Not saving. Keep the app open and free some storage; saving will catch up.',
-    newerFormat:
-      'Not saving. Your data is from a newer Scorelark and is untouched. Update the app to open it.',
-    corrupt: 'Some saved data was damaged and has been set aside. Everything else is safe.',
-  },
   crash: {
     title: 'Something went wrong',
     message: 'This screen could not be shown. Your matches are saved.',

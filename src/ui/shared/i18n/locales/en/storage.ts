@@ -1,0 +1,8 @@
+export const storageText = {
+  storage: {
+    writeFailed: 'Not saving. Keep the app open and free some storage; saving will catch up.',
+    newerFormat:
+      'Not saving. Your data is from a newer Scorelark and is untouched. Update the app to open it.',
+    corrupt: 'Some saved data was damaged and has been set aside. Everything else is safe.',
+  },
+};

@@ -1,0 +1,9 @@
+export const storageText = {
+  storage: {
+    writeFailed:
+      'Enregistrement impossible. Gardez l’appli ouverte et libérez de l’espace : il reprendra tout seul.',
+    newerFormat:
+      'Enregistrement impossible. Vos données viennent d’une version plus récente et sont intactes. Mettez l’appli à jour.',
+    corrupt: 'Des données endommagées ont été mises de côté. Tout le reste est intact.',
+  },
+};
