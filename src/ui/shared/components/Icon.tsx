@@ -1,19 +1,15 @@
-import { createIconSet } from '@react-native-vector-icons/common';
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
 import type { ReactElement } from 'react';
 
 import type { SportKey } from '@domain/match/rules';
 
 import { usePalette } from '../theme/themedStyles';
-import { ICON_GLYPHS } from './iconGlyphs';
 import type { Tone } from './Typography';
 
-export type IconName = keyof typeof ICON_GLYPHS;
-
-// The material-design-icons package adds this font to both native projects.
-const MaterialDesignIcons = createIconSet(ICON_GLYPHS, {
-  postScriptName: 'MaterialDesignIcons',
-  fontFileName: 'MaterialDesignIcons.ttf',
-});
+export type IconName = MaterialDesignIconsIconName;
 
 export const SPORT_ICONS: Record<SportKey, IconName> = {
   basketball: 'basketball',
