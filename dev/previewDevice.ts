@@ -2,7 +2,6 @@ import type { Browser, BrowserContextOptions, CDPSession, Locator, Page } from '
 
 import type { SportKey } from '@domain/match/rules';
 import type { Side } from '@domain/match/team';
-import { GAME_END_LOCKOUT_MS } from '@domain/match/transitions/endings';
 
 export const SAMPLE_PASSCODE = '482913';
 export const PHONE_PORTRAIT = { width: 390, height: 844 };
@@ -113,6 +112,9 @@ export class PreviewDevice {
     await this.getById('name-home').fill(names[0]);
     await this.getById('name-away').fill(names[1]);
     for (const [label, text] of Object.entries(fields)) {
+      if (!(await this.getField(label).isVisible())) {
+        await this.tapButton('More rules');
+      }
       await this.getField(label).fill(text);
     }
   }
@@ -146,7 +148,7 @@ export class PreviewDevice {
           await this.page.touchscreen.tap(points[side].x, points[side].y);
         }
       }
-      await this.page.waitForTimeout(GAME_END_LOCKOUT_MS + 50);
+      await this.page.waitForTimeout(450);
     }
   }
 

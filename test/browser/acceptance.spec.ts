@@ -1,15 +1,9 @@
 import Papa from 'papaparse';
 import { extractText } from 'unpdf';
 
-import {
-  downloadExport,
-  endMatch,
-  expect,
-  expectLinkStatus,
-  expectScore,
-  pickPhoto,
-  test,
-} from './fixtures';
+import { downloadExport, expect, expectLinkStatus, expectScore, test } from './fixtures';
+import { endMatch } from './steps/scoring';
+import { pickPhoto } from './steps/setup';
 
 // The twelve acceptance checks of the product specification, in order.
 

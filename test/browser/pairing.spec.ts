@@ -1,5 +1,7 @@
 import { SAMPLE_PASSCODE } from '../../dev/previewDevice';
-import { endMatch, expect, expectLinkStatus, expectScore, pickPhoto, test } from './fixtures';
+import { expect, expectLinkStatus, expectScore, test } from './fixtures';
+import { endMatch } from './steps/scoring';
+import { pickPhoto } from './steps/setup';
 
 test('restarting both devices loses nothing and needs no code', async ({ controller, display }) => {
   await controller.tapId('add-3-home');

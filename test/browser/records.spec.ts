@@ -1,15 +1,9 @@
 import Papa from 'papaparse';
 import { extractText } from 'unpdf';
 
-import {
-  downloadExport,
-  endMatch,
-  expect,
-  expectScore,
-  pickPhoto,
-  readOutputs,
-  test,
-} from './fixtures';
+import { downloadExport, expect, expectScore, readOutputs, test } from './fixtures';
+import { endMatch } from './steps/scoring';
+import { pickPhoto } from './steps/setup';
 
 test.describe('History with sample matches', () => {
   test.beforeEach(async ({ phone }) => {

@@ -1,6 +1,7 @@
 import { PHONE_LANDSCAPE } from '../../dev/previewDevice';
 import { TWO_SETS_ALL } from '../support/matches';
-import { endMatch, expect, expectScore, readOutputs, setClock, test } from './fixtures';
+import { expect, expectScore, readOutputs, test } from './fixtures';
+import { endMatch, setClock } from './steps/scoring';
 
 test('two taps from Home give a live board, with hints until the first point', async ({
   phone,

@@ -1,4 +1,6 @@
-import { endMatch, expect, pickPhoto, test } from './fixtures';
+import { expect, test } from './fixtures';
+import { endMatch } from './steps/scoring';
+import { pickPhoto } from './steps/setup';
 
 test.beforeEach(({ phone }) => phone.tapButton('Single device'));
 
