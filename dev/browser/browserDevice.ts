@@ -57,6 +57,7 @@ export function createBrowserDevice(options: DeviceOptions): {
   const lifecycle = createEmitter<[LifecycleState]>();
   const prefix = `scorelark/${encodeURIComponent(options.deviceName)}`;
   const keyValueStore = createLocalKeyValueStore(`${prefix}/store/`, () => flags.isFull);
+  const deviceOnlyStore = createLocalKeyValueStore(`${prefix}/deviceOnly/`, () => flags.isFull);
   const documents = createLocalKeyValueStore(`${prefix}/files`, () => flags.isFull);
   const files = createKeyValueFileSystem(documents, createMemoryKeyValueStore());
   const players = { score: new Audio(scoreUrl), horn: new Audio(hornUrl) };
@@ -64,6 +65,7 @@ export function createBrowserDevice(options: DeviceOptions): {
 
   const services: Services = {
     keyValueStore,
+    deviceOnlyStore,
     files,
     sockets: createRelaySockets(relay),
     discovery: createRelayDiscovery(relay, () => flags.isDenied),
@@ -86,10 +88,12 @@ export function createBrowserDevice(options: DeviceOptions): {
     keepAwake: { setEnabled: isEnabled => (outputs.isKeptAwake = isEnabled) },
     system: {
       getLanguageTags: () => [...navigator.languages],
+      getDecimalSeparator: () => (1.5).toLocaleString(navigator.language).charAt(1),
       getDefaultDeviceName: () => options.deviceName,
       // Stands in for a user who grants the permission and comes back.
       openSettings: async () => controls.setPermissionsDenied(false),
     },
+    logger: { writeEntry: entry => console.warn(entry) },
   };
 
   const controls: PreviewControls = {
@@ -107,6 +111,7 @@ export function createBrowserDevice(options: DeviceOptions): {
     },
     wipe() {
       keyValueStore.clearAll();
+      deviceOnlyStore.clearAll();
       documents.clearAll();
       controls.restart();
     },

@@ -50,7 +50,7 @@ it('keeps the photo', async () => {
 
 it('reopens the live match, with its undo steps and its server', async () => {
   const { app } = await openFixture('controller');
-  expect(app.state.app.liveScreen).toBe('Controller');
+  expect(app.state.app.role).toBe('controller');
   app.applyAction({ type: 'undo' });
   expect(app.match).toMatchObject({ period: 2, awayScore: 0, server: 'home' });
 });

@@ -1,5 +1,5 @@
 import { getReadingMs } from '@domain/match/clock';
-import { liveScreenChanged } from '@state/app/appSlice';
+import { liveScreenChanged, roleChanged } from '@state/app/appSlice';
 import { createAppContext } from '@state/context';
 import { pairingRequested } from '@state/link/controller/controllerSlice';
 import { matchActionRequested, matchStartRequested } from '@state/scoring/scoringSlice';
@@ -7,6 +7,8 @@ import { createAppStore } from '@state/store';
 
 import { createSampleSetup } from '../../dev/matchPlayer';
 import { PASSCODE } from './testServices';
+
+const SCREEN_ROLES = { Board: 'singleDevice', Controller: 'controller', Display: 'display' };
 
 /** The shipped store, storage and link, without screens. */
 export class HeadlessApp {
@@ -62,6 +64,9 @@ export class HeadlessApp {
   }
 
   openScreen(screen) {
+    if (screen !== 'Pair') {
+      this.dispatch(roleChanged(SCREEN_ROLES[screen] ?? null));
+    }
     this.dispatch(liveScreenChanged(screen));
   }
 

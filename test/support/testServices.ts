@@ -16,11 +16,12 @@ export const testCrypto = createCryptoProvider(nodeCrypto);
 
 /** Services in memory, on real time and loopback, with no discovery. `outputs` records effects. */
 export function createTestServices(overrides = {}, deviceName = 'Test phone') {
-  const outputs = { sounds: [], haptics: [], sharedPaths: [], isKeptAwake: false };
+  const outputs = { sounds: [], haptics: [], sharedPaths: [], logEntries: [], isKeptAwake: false };
   const files = createKeyValueFileSystem(createMemoryKeyValueStore(), createMemoryKeyValueStore());
   return {
     outputs,
     keyValueStore: createMemoryKeyValueStore(),
+    deviceOnlyStore: createMemoryKeyValueStore(),
     files,
     sockets: createNodeSockets(),
     discovery: {
@@ -45,9 +46,11 @@ export function createTestServices(overrides = {}, deviceName = 'Test phone') {
     keepAwake: { setEnabled: isEnabled => (outputs.isKeptAwake = isEnabled) },
     system: {
       getLanguageTags: () => ['en-GB'],
+      getDecimalSeparator: () => '.',
       getDefaultDeviceName: () => deviceName,
       openSettings: async () => {},
     },
+    logger: { writeEntry: entry => outputs.logEntries.push(entry) },
     ...overrides,
   };
 }

@@ -1,5 +1,5 @@
 import { Linking, Platform } from 'react-native';
-import { getLocales } from 'react-native-localize';
+import { getLocales, getNumberFormatSettings } from 'react-native-localize';
 
 import type { DeviceSystem } from '@domain/ports/device';
 import { MAX_NAME_LENGTH, normalizeName } from '@domain/text/names';
@@ -13,6 +13,7 @@ function getDefaultDeviceName(): string {
 
 export const deviceSystem: DeviceSystem = {
   getLanguageTags: () => getLocales().map(locale => locale.languageTag),
+  getDecimalSeparator: () => getNumberFormatSettings().decimalSeparator,
   getDefaultDeviceName,
   openSettings: () => Linking.openSettings(),
 };

@@ -6,7 +6,8 @@ import { deviceSystem } from './deviceSystem';
 import { fileSystem } from './fileSystem';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
-import { createKeyValueStore } from './keyValueStore';
+import { createKeyValueStores } from './keyValueStore';
+import { logger } from './logger';
 import { createNetworkMonitor } from './networkMonitor';
 import { createPdfRenderer } from './pdfRenderer';
 import { photoPicker } from './photoPicker';
@@ -19,7 +20,7 @@ import { createDiscovery } from './zeroconfDiscovery';
 
 export function createNativeServices(): Services {
   return {
-    keyValueStore: createKeyValueStore(),
+    ...createKeyValueStores(),
     files: fileSystem,
     sockets: { listen: startTcpServer, connect: createTcpClient().connect },
     discovery: createDiscovery(),
@@ -34,5 +35,6 @@ export function createNativeServices(): Services {
     haptics,
     keepAwake,
     system: deviceSystem,
+    logger,
   };
 }

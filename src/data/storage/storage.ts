@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { liveScreenSchema, type LiveScreen } from '@domain/app/screen';
+import { roleSchema, type Role } from '@domain/app/role';
 import { displayBoardSchema, type DisplayBoard } from '@domain/link/displayBoard';
 import { pairingLockSchema, type PairingLock } from '@domain/link/lock';
 import { displayIdSchema } from '@domain/link/messages';
@@ -34,8 +34,10 @@ export interface AppStorage {
   photos: PhotoRepository;
   settings: SettingsRepository;
   activeMatchId: StoredRecord<string>;
-  screen: StoredRecord<LiveScreen>;
+  role: StoredRecord<Role>;
   controllerPairing: StoredRecord<ControllerPairing>;
+  /** Matches that the user deleted since the display was last told. */
+  deletedMatchIds: StoredRecord<string[]>;
   displayId: StoredRecord<string>;
   displayPairing: StoredRecord<Pairing>;
   displayLock: StoredRecord<PairingLock>;
@@ -82,14 +84,26 @@ export function openStorage(
     initializeStore();
   }
   matches.completePendingDeletion();
+  const screen = records.read('app/screen', z.enum(['Board', 'Controller', 'Pair', 'Display']));
+  if (screen !== null) {
+    const roles = {
+      Board: 'singleDevice',
+      Controller: 'controller',
+      Pair: 'controller',
+      Display: 'display',
+    };
+    records.write(STORAGE_KEYS.role, roles[screen]);
+    records.store.write('app/screen', undefined);
+  }
 
   return {
     matches,
     photos,
     settings: new SettingsRepository(records),
     activeMatchId: records.openRecord(STORAGE_KEYS.activeMatchId, matchIdSchema),
-    screen: records.openRecord(STORAGE_KEYS.screen, liveScreenSchema),
+    role: records.openRecord(STORAGE_KEYS.role, roleSchema),
     controllerPairing: records.openRecord(STORAGE_KEYS.controllerPairing, controllerPairingSchema),
+    deletedMatchIds: records.openRecord(STORAGE_KEYS.deletedMatchIds, z.array(matchIdSchema)),
     displayId: records.openRecord(STORAGE_KEYS.displayId, displayIdSchema),
     displayPairing: records.openRecord(STORAGE_KEYS.displayPairing, pairingSchema),
     displayLock: records.openRecord(STORAGE_KEYS.displayLock, pairingLockSchema),

@@ -28,6 +28,8 @@ export interface AppLifecycle {
 export interface DeviceSystem {
   /** BCP 47 tags in the user's order of preference. */
   getLanguageTags(): string[];
+  /** The decimal mark of the phone's region. */
+  getDecimalSeparator(): string;
   /** The device name until the user sets one. */
   getDefaultDeviceName(): string;
   /** Opens this app's page in the system settings. May reject. */

@@ -10,6 +10,8 @@ export const settingsSchema = z.object({
   /** Sound and haptic on score. */
   feedback: z.boolean(),
   clockDirection: clockDirectionSchema,
+  /** Mirrors the teams on this phone's controller, and nowhere else. */
+  isControllerFlipped: z.boolean(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -20,5 +22,6 @@ export function createDefaultSettings(deviceName: string): Settings {
     keepAwake: true,
     feedback: true,
     clockDirection: 'down',
+    isControllerFlipped: false,
   };
 }

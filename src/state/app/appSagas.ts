@@ -7,13 +7,13 @@ import { waitFor, watchSelector, watchSubscription } from '../effects';
 import { selectUnfinishedMatch } from '../scoring/scoringSlice';
 import { selectSettings } from '../settings/settingsSlice';
 import { appActivated, wallClockJumped } from './appActions';
-import { liveScreenChanged, selectLiveScreen } from './appSlice';
+import { roleChanged, selectLiveScreen } from './appSlice';
 
 const WALL_CLOCK_CHECK_INTERVAL_MS = 1000;
 
 export function* runAppSagas(context: AppContext): SagaGenerator<void> {
-  yield* call(restoreLiveScreen, context);
-  yield* takeEvery(liveScreenChanged, action => context.storage.screen.write(action.payload));
+  yield* call(restoreRole, context);
+  yield* takeEvery(roleChanged, action => context.storage.role.write(action.payload));
   yield* fork(watchLifecycle, context);
   yield* fork(watchWallClock, context);
   yield* watchSelector(
@@ -22,11 +22,11 @@ export function* runAppSagas(context: AppContext): SagaGenerator<void> {
   );
 }
 
-function* restoreLiveScreen({ storage }: AppContext): SagaGenerator<void> {
-  const screen = storage.screen.read();
+function* restoreRole({ storage }: AppContext): SagaGenerator<void> {
+  const role = storage.role.read();
   const match = yield* select(selectUnfinishedMatch);
-  if (screen === 'Display' || match !== null) {
-    yield* put(liveScreenChanged(screen));
+  if (role === 'display' || match !== null) {
+    yield* put(roleChanged(role));
   }
 }
 

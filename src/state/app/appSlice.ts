@@ -1,22 +1,29 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { LiveScreen } from '@domain/app/screen';
+import type { Role } from '@domain/app/role';
 
 import { timeUpSignalled } from './appActions';
 
+/** The screens that keep the device awake, or need the network. */
+export type LiveScreen = 'Board' | 'Controller' | 'Display' | 'Pair' | 'PairedSetup';
+
 export interface AppState {
+  role: Role | null;
   /** Null on every other screen. */
   liveScreen: LiveScreen | null;
   /** The board flashes when this rises. */
   timeUpCount: number;
 }
 
-const initialState: AppState = { liveScreen: null, timeUpCount: 0 };
+const initialState: AppState = { role: null, liveScreen: null, timeUpCount: 0 };
 
 const appSlice = createSlice({
   name: 'app',
   initialState,
   reducers: {
+    roleChanged(state, action: PayloadAction<Role | null>) {
+      state.role = action.payload;
+    },
     liveScreenChanged(state, action: PayloadAction<LiveScreen | null>) {
       state.liveScreen = action.payload;
     },
@@ -26,11 +33,12 @@ const appSlice = createSlice({
       state.timeUpCount += 1;
     }),
   selectors: {
+    selectRole: state => state.role,
     selectLiveScreen: state => state.liveScreen,
     selectTimeUpCount: state => state.timeUpCount,
   },
 });
 
 export const appReducer = appSlice.reducer;
-export const { liveScreenChanged } = appSlice.actions;
-export const { selectLiveScreen, selectTimeUpCount } = appSlice.selectors;
+export const { roleChanged, liveScreenChanged } = appSlice.actions;
+export const { selectRole, selectLiveScreen, selectTimeUpCount } = appSlice.selectors;

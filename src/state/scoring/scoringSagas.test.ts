@@ -15,14 +15,14 @@ describe('after a restart', () => {
     const { app } = startBoard();
     app.applyAction({ type: 'startClock' });
     await app.restartAfter(90_000);
-    expect([app.state.app.liveScreen, app.readClockMs()]).toEqual(['Board', 510_000]);
+    expect([app.state.app.role, app.readClockMs()]).toEqual(['singleDevice', 510_000]);
   });
 
   it('a finished match does not reopen', () => {
     const { app } = startBoard();
     app.applyAction({ type: 'endMatch' });
     app.restart();
-    expect(app.state.app.liveScreen).toBeNull();
+    expect(app.state.app.role).toBeNull();
   });
 
   it('undo still works', () => {

@@ -10,7 +10,7 @@ import type { MatchSnapshot, MatchUpdate } from '@domain/match/snapshot';
 import { clampPointDelta } from '@domain/match/transitions/points';
 
 import { wallClockJumped } from '../app/appActions';
-import { selectLiveScreen } from '../app/appSlice';
+import { selectRole } from '../app/appSlice';
 import { signalTimeUpIfRecent } from '../app/feedbackSagas';
 import type { AppContext } from '../context';
 import { waitUntil, watchSelector } from '../effects';
@@ -70,7 +70,7 @@ function* recordTimeUpIfDue(context: AppContext): SagaGenerator<void> {
   const update = yield* commitAction(context, { type: 'checkClock' });
   const timeUpAt = update?.snapshot.match.timeUpAt ?? null;
   // A display shows another device's match, so its own must not sound the horn.
-  if (timeUpAt !== null && (yield* select(selectLiveScreen)) !== 'Display') {
+  if (timeUpAt !== null && (yield* select(selectRole)) !== 'display') {
     yield* signalTimeUpIfRecent(context, timeUpAt);
   }
 }

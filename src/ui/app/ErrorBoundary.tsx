@@ -1,15 +1,14 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LiveScreen } from '@domain/app/screen';
-import { liveScreenChanged, selectLiveScreen } from '@state/app/appSlice';
+import { getScoringRole, type Role } from '@domain/app/role';
+import { roleChanged, selectRole } from '@state/app/appSlice';
 import { selectUnfinishedMatch } from '@state/scoring/scoringSlice';
 import type { RootState } from '@state/rootReducer';
 import { Button } from '@ui/shared/components/Button';
 import { Notice } from '@ui/shared/components/Notice';
 import { Screen } from '@ui/shared/components/Screen';
 import { useAppDispatch, useAppSelector } from '@ui/shared/hooks/store';
-import { getScoringScreen } from '@ui/shared/navigation/useOpenMatch';
 
 interface ErrorBoundaryState {
   hasError: boolean;
@@ -32,18 +31,18 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
   }
 }
 
-function selectMatchScreen(state: RootState): LiveScreen | null {
+function selectMatchRole(state: RootState): Role | null {
   const match = selectUnfinishedMatch(state);
-  return selectLiveScreen(state) ?? (match && getScoringScreen(match.mode));
+  return selectRole(state) ?? (match && getScoringRole(match.mode));
 }
 
 function ErrorScreen({ onRetry }: { onRetry(): void }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const matchScreen = useAppSelector(selectMatchScreen);
+  const matchRole = useAppSelector(selectMatchRole);
 
-  function reopenAt(screen: LiveScreen | null): void {
-    dispatch(liveScreenChanged(screen));
+  function reopenInRole(role: Role | null): void {
+    dispatch(roleChanged(role));
     onRetry();
   }
 
@@ -55,14 +54,14 @@ function ErrorScreen({ onRetry }: { onRetry(): void }): ReactElement {
         title={t('crash.title')}
         message={t('crash.message')}
       />
-      {matchScreen && (
+      {matchRole && (
         <Button
           variant="primary"
           label={t('common.backToMatch')}
-          onPress={() => reopenAt(matchScreen)}
+          onPress={() => reopenInRole(matchRole)}
         />
       )}
-      <Button label={t('common.backToHome')} onPress={() => reopenAt(null)} />
+      <Button label={t('common.backToHome')} onPress={() => reopenInRole(null)} />
     </Screen>
   );
 }

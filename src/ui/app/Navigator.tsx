@@ -3,6 +3,7 @@ import {
   DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
+  type Route,
   type Theme,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -10,8 +11,12 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'react-redux';
 
-import { liveScreenSchema } from '@domain/app/screen';
-import { liveScreenChanged, selectLiveScreen } from '@state/app/appSlice';
+import {
+  liveScreenChanged,
+  selectLiveScreen,
+  selectRole,
+  type LiveScreen,
+} from '@state/app/appSlice';
 import type { RootState } from '@state/rootReducer';
 import { BoardScreen } from '@ui/features/board';
 import { ControllerScreen } from '@ui/features/controller';
@@ -21,9 +26,11 @@ import { DisplayScreen, PairScreen } from '@ui/features/pairing';
 import { SettingsScreen } from '@ui/features/settings';
 import { SetupScreen } from '@ui/features/setup';
 import { SummaryScreen } from '@ui/features/summary';
-import type { RouteParams } from '@ui/shared/navigation/routes';
+import { getRootRoute, type RouteParams } from '@ui/shared/navigation/routes';
 import type { Palette } from '@ui/shared/theme/palette';
 import { usePalette } from '@ui/shared/theme/themedStyles';
+
+const LIVE_ROUTES = ['Board', 'Controller', 'Display', 'Pair'] as const;
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -32,9 +39,11 @@ function createNavigationTheme(palette: Palette): Theme {
   return { ...baseTheme, colors: { ...baseTheme.colors, background: palette.page } };
 }
 
-function selectInitialRoute(state: RootState): keyof RouteParams {
-  const screen = selectLiveScreen(state);
-  return screen === 'Pair' ? 'Controller' : (screen ?? 'Home');
+function getLiveScreen(route: Route<string> | undefined): LiveScreen | null {
+  if (route?.name === 'Setup') {
+    return (route.params as RouteParams['Setup']).mode === 'paired' ? 'PairedSetup' : null;
+  }
+  return LIVE_ROUTES.find(name => name === route?.name) ?? null;
 }
 
 export function Navigator(): ReactElement {
@@ -42,11 +51,11 @@ export function Navigator(): ReactElement {
   const palette = usePalette();
   const theme = useMemo(() => createNavigationTheme(palette), [palette]);
   const navigationRef = useNavigationContainerRef<RouteParams>();
-  const [initialRoute] = useState(() => selectInitialRoute(store.getState()));
+  const [initialRoute] = useState(() => getRootRoute(selectRole(store.getState())));
   const animation = useReducedMotion() ? 'none' : 'default';
 
   function reportScreen(): void {
-    const screen = liveScreenSchema.safeParse(navigationRef.getCurrentRoute()?.name).data ?? null;
+    const screen = getLiveScreen(navigationRef.getCurrentRoute());
     if (screen !== selectLiveScreen(store.getState())) {
       store.dispatch(liveScreenChanged(screen));
     }

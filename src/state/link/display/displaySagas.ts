@@ -7,7 +7,7 @@ import { rebaseLock, UNLOCKED } from '@domain/link/lock';
 import { generatePasscode } from '@domain/link/passcode';
 import { ID_BYTES } from '@domain/link/protocol';
 import { wallClockJumped } from '@state/app/appActions';
-import { selectLiveScreen } from '@state/app/appSlice';
+import { selectRole } from '@state/app/appSlice';
 import { signalTimeUpIfRecent } from '@state/app/feedbackSagas';
 import type { AppContext } from '@state/context';
 import { waitUntil, watchSelector } from '@state/effects';
@@ -30,7 +30,7 @@ import {
 
 export function* runDisplaySagas(context: AppContext): SagaGenerator<void> {
   yield* watchSelector(
-    state => selectLiveScreen(state) === 'Display',
+    state => selectRole(state) === 'display',
     isOpen => (isOpen ? runDisplay(context) : put(displayClosed())),
   );
 }

@@ -4,12 +4,21 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { Role } from '@domain/app/role';
+import type { MatchSetup } from '@domain/match/createSnapshot';
 import type { MatchMode } from '@domain/match/match';
+
+/** What follows once Pair has connected. */
+export type PairParams =
+  | { purpose: 'startMatch'; setup: MatchSetup }
+  | { purpose: 'continueMatch' }
+  | { purpose: 'managePairing' };
 
 export type RouteParams = {
   Home: undefined;
-  Setup: { mode: MatchMode };
-  Pair: undefined;
+  /** `previousMatchId` is the match whose sport and rules Next match carries over. */
+  Setup: { mode: MatchMode; previousMatchId?: string };
+  Pair: PairParams;
   Display: undefined;
   Board: undefined;
   Controller: undefined;
@@ -25,7 +34,12 @@ export function useAppNavigation(): AppNavigation {
   return useNavigation<AppNavigation>();
 }
 
-/** Replaces the whole stack. A screen that is alone on it cannot be left by an edge swipe. */
-export function resetStack(navigation: AppNavigation, ...names: (keyof RouteParams)[]): void {
-  navigation.reset({ index: names.length - 1, routes: names.map(name => ({ name })) });
+const ROLE_ROUTES = {
+  singleDevice: 'Board',
+  controller: 'Controller',
+  display: 'Display',
+} as const;
+
+export function getRootRoute(role: Role | null): keyof RouteParams {
+  return role === null ? 'Home' : ROLE_ROUTES[role];
 }

@@ -1,18 +1,17 @@
 import { useCallback } from 'react';
 
-import type { Match, MatchMode } from '@domain/match/match';
+import { getScoringRole } from '@domain/app/role';
+import type { Match } from '@domain/match/match';
 import { matchResumeRequested } from '@state/scoring/scoringSlice';
 
 import { useAppDispatch } from '../hooks/store';
-import { resetStack, useAppNavigation } from './routes';
-
-export function getScoringScreen(mode: MatchMode): 'Board' | 'Controller' {
-  return mode === 'paired' ? 'Controller' : 'Board';
-}
+import { useAppNavigation } from './routes';
+import { useEnterRole } from './useEnterRole';
 
 /** Returns a function that resumes an unfinished match, or opens a finished one's summary. */
 export function useOpenMatch(): (match: Match) => void {
   const navigation = useAppNavigation();
+  const enterRole = useEnterRole();
   const dispatch = useAppDispatch();
   return useCallback(
     match => {
@@ -20,9 +19,9 @@ export function useOpenMatch(): (match: Match) => void {
         navigation.navigate('Summary', { matchId: match.id });
       } else {
         dispatch(matchResumeRequested({ matchId: match.id }));
-        resetStack(navigation, getScoringScreen(match.mode));
+        enterRole(getScoringRole(match.mode));
       }
     },
-    [navigation, dispatch],
+    [navigation, dispatch, enterRole],
   );
 }

@@ -6,13 +6,13 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { getSideOrder, type Match } from '@domain/match/match';
 import { selectActiveMatch } from '@state/scoring/scoringSlice';
 import { BoardMirror } from '@ui/features/board';
+import { LinkStatusButton } from '@ui/features/pairing';
 import { ScoringSheet, useScoring } from '@ui/features/scoring';
 import { IconButton } from '@ui/shared/components/IconButton';
 import { useAppSelector } from '@ui/shared/hooks/store';
 import { MAX_CONTENT_WIDTH, SPACING } from '@ui/shared/theme/metrics';
 import { createThemedStyles } from '@ui/shared/theme/themedStyles';
 
-import { LinkStatusButton } from '../components/LinkStatusButton';
 import { MatchActions } from '../components/MatchActions';
 import { PeriodCard } from '../components/PeriodCard';
 import { TeamPad } from '../components/TeamPad';

@@ -6,7 +6,8 @@ import { selectUnfinishedMatch } from '@state/scoring/scoringSlice';
 import { IconButton } from '@ui/shared/components/IconButton';
 import { Screen } from '@ui/shared/components/Screen';
 import { useAppSelector } from '@ui/shared/hooks/store';
-import { resetStack, useAppNavigation } from '@ui/shared/navigation/routes';
+import { useAppNavigation } from '@ui/shared/navigation/routes';
+import { useEnterRole } from '@ui/shared/navigation/useEnterRole';
 
 import { ModeButton } from '../components/ModeButton';
 import { RecentMatches } from '../components/RecentMatches';
@@ -15,6 +16,7 @@ import { ResumeCard } from '../components/ResumeCard';
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const enterRole = useEnterRole();
   const unfinishedMatch = useAppSelector(selectUnfinishedMatch);
   const displayName = useAppSelector(state => selectController(state).pairing?.peerName);
   return (
@@ -40,7 +42,7 @@ export function HomeScreen(): ReactElement {
         icon="scoreboard-outline"
         label={t('home.beDisplay')}
         hint={t('home.beDisplayHint')}
-        onPress={() => resetStack(navigation, 'Display')}
+        onPress={() => enterRole('display')}
       />
       <ModeButton
         icon="remote"

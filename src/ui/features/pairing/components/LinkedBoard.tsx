@@ -1,14 +1,10 @@
-import { useCallback, useReducer, type ReactElement } from 'react';
+import { useReducer, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Match } from '@domain/match/match';
-import { getPhotoHash } from '@domain/match/team';
 import { selectDisplayAddress } from '@state/link/display/displayAddress';
-import { selectDisplay } from '@state/link/display/displaySlice';
-import { Board, BoardText, GameEndCard, useBoardMetrics } from '@ui/features/board';
+import { BoardText, DisplayBoard, useBoardMetrics } from '@ui/features/board';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
-import { PhotoResolverContext } from '@ui/shared/components/TeamAvatar';
 import { useAppSelector } from '@ui/shared/hooks/store';
 import { useHasElapsed } from '@ui/shared/hooks/timing';
 import { RADIUS, SPACING } from '@ui/shared/theme/metrics';
@@ -41,35 +37,18 @@ const styles = StyleSheet.create({
 });
 
 /** The board of a paired display. Its only control is the connection dot. */
-export function LinkedBoard({
-  match,
-  controllerName,
-  onOpenOptions,
-}: LinkedDisplayProps & { match: Match }): ReactElement {
+export function LinkedBoard({ controllerName, onOpenOptions }: LinkedDisplayProps): ReactElement {
   const { t } = useTranslation();
-  const { scale } = useBoardMetrics();
   const address = useAppSelector(selectDisplayAddress);
   const [dotTapCount, countDotTap] = useReducer((count: number) => count + 1, 0);
-  // A stopped clock does not depend on the offset, so new estimates must not redraw it.
-  const clockOffsetMs = useAppSelector(state =>
-    match.clockRunning ? selectDisplay(state).board.clockOffsetMs : 0,
-  );
-  // The controller's `photoUri` is only a key into the verified photos, and is never opened.
-  const photos = useAppSelector(state => selectDisplay(state).photos);
-  const resolvePhoto = useCallback(
-    (photoUri: string) => photos[getPhotoHash(photoUri)] ?? null,
-    [photos],
-  );
 
   const connectionDot = (
     <ConnectionDot controllerName={controllerName} onTap={countDotTap} onHold={onOpenOptions} />
   );
 
   return (
-    <PhotoResolverContext value={resolvePhoto}>
-      <Board match={match} clockOffsetMs={clockOffsetMs} leading={connectionDot}>
-        <GameEndCard key={match.id} match={match} scale={scale} />
-      </Board>
+    <>
+      <DisplayBoard statusControl={connectionDot} />
       <Toast
         key={dotTapCount}
         message={
@@ -78,7 +57,7 @@ export function LinkedBoard({
             : [t('display.holdHint'), address].filter(Boolean).join('\n')
         }
       />
-    </PhotoResolverContext>
+    </>
   );
 }
 

@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
 
 export function LinkedDisplay(props: LinkedDisplayProps): ReactElement {
   const match = useAppSelector(selectDisplayMatch);
-  return match ? <LinkedBoard match={match} {...props} /> : <WaitingForMatch {...props} />;
+  return match ? <LinkedBoard {...props} /> : <WaitingForMatch {...props} />;
 }
 
 function WaitingForMatch({ controllerName, onOpenOptions }: LinkedDisplayProps): ReactElement {

@@ -8,7 +8,7 @@ import { Sheet } from '@ui/shared/components/Sheet';
 import { useAppDispatch, useAppSelector } from '@ui/shared/hooks/store';
 import { useBackButton } from '@ui/shared/hooks/useBackButton';
 import { useOnChange } from '@ui/shared/hooks/useOnChange';
-import { resetStack, useAppNavigation } from '@ui/shared/navigation/routes';
+import { useEnterRole } from '@ui/shared/navigation/useEnterRole';
 
 import { LinkedDisplay } from '../components/LinkedDisplay';
 import { PasscodeView } from '../components/PasscodeView';
@@ -17,7 +17,7 @@ import { PasscodeView } from '../components/PasscodeView';
 export function DisplayScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
+  const enterRole = useEnterRole();
   const controllerName = useAppSelector(state => selectDisplay(state).pairing?.peerName ?? null);
   const [isPromptOpen, setIsPromptOpen] = useState(false);
   const openPrompt = useCallback(() => setIsPromptOpen(true), []);
@@ -25,8 +25,8 @@ export function DisplayScreen(): ReactElement {
 
   const leaveDisplay = useCallback(() => {
     dispatch(displayUnpairRequested());
-    resetStack(navigation, 'Home');
-  }, [dispatch, navigation]);
+    enterRole(null);
+  }, [dispatch, enterRole]);
 
   useBackButton(controllerName === null ? leaveDisplay : openPrompt);
   useOnChange(controllerName, closePrompt);

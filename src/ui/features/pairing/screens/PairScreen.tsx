@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { selectController } from '@state/link/controller/controllerSlice';
-import { selectSnapshot } from '@state/scoring/scoringSlice';
+import { matchStartRequested, selectSnapshot } from '@state/scoring/scoringSlice';
 import { Button } from '@ui/shared/components/Button';
 import { Screen } from '@ui/shared/components/Screen';
-import { useAppSelector } from '@ui/shared/hooks/store';
+import { useAppDispatch, useAppSelector } from '@ui/shared/hooks/store';
 import { useOnChange } from '@ui/shared/hooks/useOnChange';
-import { resetStack, useAppNavigation } from '@ui/shared/navigation/routes';
+import type { ScreenProps } from '@ui/shared/navigation/routes';
+import { useEnterRole } from '@ui/shared/navigation/useEnterRole';
 
 import { CurrentPairing } from '../components/CurrentPairing';
 import { DisplayList } from '../components/DisplayList';
@@ -15,13 +16,20 @@ import { NetworkNotice } from '../components/NetworkNotices';
 import { PasscodeEntry } from '../components/PasscodeEntry';
 import { usePairForm } from '../hooks/usePairForm';
 
-export function PairScreen(): ReactElement {
+export function PairScreen({ route: { params }, navigation }: ScreenProps<'Pair'>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const enterRole = useEnterRole();
+  const dispatch = useAppDispatch();
   const form = usePairForm();
   const { status, pairing } = useAppSelector(selectController);
   const hasMatchBegun = useAppSelector(state => (selectSnapshot(state)?.eventCount ?? 0) > 0);
-  const openController = (): void => resetStack(navigation, 'Controller');
+
+  function openController(): void {
+    if (params.purpose === 'startMatch') {
+      dispatch(matchStartRequested(params.setup));
+    }
+    enterRole('controller');
+  }
 
   useOnChange(pairing?.sessionId, () => pairing && openController());
 

@@ -8,7 +8,8 @@ import type { Side } from '@domain/match/team';
 import { matchActionRequested, matchStartRequested } from '@state/scoring/scoringSlice';
 import { useAppDispatch } from '@ui/shared/hooks/store';
 import { useBackButton } from '@ui/shared/hooks/useBackButton';
-import { resetStack, useAppNavigation } from '@ui/shared/navigation/routes';
+import { useAppNavigation } from '@ui/shared/navigation/routes';
+import { useEnterRole } from '@ui/shared/navigation/useEnterRole';
 
 /** A side names that team's long-press sheet. */
 export type SheetName = 'menu' | 'setClock' | 'editTeams' | 'endMatch' | Side;
@@ -30,6 +31,7 @@ export interface Scoring {
 export function useScoring(match: Match): Scoring {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const enterRole = useEnterRole();
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const applyAction = useCallback(
     (action: MatchAction) => dispatch(matchActionRequested(action)),
@@ -68,6 +70,6 @@ export function useScoring(match: Match): Scoring {
     },
     startRematch: () => dispatch(matchStartRequested(match)),
     openSummary: () => navigation.navigate('Summary', { matchId: match.id }),
-    openHome: () => resetStack(navigation, 'Home'),
+    openHome: () => enterRole(null),
   };
 }

@@ -7,12 +7,12 @@ import { ErrorText } from '@ui/shared/components/ErrorText';
 import { ListRow } from '@ui/shared/components/ListRow';
 import { Sheet } from '@ui/shared/components/Sheet';
 import { useAppDispatch } from '@ui/shared/hooks/store';
-import { resetStack, useAppNavigation } from '@ui/shared/navigation/routes';
+import { useEnterRole } from '@ui/shared/navigation/useEnterRole';
 
 export function ClearDataRow(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const navigation = useAppNavigation();
+  const enterRole = useEnterRole();
   const [prompt, setPrompt] = useState<'asking' | 'failed' | null>(null);
   const closePrompt = (): void => setPrompt(null);
 
@@ -20,7 +20,7 @@ export function ClearDataRow(): ReactElement {
     const isCleared = dispatch(clearAllData());
     setPrompt(isCleared ? null : 'failed');
     if (isCleared) {
-      resetStack(navigation, 'Home');
+      enterRole(null);
     }
   }
 

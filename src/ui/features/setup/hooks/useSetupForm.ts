@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { getScoringRole } from '@domain/app/role';
 import type { MatchMode } from '@domain/match/match';
 import { prefillRules } from '@domain/match/setup/prefill';
 import {
@@ -15,8 +16,8 @@ import { selectIsControllerPaired } from '@state/link/controller/controllerSlice
 import { matchStartRequested } from '@state/scoring/scoringSlice';
 import { selectSettings } from '@state/settings/settingsSlice';
 import { useAppDispatch, useAppSelector } from '@ui/shared/hooks/store';
-import { resetStack, useAppNavigation } from '@ui/shared/navigation/routes';
-import { getScoringScreen } from '@ui/shared/navigation/useOpenMatch';
+import { useAppNavigation } from '@ui/shared/navigation/routes';
+import { useEnterRole } from '@ui/shared/navigation/useEnterRole';
 
 import { createResolver } from '../createResolver';
 
@@ -31,6 +32,7 @@ export function useSetupForm(mode: MatchMode): SetupForm {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const enterRole = useEnterRole();
   const { defaultSport, clockDirection } = useAppSelector(selectSettings);
   const isPaired = useAppSelector(selectIsControllerPaired);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -57,8 +59,9 @@ export function useSetupForm(mode: MatchMode): SetupForm {
     },
   });
 
+  // Only the start of a match resets the stack, here or on Pair.
   usePreventRemove(form.formState.isDirty, ({ data: { action } }) =>
-    hasStartedRef.current ? navigation.dispatch(action) : setBlockedAction(action),
+    action.type === 'RESET' ? navigation.dispatch(action) : setBlockedAction(action),
   );
 
   function startMatch({ teams, rules }: SetupFormResult): void {
@@ -66,12 +69,13 @@ export function useSetupForm(mode: MatchMode): SetupForm {
     if (hasStartedRef.current) {
       return;
     }
-    hasStartedRef.current = true;
-    dispatch(matchStartRequested({ ...teams, rules, mode }));
+    const setup = { ...teams, rules, mode };
     if (mode === 'paired' && !isPaired) {
-      resetStack(navigation, 'Home', 'Pair');
+      navigation.navigate('Pair', { purpose: 'startMatch', setup });
     } else {
-      resetStack(navigation, getScoringScreen(mode));
+      hasStartedRef.current = true;
+      dispatch(matchStartRequested(setup));
+      enterRole(getScoringRole(mode));
     }
   }
 

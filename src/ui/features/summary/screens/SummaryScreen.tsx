@@ -7,7 +7,8 @@ import { IconButton } from '@ui/shared/components/IconButton';
 import { Notice } from '@ui/shared/components/Notice';
 import { Screen } from '@ui/shared/components/Screen';
 import { Typography } from '@ui/shared/components/Typography';
-import { resetStack, useAppNavigation, type ScreenProps } from '@ui/shared/navigation/routes';
+import { useAppNavigation, type ScreenProps } from '@ui/shared/navigation/routes';
+import { useEnterRole } from '@ui/shared/navigation/useEnterRole';
 
 import { DeleteMatchSheet } from '../components/DeleteMatchSheet';
 import { ExportButtons } from '../components/ExportButtons';
@@ -18,6 +19,7 @@ import { useMatchReport } from '../hooks/useMatchReport';
 export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const enterRole = useEnterRole();
   const report = useMatchReport(route.params.matchId);
   const [deletion, setDeletion] = useState<'asking' | 'done' | null>(null);
 
@@ -27,7 +29,7 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactElement {
     if (navigation.getState().routes[0]?.name === 'Home') {
       navigation.goBack();
     } else {
-      resetStack(navigation, 'Home');
+      enterRole(null);
     }
   }
 

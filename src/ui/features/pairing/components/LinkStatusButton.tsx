@@ -49,7 +49,7 @@ function LinkStatusButtonView(): ReactElement {
       aria-live="polite"
       label={`${statusText}, ${getDetailText()}`}
       style={[layoutStyles.row, styles.pill]}
-      onPress={() => navigation.navigate('Pair')}
+      onPress={() => navigation.navigate('Pair', { purpose: 'managePairing' })}
     >
       <LinkStatusIcon status={status} size={18} />
       <View style={layoutStyles.shrink}>
