@@ -6,6 +6,7 @@ import type { Services } from '@domain/ports/services';
 
 import hornUrl from '../../assets/sounds/horn.wav';
 import scoreUrl from '../../assets/sounds/score.wav';
+import { version } from '../../package.json';
 import { storeSampleMatches } from '../sampleMatches';
 import { fixFirstPasscode } from '../standIns/fixedPasscode';
 import { createKeyValueFileSystem } from '../standIns/keyValueFileSystem';
@@ -87,6 +88,7 @@ export function createBrowserDevice(options: DeviceOptions): {
     haptics: { playPattern: pattern => outputs.haptics.push(pattern) },
     keepAwake: { setEnabled: isEnabled => (outputs.isKeptAwake = isEnabled) },
     system: {
+      getAppVersion: () => version,
       getLanguageTags: () => [...navigator.languages],
       getDecimalSeparator: () => (1.5).toLocaleString(navigator.language).charAt(1),
       getDefaultDeviceName: () => options.deviceName,

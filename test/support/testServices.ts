@@ -45,6 +45,7 @@ export function createTestServices(overrides = {}, deviceName = 'Test phone') {
     haptics: { playPattern: pattern => outputs.haptics.push(pattern) },
     keepAwake: { setEnabled: isEnabled => (outputs.isKeptAwake = isEnabled) },
     system: {
+      getAppVersion: () => '1.2.3',
       getLanguageTags: () => ['en-GB'],
       getDecimalSeparator: () => '.',
       getDefaultDeviceName: () => deviceName,

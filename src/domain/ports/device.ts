@@ -26,6 +26,8 @@ export interface AppLifecycle {
 }
 
 export interface DeviceSystem {
+  /** The version that the stores show. */
+  getAppVersion(): string;
   /** BCP 47 tags in the user's order of preference. */
   getLanguageTags(): string[];
   /** The decimal mark of the phone's region. */
