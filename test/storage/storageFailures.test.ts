@@ -80,7 +80,7 @@ it('keeps a corrupt record in place while its copy cannot be written', async () 
 
 describe('data from a newer format', () => {
   it('is untouched, while scoring still works', async () => {
-    const { app, advance, entries, files, original } = await reopenWithValue(() => 'format', '2');
+    const { app, advance, entries, files, original } = await reopenWithValue(() => 'format', '3');
     app.startMatch();
     app.addPoints('home', 2);
     app.openScreen('Display');
@@ -91,11 +91,11 @@ describe('data from a newer format', () => {
   });
 
   it('is removed by Clear all data', async () => {
-    const { app, advance, entries } = await reopenWithValue(() => 'format', '2');
+    const { app, advance, entries } = await reopenWithValue(() => 'format', '3');
     app.dispatch(clearAllData());
     await advance(0);
     expect([entries.get('format'), app.state.records.storageStatus.saveProblem]).toEqual([
-      '1',
+      '2',
       null,
     ]);
   });

@@ -1,5 +1,5 @@
 /** docs/storage.md describes this format. Changing it requires a new version and a migration. */
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 export const MATCH_KEY_PREFIX = 'match/';
 export const QUARANTINE_KEY_PREFIX = 'quarantine/';

@@ -19,6 +19,7 @@ import { BufferedStore } from './bufferedStore';
 import { guardNewerFormat } from './formatGuard';
 import { FORMAT_VERSION, STORAGE_KEYS } from './keys';
 import { MatchRepository } from './matchRepository';
+import { applyMigrations } from './migrations/applyMigrations';
 import { PhotoRepository } from './photoRepository';
 import { RecordStore, type StoredRecord } from './recordStore';
 import { SettingsRepository } from './settingsRepository';
@@ -57,7 +58,7 @@ export function openStorage(
   const guardedStore = guardNewerFormat(services.keyValueStore);
   const store = new BufferedStore(guardedStore, statusChanges.emit);
   const records = new RecordStore(store, () => setUnseenCorruption(true));
-  const format = records.openRecord(STORAGE_KEYS.format, z.literal(FORMAT_VERSION));
+  const format = records.openRecord(STORAGE_KEYS.format, z.int().min(1).max(FORMAT_VERSION));
   const unseenCorruption = records.openRecord(STORAGE_KEYS.unseenCorruption, z.literal(true));
   const matches = new MatchRepository(records);
   const photos = new PhotoRepository(records, services.files, services.crypto);
@@ -80,21 +81,12 @@ export function openStorage(
     return store.isFailing ? 'writeFailed' : null;
   }
 
-  if (format.read() === null) {
-    initializeStore();
+  const storedFormat = format.read();
+  if (storedFormat === null) {
+    photos.requestCleanup();
   }
+  applyMigrations(store, storedFormat ?? 1);
   matches.completePendingDeletion();
-  const screen = records.read('app/screen', z.enum(['Board', 'Controller', 'Pair', 'Display']));
-  if (screen !== null) {
-    const roles = {
-      Board: 'singleDevice',
-      Controller: 'controller',
-      Pair: 'controller',
-      Display: 'display',
-    };
-    records.write(STORAGE_KEYS.role, roles[screen]);
-    records.store.write('app/screen', undefined);
-  }
 
   return {
     matches,
