@@ -1,7 +1,10 @@
-// What tap mode and the controller share: the actions, the menu and its sheets.
+// What tap mode and the controller share: the actions, the offers, the menu and its sheets.
 export { DoubleTapGuard } from './components/DoubleTapGuard';
 export { PointButton } from './components/PointButton';
-export { ScoringSheet } from './components/ScoringSheet';
+export { ScoringProvider } from './components/ScoringProvider';
 export { UndoCaption } from './components/UndoCaption';
-export { useScoring, type Scoring } from './hooks/useScoring';
+export { useClockButton } from './hooks/useClockButton';
+export { useActiveMatch, useMatchSelector } from './hooks/useMatchSelector';
+export { ScoringSheetHost as ScoringSheet, useScoring, type Scoring } from './hooks/useScoring';
+export { useScoringActions } from './hooks/useScoringActions';
 export { useUndo } from './hooks/useUndo';

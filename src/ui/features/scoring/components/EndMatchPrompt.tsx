@@ -8,12 +8,14 @@ import { Button } from '@ui/shared/components/Button';
 import { Confirmation } from '@ui/shared/components/Confirmation';
 import { describeResult, describeScore } from '@ui/shared/i18n/matchText';
 
-import type { Scoring } from '../hooks/useScoring';
+import { useActiveMatch } from '../hooks/useMatchSelector';
+import { useScoringActions } from '../hooks/useScoringActions';
 
 /** Says how the match would end, and offers overtime where the rules allow it. */
-export function EndMatchPrompt({ scoring }: { scoring: Scoring }): ReactElement {
+export function EndMatchPrompt(): ReactElement {
   const { t } = useTranslation();
-  const { match, applyAndCloseSheet } = scoring;
+  const match = useActiveMatch();
+  const { applyAndCloseSheet, closeSheet } = useScoringActions();
   const endedMatch: Match = {
     ...match,
     state: 'finished',
@@ -31,7 +33,7 @@ export function EndMatchPrompt({ scoring }: { scoring: Scoring }): ReactElement 
       }
       confirmLabel={t(offersOvertime ? 'ending.draw' : 'actions.endMatch')}
       onConfirm={() => applyAndCloseSheet({ type: 'endMatch' })}
-      onCancel={scoring.closeSheet}
+      onCancel={closeSheet}
     >
       {offersOvertime && (
         <Button

@@ -11,9 +11,11 @@ import { ListRow, type ListRowProps } from '@ui/shared/components/ListRow';
 import { SheetBody } from '@ui/shared/components/Sheet';
 import { Typography } from '@ui/shared/components/Typography';
 import { getEndPeriodLabel } from '@ui/shared/i18n/matchText';
+import { useEnterRole } from '@ui/shared/navigation/useEnterRole';
 import { SPACING } from '@ui/shared/theme/metrics';
 
-import type { Scoring } from '../hooks/useScoring';
+import { useActiveMatch } from '../hooks/useMatchSelector';
+import { useScoringActions } from '../hooks/useScoringActions';
 
 // Two columns where the sheet is wide enough, so that the menu fits a phone in landscape.
 const styles = StyleSheet.create({
@@ -21,21 +23,23 @@ const styles = StyleSheet.create({
   row: { flexGrow: 1, flexBasis: 200 },
 });
 
-export function MatchMenu({ scoring }: { scoring: Scoring }): ReactElement {
+export function MatchMenu(): ReactElement {
   const { t } = useTranslation();
-  const { match, applyAndCloseSheet, openSheet } = scoring;
+  const match = useActiveMatch();
+  const { applyAndCloseSheet, endPeriod, openSheet } = useScoringActions();
+  const enterRole = useEnterRole();
   const isLive = match.state !== 'finished';
   const isTimed = isLive && hasClock(match.rules);
   const rows: (ListRowProps | false)[] = [
     isLive && {
       icon: 'skip-next-outline',
       label: getEndPeriodLabel(t, match),
-      onPress: scoring.endPeriod,
+      onPress: endPeriod,
     },
     isTimed && {
       icon: 'timer-edit-outline',
       label: t('actions.setClock'),
-      onPress: () => openSheet('setClock'),
+      onPress: () => openSheet({ name: 'setClock' }),
     },
     isTimed && {
       icon: 'restore',
@@ -50,14 +54,14 @@ export function MatchMenu({ scoring }: { scoring: Scoring }): ReactElement {
     {
       icon: 'pencil-outline',
       label: t('actions.editTeams'),
-      onPress: () => openSheet('editTeams'),
+      onPress: () => openSheet({ name: 'editTeams' }),
     },
-    { icon: 'home-outline', label: t('common.backToHome'), onPress: scoring.openHome },
+    { icon: 'home-outline', label: t('common.backToHome'), onPress: () => enterRole(null) },
     isLive && {
       icon: 'flag-checkered',
       label: t('actions.endMatch'),
       isDanger: true,
-      onPress: () => openSheet('endMatch'),
+      onPress: () => openSheet({ name: 'endMatch' }),
     },
   ];
   return (

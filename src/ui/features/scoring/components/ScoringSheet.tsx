@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +5,8 @@ import { getPeriodEnding } from '@domain/match/periods';
 import { EditTeamsForm } from '@ui/features/setup';
 import { Sheet } from '@ui/shared/components/Sheet';
 
-import type { Scoring, SheetName } from '../hooks/useScoring';
+import { useActiveMatch } from '../hooks/useMatchSelector';
+import { useScoringActions, type SheetRoute } from '../hooks/useScoringActions';
 import { EndMatchPrompt } from './EndMatchPrompt';
 import { MatchMenu } from './MatchMenu';
 import { SetClockForm } from './SetClockForm';
@@ -18,18 +18,19 @@ interface SheetPage {
   isForm?: boolean;
 }
 
-function getSheetPage(t: TFunction, sheet: SheetName, scoring: Scoring): SheetPage {
-  const { match, applyAndCloseSheet } = scoring;
-  switch (sheet) {
-    case 'home':
-    case 'away':
-      return { title: match[sheet].name, content: <TeamActions scoring={scoring} side={sheet} /> };
+function useSheetPage(sheet: SheetRoute): SheetPage {
+  const { t } = useTranslation();
+  const match = useActiveMatch();
+  const { applyAndCloseSheet } = useScoringActions();
+  switch (sheet.name) {
+    case 'team':
+      return { title: match[sheet.side].name, content: <TeamActions side={sheet.side} /> };
     case 'menu':
-      return { title: t('actions.menu'), content: <MatchMenu scoring={scoring} /> };
+      return { title: t('actions.menu'), content: <MatchMenu /> };
     case 'setClock':
       return {
         title: t('actions.setClock'),
-        content: <SetClockForm scoring={scoring} />,
+        content: <SetClockForm />,
         isForm: true,
       };
     case 'editTeams':
@@ -48,19 +49,16 @@ function getSheetPage(t: TFunction, sheet: SheetName, scoring: Scoring): SheetPa
         title: t(
           getPeriodEnding(match) === 'overtimeOrDraw' ? 'ending.levelTitle' : 'ending.title',
         ),
-        content: <EndMatchPrompt scoring={scoring} />,
+        content: <EndMatchPrompt />,
       };
   }
 }
 
-export function ScoringSheet({ scoring }: { scoring: Scoring }): ReactElement | null {
-  const { t } = useTranslation();
-  if (scoring.sheet === null) {
-    return null;
-  }
-  const { title, content, isForm } = getSheetPage(t, scoring.sheet, scoring);
+export function ScoringSheet({ sheet }: { sheet: SheetRoute }): ReactElement {
+  const { closeSheet } = useScoringActions();
+  const { title, content, isForm } = useSheetPage(sheet);
   return (
-    <Sheet title={title} isForm={isForm} onClose={scoring.closeSheet}>
+    <Sheet title={title} isForm={isForm} onClose={closeSheet}>
       {content}
     </Sheet>
   );

@@ -13,7 +13,8 @@ import { TextField } from '@ui/shared/components/TextField';
 import { Typography } from '@ui/shared/components/Typography';
 import { useClockText } from '@ui/shared/hooks/useClockText';
 
-import type { Scoring } from '../hooks/useScoring';
+import { useActiveMatch } from '../hooks/useMatchSelector';
+import { useScoringActions } from '../hooks/useScoringActions';
 
 const FIELDS = [
   { unit: 'minutes', inputMode: 'numeric' },
@@ -35,9 +36,10 @@ function CurrentReading({ match }: { match: Match }): ReactElement {
   );
 }
 
-export function SetClockForm({ scoring }: { scoring: Scoring }): ReactElement {
+export function SetClockForm(): ReactElement {
   const { t } = useTranslation();
-  const { match, applyAction } = scoring;
+  const match = useActiveMatch();
+  const { applyAction, applyAndCloseSheet, closeSheet } = useScoringActions();
   const [texts, setTexts] = useState({ minutes: '', seconds: '' });
   const [error, setError] = useState<string | null>(null);
 
@@ -46,9 +48,9 @@ export function SetClockForm({ scoring }: { scoring: Scoring }): ReactElement {
     const { min, max } = getReadingRangeMs(match);
     if (texts.minutes === '' && texts.seconds === '') {
       // Nudges apply at once, so there is nothing left to save.
-      scoring.closeSheet();
+      closeSheet();
     } else if (readingMs !== null && readingMs >= min && readingMs <= max) {
-      scoring.applyAndCloseSheet({ type: 'setClock', readingMs });
+      applyAndCloseSheet({ type: 'setClock', readingMs });
     } else {
       setError(
         t('setClock.error', { min: formatDuration(min / 1000), max: formatDuration(max / 1000) }),

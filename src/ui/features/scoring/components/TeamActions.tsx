@@ -10,14 +10,16 @@ import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { SheetBody } from '@ui/shared/components/Sheet';
 import { getEndPeriodLabel } from '@ui/shared/i18n/matchText';
 
-import type { Scoring } from '../hooks/useScoring';
+import { useActiveMatch } from '../hooks/useMatchSelector';
+import { useScoringActions } from '../hooks/useScoringActions';
 import { PointButton } from './PointButton';
 
 const styles = StyleSheet.create({ pointButton: { minHeight: 72 } });
 
-export function TeamActions({ scoring, side }: { scoring: Scoring; side: Side }): ReactElement {
+export function TeamActions({ side }: { side: Side }): ReactElement {
   const { t } = useTranslation();
-  const { match, applyAndCloseSheet } = scoring;
+  const match = useActiveMatch();
+  const { applyAndCloseSheet, endPeriod } = useScoringActions();
   const { pointSteps } = match.rules;
   return (
     <SheetBody>
@@ -55,7 +57,7 @@ export function TeamActions({ scoring, side }: { scoring: Scoring; side: Side })
       <Button
         icon="skip-next-outline"
         label={hasGames(match.rules) ? getEndPeriodLabel(t, match) : t('actions.endPeriod')}
-        onPress={scoring.endPeriod}
+        onPress={endPeriod}
       />
     </SheetBody>
   );

@@ -23,6 +23,7 @@ export const scoringText = {
     swapSides: 'Swap sides',
     editTeams: 'Edit teams',
     summary: 'Summary',
+    nextMatch: 'Next match',
     rematch: 'Rematch',
   },
   ending: {
@@ -30,6 +31,7 @@ export const scoringText = {
     message: '{{score}}. {{result}}.',
     levelTitle: 'The scores are level',
     levelMessage: '{{score}}. Play on, or end the match as a draw?',
+    playOnOrDraw: 'Play on or draw',
     overtime: 'Play overtime',
     draw: 'End as a draw',
   },

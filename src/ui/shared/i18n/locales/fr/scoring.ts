@@ -23,6 +23,7 @@ export const scoringText = {
     swapSides: 'Changer de côté',
     editTeams: 'Modifier les équipes',
     summary: 'Résumé',
+    nextMatch: 'Match suivant',
     rematch: 'Revanche',
   },
   ending: {
@@ -30,6 +31,7 @@ export const scoringText = {
     message: '{{score}}. {{result}}.',
     levelTitle: 'Égalité',
     levelMessage: '{{score}}. Jouer la prolongation, ou finir sur un match nul ?',
+    playOnOrDraw: 'Prolonger ou finir',
     overtime: 'Jouer la prolongation',
     draw: 'Finir sur un nul',
   },

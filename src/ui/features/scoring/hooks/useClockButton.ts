@@ -1,0 +1,50 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import { getClockToggle } from '@domain/match/clock';
+import type { Match } from '@domain/match/match';
+import { getPeriodEnding } from '@domain/match/periods';
+import type { IconName } from '@ui/shared/components/Icon';
+import { getEndPeriodLabel } from '@ui/shared/i18n/matchText';
+
+import { useMatchSelector } from './useMatchSelector';
+import { useScoringActions } from './useScoringActions';
+
+export interface ClockButton {
+  kind: 'start' | 'pause' | 'next';
+  label: string;
+  icon: IconName;
+  onPress(): void;
+}
+
+function getNextStepLabel(t: TFunction, match: Match): string {
+  switch (getPeriodEnding(match)) {
+    case 'nextPeriod':
+    case 'endGame':
+      return getEndPeriodLabel(t, match);
+    case 'endMatch':
+      return t('actions.endMatch');
+    default:
+      return t('ending.playOnOrDraw');
+  }
+}
+
+/** The clock's main control: Start, Pause, or at 0.0 whatever comes next. */
+export function useClockButton(): ClockButton {
+  const { t } = useTranslation();
+  const { applyAction, endPeriod } = useScoringActions();
+  const isRunning = useMatchSelector(match => match.clockRunning);
+  const nextStepLabel = useMatchSelector(match =>
+    getClockToggle(match) === null ? getNextStepLabel(t, match) : null,
+  );
+  if (nextStepLabel !== null) {
+    return { kind: 'next', label: nextStepLabel, icon: 'skip-next', onPress: endPeriod };
+  }
+  const kind = isRunning ? 'pause' : 'start';
+  return {
+    kind,
+    label: t(`actions.${kind}`),
+    icon: isRunning ? 'pause' : 'play',
+    onPress: () => applyAction({ type: isRunning ? 'pauseClock' : 'startClock' }),
+  };
+}
