@@ -1,8 +1,9 @@
 import { createContext, useContext, useState, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { TeamProfile } from '@domain/match/team';
-import { getInitials } from '@domain/text/names';
+import { getDistinctInitials } from '@domain/text/distinctNames';
 
 import { BOARD_COLOURS } from '../theme/palette';
 import { Typography } from './Typography';
@@ -12,6 +13,8 @@ export const PhotoResolverContext = createContext<(photoUri: string) => string |
 
 interface TeamAvatarProps {
   team: TeamProfile;
+  /** The other team's name, from whose initials this team's must differ. */
+  opponentName?: string;
   size: number;
   /** True if the avatar sits on the team's own colour. */
   isOnTeamColour?: boolean;
@@ -23,12 +26,19 @@ const styles = StyleSheet.create({
 });
 
 /** Shows the team's photo, or its initials if it has none or the file cannot be loaded. */
-export function TeamAvatar({ team, size, isOnTeamColour = false }: TeamAvatarProps): ReactElement {
+export function TeamAvatar({
+  team,
+  opponentName = '',
+  size,
+  isOnTeamColour = false,
+}: TeamAvatarProps): ReactElement {
   const resolvePhoto = useContext(PhotoResolverContext);
   const [failedUri, setFailedUri] = useState<string | null>(null);
   const uri = team.photoUri === null ? null : resolvePhoto(team.photoUri);
   const shape = { width: size, height: size, borderRadius: size / 2 };
   const backgroundColor = isOnTeamColour ? BOARD_COLOURS.tint : team.colour;
+  const initials = getDistinctInitials(team.name, opponentName);
+  const fontSize = size * Math.min(0.38, 1.1 / countGraphemes(initials));
   return (
     <View aria-hidden style={[styles.avatar, shape, { backgroundColor }]}>
       {uri !== null && uri !== failedUri ? (
@@ -38,9 +48,9 @@ export function TeamAvatar({ team, size, isOnTeamColour = false }: TeamAvatarPro
           variant="label"
           allowFontScaling={false}
           numberOfLines={1}
-          style={[styles.initials, { fontSize: size * 0.38 }]}
+          style={[styles.initials, { fontSize }]}
         >
-          {getInitials(team.name)}
+          {initials}
         </Typography>
       )}
     </View>
