@@ -31,7 +31,10 @@ const reactNativeProject = {
   roots,
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '<rootDir>/test/support/renderSetup.ts',
+  ],
   testMatch: ['**/*.test.tsx', '<rootDir>/src/data/native/**/*.test.ts'],
   transformIgnorePatterns: [
     'node_modules/(?!@?react-native|@react-navigation|@sayem314|@shopify/flash-list|@noble|@reduxjs|immer|react-redux)',

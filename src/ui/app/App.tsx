@@ -5,10 +5,8 @@ import { createAppContext } from '@state/context';
 import { createAppStore } from '@state/store';
 import { createI18n } from '@ui/shared/i18n/createI18n';
 
-import { AppProviders, type AppRuntime } from './AppProviders';
-import { ErrorBoundary } from './ErrorBoundary';
-import { Navigator } from './Navigator';
-import { StorageBanner } from './StorageBanner';
+import type { AppRuntime } from './AppProviders';
+import { AppView } from './AppView';
 
 export function App({ services }: { services: Services }): ReactElement | null {
   const [runtime, setRuntime] = useState<AppRuntime | null>(null);
@@ -21,15 +19,5 @@ export function App({ services }: { services: Services }): ReactElement | null {
     return store.stop;
   }, [services]);
 
-  return (
-    runtime && (
-      <AppProviders runtime={runtime}>
-        <StorageBanner>
-          <ErrorBoundary>
-            <Navigator />
-          </ErrorBoundary>
-        </StorageBanner>
-      </AppProviders>
-    )
-  );
+  return runtime && <AppView runtime={runtime} />;
 }

@@ -12,6 +12,13 @@ import { MIN_TARGET_SIZE } from '../theme/metrics';
 export interface TouchableProps extends Omit<PressableProps, 'role' | 'style' | 'children'> {
   role: 'button' | 'radio' | 'checkbox' | 'switch';
   label: string;
+  /** Counts every tap, however fast. Any other control acts once on a double tap. */
+  isRepeatable?: boolean;
+  /**
+   * When the control's meaning changed, or will change, without a touch, in the time of
+   * `AppContext.clock`. It ignores touches for a second from then.
+   */
+  meaningChangedAt?: number | null;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
