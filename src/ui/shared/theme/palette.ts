@@ -14,6 +14,9 @@ export interface Palette {
   danger: string;
   dangerFill: string;
   onDangerFill: string;
+  /** The clock button's fill while the clock runs. */
+  pauseFill: string;
+  onPauseFill: string;
   scrim: string;
 }
 
@@ -31,6 +34,8 @@ export const LIGHT_PALETTE: Palette = {
   danger: '#B91C1C',
   dangerFill: '#B91C1C',
   onDangerFill: '#FFFFFF',
+  pauseFill: '#F59E0B',
+  onPauseFill: '#111827',
   scrim: 'rgba(0, 0, 0, 0.4)',
 };
 
@@ -48,6 +53,8 @@ export const DARK_PALETTE: Palette = {
   danger: '#FB9191',
   dangerFill: '#B91C1C',
   onDangerFill: '#FFFFFF',
+  pauseFill: '#F59E0B',
+  onPauseFill: '#111827',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
 

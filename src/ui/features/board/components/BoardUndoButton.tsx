@@ -12,7 +12,7 @@ export function BoardUndoButton(): ReactElement {
   const { buttonProps, target } = useUndo();
   const captionStyle = { color: BOARD_COLOURS.text, fontSize: 11 * Math.max(1, scale) };
   return (
-    <BoardButton {...buttonProps} style={{ width: Math.max(64, 78 * scale) }}>
+    <BoardButton isRepeatable {...buttonProps} style={{ width: Math.max(64, 78 * scale) }}>
       <Icon name="undo" size={22 * Math.max(1, scale)} colour={BOARD_COLOURS.text} />
       {target && <UndoCaption target={target} textStyle={captionStyle} />}
     </BoardButton>

@@ -26,9 +26,8 @@ export function BoardScreen(): ReactElement | null {
   return snapshot && <TapBoard snapshot={snapshot} />;
 }
 
-function isBeforeFirstPoint({ match, undoSteps }: MatchSnapshot): boolean {
-  const isScoreless = match.homeScore + match.awayScore + match.games.length === 0;
-  return isScoreless && !undoSteps.some(step => step.action === 'point');
+function isBeforeFirstPoint({ match }: MatchSnapshot): boolean {
+  return match.homeScore + match.awayScore + match.games.length === 0;
 }
 
 function TapBoard({ snapshot }: { snapshot: MatchSnapshot }): ReactElement {
