@@ -28,9 +28,15 @@ export interface MatchReport {
   periods: PeriodTotals[];
   /** One sample for each change of score. */
   leadSamples: LeadSample[];
+  /** The number of events that were missing or corrupt in storage. */
+  missingEventCount: number;
 }
 
-export function buildMatchReport(match: Match, events: ScoreEvent[]): MatchReport {
+export function buildMatchReport(
+  match: Match,
+  events: ScoreEvent[],
+  expectedEventCount: number = events.length,
+): MatchReport {
   const undoneIds = new Set(
     events.flatMap(event => (event.type === 'undo' ? event.undoneEventIds : [])),
   );
@@ -60,7 +66,21 @@ export function buildMatchReport(match: Match, events: ScoreEvent[]): MatchRepor
       period: event.period,
       lead: event.homeScore - event.awayScore,
     })),
+    missingEventCount: expectedEventCount - events.length,
   };
+}
+
+function isRoutine(event: ScoreEvent): boolean {
+  return event.type === 'clock' && (event.clockAction === 'start' || event.clockAction === 'pause');
+}
+
+/** Omits the clock's starts and stops, and any undo of them, which would swamp the rest. */
+export function listNotableEntries({ timeline }: MatchReport): TimelineEntry[] {
+  const routineIds = new Set(timeline.flatMap(({ event }) => (isRoutine(event) ? event.id : [])));
+  return timeline.filter(({ event }) => {
+    const eventIds = event.type === 'undo' ? event.undoneEventIds : [event.id];
+    return eventIds.some(id => !routineIds.has(id));
+  });
 }
 
 /** Returns the score after a point that still counts, and null for any other entry. */

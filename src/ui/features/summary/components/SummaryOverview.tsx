@@ -2,23 +2,28 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getPeriodScoresLabel } from '@data/export/exportText';
+import { areFoulsShown } from '@domain/match/fouls';
+import type { MatchReport } from '@domain/match/report';
+import { listFoulColumns, listScoreColumns } from '@domain/match/reportTables';
 import { ErrorText } from '@ui/shared/components/ErrorText';
 import { Typography } from '@ui/shared/components/Typography';
+import { formatScoresTitle } from '@ui/shared/i18n/reportText';
 import { SPACING } from '@ui/shared/theme/metrics';
 
-import type { LoadedReport } from '../hooks/useMatchReport';
 import { LeadChart } from './LeadChart';
 import { PeriodTable } from './PeriodTable';
-import { SummaryActions } from './SummaryActions';
 import { ResultCard } from './ResultCard';
+import { SummaryActions } from './SummaryActions';
+import { SummaryCard } from './SummaryCard';
 
 const styles = StyleSheet.create({ overview: { gap: SPACING.md, paddingBottom: SPACING.xs } });
 
 /** Everything above the timeline's rows. */
-export function SummaryOverview({ report }: { report: LoadedReport }): ReactElement {
+export function SummaryOverview({ report }: { report: MatchReport }): ReactElement {
   const { t } = useTranslation();
-  const { match, missingEventCount } = report;
+  const { match, periods, leadSamples, missingEventCount } = report;
+  const wasPlayed = periods.length > 0;
+  const hasFouls = periods.some(({ fouls }) => fouls.home + fouls.away > 0);
   return (
     <View style={styles.overview}>
       <ResultCard match={match} />
@@ -26,13 +31,17 @@ export function SummaryOverview({ report }: { report: LoadedReport }): ReactElem
       {missingEventCount > 0 && (
         <ErrorText message={t('summary.missingEvents', { count: missingEventCount })} />
       )}
-      <PeriodTable
-        title={t(`report.${getPeriodScoresLabel(match.rules)}`)}
-        report={report}
-        field="scores"
-      />
-      <PeriodTable title={t('report.fouls')} report={report} field="fouls" />
-      {report.leadSamples.length > 0 && <LeadChart report={report} />}
+      {wasPlayed && (
+        <SummaryCard testID="scores-table" title={formatScoresTitle(t, match.rules)}>
+          <PeriodTable match={match} columns={listScoreColumns(report)} />
+        </SummaryCard>
+      )}
+      {wasPlayed && (hasFouls || areFoulsShown(match)) && (
+        <SummaryCard testID="fouls-table" title={t('report.fouls')}>
+          <PeriodTable match={match} columns={listFoulColumns(report)} />
+        </SummaryCard>
+      )}
+      {leadSamples.length > 0 && <LeadChart report={report} />}
       <Typography role="heading" variant="title">
         {t('report.timeline')}
       </Typography>

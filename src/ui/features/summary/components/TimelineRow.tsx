@@ -6,15 +6,23 @@ import { hasClock } from '@domain/match/clock';
 import { formatEventReading } from '@domain/match/clockText';
 import type { Match } from '@domain/match/match';
 import { formatRunningScore, type TimelineEntry } from '@domain/match/report';
+import { Icon } from '@ui/shared/components/Icon';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
+import { Touchable } from '@ui/shared/components/Touchable';
 import { Typography } from '@ui/shared/components/Typography';
 import { describeEvent, formatShortPeriod } from '@ui/shared/i18n/matchText';
-import { SPACING } from '@ui/shared/theme/metrics';
+import { MIN_TARGET_SIZE, SPACING } from '@ui/shared/theme/metrics';
 import { createThemedStyles } from '@ui/shared/theme/themedStyles';
+
+interface TimelineRowProps {
+  match: Match;
+  entry: TimelineEntry;
+  onPress?(): void;
+}
 
 const useStyles = createThemedStyles(palette => ({
   row: {
-    minHeight: 42,
+    minHeight: MIN_TARGET_SIZE,
     paddingVertical: SPACING.xs,
     borderBottomWidth: 1,
     borderBottomColor: palette.outline,
@@ -25,21 +33,15 @@ const useStyles = createThemedStyles(palette => ({
   score: { fontSize: 21 },
 }));
 
-export function TimelineRow({
-  match,
-  entry,
-}: {
-  match: Match;
-  entry: TimelineEntry;
-}): ReactElement {
+export function TimelineRow({ match, entry, onPress }: TimelineRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { event, isUndone } = entry;
   const { rules } = match;
   const periodText = formatShortPeriod(t, rules, event.period);
   const runningScore = formatRunningScore(entry);
-  return (
-    <View accessible testID="timeline-row" style={[layoutStyles.row, styles.row]}>
+  const cells = (
+    <>
       <Typography variant="caption" tone="muted" style={hasClock(rules) && styles.timeWithClock}>
         {hasClock(rules) ? `${periodText} ${formatEventReading(rules, event)}` : periodText}
       </Typography>
@@ -59,6 +61,17 @@ export function TimelineRow({
           {runningScore}
         </Typography>
       )}
+    </>
+  );
+  const rowProps = { testID: 'timeline-row', style: [layoutStyles.row, styles.row] };
+  return onPress ? (
+    <Touchable role="button" label={null} onPress={onPress} {...rowProps}>
+      {cells}
+      <Icon name="pencil-outline" size={18} tone="accentText" />
+    </Touchable>
+  ) : (
+    <View accessible {...rowProps}>
+      {cells}
     </View>
   );
 }

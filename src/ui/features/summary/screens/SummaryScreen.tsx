@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,14 +5,13 @@ import { exportMatch } from '@state/records/exportThunks';
 import { IconButton } from '@ui/shared/components/IconButton';
 import { Notice } from '@ui/shared/components/Notice';
 import { Screen } from '@ui/shared/components/Screen';
-import { Typography } from '@ui/shared/components/Typography';
 import { useAppNavigation, type ScreenProps } from '@ui/shared/navigation/routes';
 import { useEnterRole } from '@ui/shared/navigation/useEnterRole';
 
 import { DeleteMatchSheet } from '../components/DeleteMatchSheet';
 import { ExportButtons } from '../components/ExportButtons';
 import { SummaryOverview } from '../components/SummaryOverview';
-import { TimelineRow } from '../components/TimelineRow';
+import { Timeline } from '../components/Timeline';
 import { useMatchReport } from '../hooks/useMatchReport';
 
 export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactElement {
@@ -63,15 +61,7 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactElement {
       footer={<ExportButtons createExport={(format, text) => exportMatch(report, format, text)} />}
       onBack={navigation.goBack}
     >
-      <FlashList
-        tabIndex={0}
-        data={report.timeline}
-        showsVerticalScrollIndicator={false}
-        keyExtractor={entry => entry.event.id}
-        renderItem={({ item }) => <TimelineRow match={report.match} entry={item} />}
-        ListHeaderComponent={<SummaryOverview report={report} />}
-        ListEmptyComponent={<Typography tone="muted">{t('summary.noEvents')}</Typography>}
-      />
+      <Timeline report={report} header={<SummaryOverview report={report} />} />
       {deletion === 'asking' && (
         <DeleteMatchSheet
           match={report.match}

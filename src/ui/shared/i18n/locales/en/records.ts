@@ -51,6 +51,8 @@ export const recordsText = {
     scoresByPeriod: 'Scores by period',
     scoresByGame: 'Scores by game',
     scoresBySet: 'Scores by set',
+    scoresBy: { period: 'Scores by period', game: 'Scores by game', set: 'Scores by set' },
+    gamesWon: { game: 'Games', set: 'Sets' },
     fouls: 'Fouls',
     timeline: 'Timeline',
     period: 'Period',

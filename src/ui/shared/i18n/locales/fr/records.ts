@@ -51,6 +51,8 @@ export const recordsText = {
     scoresByPeriod: 'Score par période',
     scoresByGame: 'Score par manche',
     scoresBySet: 'Score par set',
+    scoresBy: { period: 'Score par période', game: 'Score par manche', set: 'Score par set' },
+    gamesWon: { game: 'Manches', set: 'Sets' },
     fouls: 'Fautes',
     timeline: 'Déroulé',
     period: 'Période',
