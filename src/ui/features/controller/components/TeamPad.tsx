@@ -68,6 +68,7 @@ function TeamPadView({
       ))}
       <View style={styles.corrections}>
         <ControlButton
+          isRepeatable
           testID={`subtract-${side}`}
           label={`${formatDelta(-1)} ${teamLabel}`}
           disabled={isDisabled}
@@ -80,6 +81,7 @@ function TeamPadView({
         </ControlButton>
         {FOUL_BUTTONS.map(({ delta, id, icon, labelKey }) => (
           <ControlButton
+            isRepeatable
             key={id}
             testID={`foul-${id}-${side}`}
             label={`${t(labelKey)} ${teamLabel}`}

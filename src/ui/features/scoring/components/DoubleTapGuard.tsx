@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { GAME_END_LOCKOUT_MS } from '@domain/match/transitions/endings';
 import { useHasElapsed } from '@ui/shared/hooks/timing';
 
 /** Covers buttons that have just appeared, so the second half of a double tap cannot press them. */
 export function DoubleTapGuard({ children, ...viewProps }: ViewProps): ReactElement {
-  const hasElapsed = useHasElapsed(GAME_END_LOCKOUT_MS);
+  const hasElapsed = useHasElapsed(400);
   return (
     <View {...viewProps}>
       {children}

@@ -35,6 +35,7 @@ export function PointButton({
   return (
     <Touchable
       role="button"
+      isRepeatable
       testID={`add-${delta}-${team.side}`}
       label={`${formatDelta(delta)} ${t(`sides.${team.side}`)}, ${team.name}`}
       style={[styles.button, { backgroundColor: team.colour }, style]}

@@ -62,11 +62,13 @@ export function SetClockForm(): ReactElement {
     <SheetBody>
       <View style={layoutStyles.row}>
         <Button
+          isRepeatable
           label={t('setClock.subtractSecond')}
           onPress={() => applyAction({ type: 'nudgeClock', deltaMs: -1000 })}
         />
         <CurrentReading match={match} />
         <Button
+          isRepeatable
           label={t('setClock.addSecond')}
           onPress={() => applyAction({ type: 'nudgeClock', deltaMs: 1000 })}
         />

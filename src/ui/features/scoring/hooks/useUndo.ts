@@ -14,7 +14,13 @@ export interface UndoTarget {
 
 interface Undo {
   target: UndoTarget | null;
-  buttonProps: { testID: string; label: string; disabled: boolean; onPress(): void };
+  buttonProps: {
+    testID: string;
+    label: string;
+    disabled: boolean;
+    isRepeatable?: boolean;
+    onPress(): void;
+  };
 }
 
 export function useUndo(): Undo {
@@ -38,6 +44,7 @@ export function useUndo(): Undo {
       label: [t('actions.undoLast'), target?.teamName, target?.actionText]
         .filter(Boolean)
         .join(' '),
+      isRepeatable: true,
       disabled: target === null,
       onPress: () => dispatch(matchActionRequested({ type: 'undo' })),
     },
