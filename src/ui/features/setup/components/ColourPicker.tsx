@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TEAM_COLOURS } from '@domain/match/team';
+import { getTextColourOn } from '@domain/match/teamColours';
 import { Icon } from '@ui/shared/components/Icon';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { RADIUS } from '@ui/shared/theme/metrics';
-import { BOARD_COLOURS } from '@ui/shared/theme/palette';
+import { createThemedStyles } from '@ui/shared/theme/themedStyles';
 
 const COLOUR_NAMES = Object.keys(TEAM_COLOURS) as (keyof typeof TEAM_COLOURS)[];
 
@@ -16,18 +17,22 @@ interface ColourPickerProps {
   onSelect(colour: string): void;
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(palette => ({
   swatch: {
     flexGrow: 1,
-    flexBasis: '21%',
+    flexBasis: '17%',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.control,
+    // Shows the edge of white on a light card, and of black on a dark one.
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.muted,
   },
-});
+}));
 
 export function ColourPicker({ selected, onSelect }: ColourPickerProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={t('setup.colour')} style={layoutStyles.wrappingRow}>
       {COLOUR_NAMES.map(name => {
@@ -41,7 +46,7 @@ export function ColourPicker({ selected, onSelect }: ColourPickerProps): ReactEl
             style={[styles.swatch, { backgroundColor: colour }]}
             onPress={() => onSelect(colour)}
           >
-            {colour === selected && <Icon name="check-bold" colour={BOARD_COLOURS.text} />}
+            {colour === selected && <Icon name="check-bold" colour={getTextColourOn(colour)} />}
           </Touchable>
         );
       })}

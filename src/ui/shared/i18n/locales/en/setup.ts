@@ -61,6 +61,9 @@ export const setupText = {
     green: 'Green',
     gold: 'Gold',
     slate: 'Slate',
+    yellow: 'Yellow',
+    white: 'White',
+    black: 'Black',
   },
   photo: {
     add: 'Add photo',

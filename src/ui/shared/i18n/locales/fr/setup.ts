@@ -61,6 +61,9 @@ export const setupText = {
     green: 'Vert',
     gold: 'Or',
     slate: 'Ardoise',
+    yellow: 'Jaune',
+    white: 'Blanc',
+    black: 'Noir',
   },
   photo: {
     add: 'Ajouter une photo',
