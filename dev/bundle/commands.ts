@@ -30,34 +30,34 @@ export function runCodegen(platform: Platform, outputDirectory: string): void {
   ]);
 }
 
-/** Writes `<bundlePath>.map` too. The default `flags` are those of the native release builds. */
-export function runMetro(
-  platform: Platform,
-  bundlePath: string,
-  flags: string[] = ['--minify=false'],
-): void {
+/** Uses the flags of the native release builds. Writes `<bundlePath>.map` too. */
+export function runMetro(platform: Platform, bundlePath: string): void {
   runCommand(process.execPath, [
     REACT_NATIVE_CLI_PATH,
     'bundle',
     '--entry-file=index.js',
     `--platform=${platform}`,
     '--dev=false',
-    ...flags,
+    '--minify=false',
     '--max-workers=2',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
 }
 
-/** The default `flags` are Android's release flags, which move debug information to a source map. */
-export function runHermesc(
-  bundlePath: string,
-  bytecodePath: string,
-  flags: string[] = ['-output-source-map'],
-): void {
+/** Uses Android's release flags, which move debug information to a source map. */
+export function runHermesc(bundlePath: string, bytecodePath: string): void {
   const hermescPath = HERMESC_PATHS[process.platform];
   if (!hermescPath) {
     throw new Error(`hermes-compiler has no executable for platform "${process.platform}".`);
   }
-  runCommand(hermescPath, ['-O', '-w', '-emit-binary', ...flags, '-out', bytecodePath, bundlePath]);
+  runCommand(hermescPath, [
+    '-O',
+    '-w',
+    '-emit-binary',
+    '-output-source-map',
+    '-out',
+    bytecodePath,
+    bundlePath,
+  ]);
 }
