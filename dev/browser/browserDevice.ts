@@ -1,7 +1,6 @@
-import { createEmitter } from '@data/emitter';
 import { openStorage } from '@data/storage/storage';
 import { systemTime } from '@data/time/systemTime';
-import type { HapticPattern, LifecycleState, SoundName } from '@domain/ports/device';
+import type { HapticPattern, SoundName } from '@domain/ports/device';
 import type { Services } from '@domain/ports/services';
 
 import hornUrl from '../../assets/sounds/horn.wav';
@@ -11,6 +10,7 @@ import { storeSampleMatches } from '../sampleMatches';
 import { fixFirstPasscode } from '../standIns/fixedPasscode';
 import { createKeyValueFileSystem } from '../standIns/keyValueFileSystem';
 import { createMemoryKeyValueStore } from '../standIns/memoryKeyValueStore';
+import { createSimulatedLifecycle } from '../standIns/simulatedLifecycle';
 import { browserCrypto } from './browserCrypto';
 import {
   createDownloadShareSheet,
@@ -55,7 +55,7 @@ export function createBrowserDevice(options: DeviceOptions): {
   const flags = { isDenied: false, isFull: false };
   const outputs: PreviewControls['outputs'] = { sounds: [], haptics: [], isKeptAwake: false };
   const relay = new RelayClient(options.networkName);
-  const lifecycle = createEmitter<[LifecycleState]>();
+  const lifecycle = createSimulatedLifecycle();
   const prefix = `scorelark/${encodeURIComponent(options.deviceName)}`;
   const keyValueStore = createLocalKeyValueStore(`${prefix}/store/`, () => flags.isFull);
   const deviceOnlyStore = createLocalKeyValueStore(`${prefix}/deviceOnly/`, () => flags.isFull);

@@ -6,7 +6,7 @@ export const imagePickerModule = { launchCamera: jest.fn(), launchImageLibrary: 
 export const shareModule = { getConstants: () => ({}), open: jest.fn() };
 export const hapticsModule = { trigger: jest.fn() };
 export const keepAwakeModule = { activate: jest.fn(), deactivate: jest.fn() };
-export const localizeModule = { getLocales: jest.fn() };
+export const localizeModule = { getLocales: jest.fn(), getNumberFormatSettings: jest.fn() };
 export const pdfModule = { convert: jest.fn() };
 /** React Native instantiates a module on first access. */
 export const instantiatePdfModule = jest.fn(() => pdfModule);

@@ -1,9 +1,22 @@
+import { format } from 'node:util';
 import { AppState, type AppStateStatus, DeviceEventEmitter, Platform } from 'react-native';
 
 const APP_STATE_EVENT = 'fakeAppStateChange';
 
 export function setPlatform(platform: 'ios' | 'android') {
   jest.replaceProperty(Platform, 'OS', platform);
+}
+
+export function setAndroidApiLevel(apiLevel: number) {
+  setPlatform('android');
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+}
+
+/** Returns a list that receives each later entry of the device's log. */
+export function captureDeviceLog() {
+  const entries: string[] = [];
+  jest.spyOn(console, 'error').mockImplementation((...args) => entries.push(format(...args)));
+  return entries;
 }
 
 /** The preset's AppState mock discards its listeners. This one delivers `setAppState` to them. */

@@ -8,6 +8,7 @@ import { createNodeSockets } from '../../dev/node/nodeSockets';
 import { fixFirstPasscode } from '../../dev/standIns/fixedPasscode';
 import { createKeyValueFileSystem } from '../../dev/standIns/keyValueFileSystem';
 import { createMemoryKeyValueStore } from '../../dev/standIns/memoryKeyValueStore';
+import { createSimulatedLifecycle } from '../../dev/standIns/simulatedLifecycle';
 
 export const PASSCODE = '482913';
 export const WRONG_PASSCODE = '482914';
@@ -32,7 +33,7 @@ export function createTestServices(overrides = {}, deviceName = 'Test phone') {
     network: createEmitter(),
     crypto: fixFirstPasscode(testCrypto, PASSCODE),
     time: systemTime,
-    lifecycle: createEmitter(),
+    lifecycle: createSimulatedLifecycle(),
     photoPicker: { pickPhoto: async () => ({ status: 'cancelled' }) },
     pdf: {
       async renderPdf(html) {

@@ -3,26 +3,33 @@ import { appLifecycle } from './appLifecycle';
 
 beforeEach(installAppState);
 
+function recordStates() {
+  const states: string[] = [];
+  return { states, unsubscribe: appLifecycle.subscribe(state => states.push(state)) };
+}
+
+it.each(['active', 'inactive', 'background'] as const)('reports "%s" on subscribing', status => {
+  setAppState(status);
+  expect(recordStates().states).toEqual([status]);
+});
+
 it('reports each change', () => {
-  const listener = jest.fn();
-  appLifecycle.subscribe(listener);
+  const { states } = recordStates();
   setAppState('inactive');
   setAppState('background');
   setAppState('active');
-  expect(listener.mock.calls).toEqual([['inactive'], ['background'], ['active']]);
+  expect(states).toEqual(['active', 'inactive', 'background', 'active']);
 });
 
 it.each(['active', 'unknown', 'extension'] as const)('ignores "%s" while active', status => {
-  const listener = jest.fn();
-  appLifecycle.subscribe(listener);
+  const { states } = recordStates();
   setAppState(status);
-  expect(listener).not.toHaveBeenCalled();
+  expect(states).toEqual(['active']);
 });
 
 it('reports nothing after unsubscribe', () => {
-  const listener = jest.fn();
-  const unsubscribe = appLifecycle.subscribe(listener);
+  const { states, unsubscribe } = recordStates();
   unsubscribe();
   setAppState('background');
-  expect(listener).not.toHaveBeenCalled();
+  expect(states).toEqual(['active']);
 });

@@ -8,13 +8,17 @@ function isLifecycleState(status: AppStateStatus): status is LifecycleState {
 
 export const appLifecycle: AppLifecycle = {
   subscribe(listener) {
-    let previousStatus = AppState.currentState;
-    const subscription = AppState.addEventListener('change', status => {
-      if (isLifecycleState(status) && status !== previousStatus) {
-        previousStatus = status;
+    let reportedState: LifecycleState | null = null;
+
+    function reportStatus(status: AppStateStatus): void {
+      if (isLifecycleState(status) && status !== reportedState) {
+        reportedState = status;
         listener(status);
       }
-    });
+    }
+
+    const subscription = AppState.addEventListener('change', reportStatus);
+    reportStatus(AppState.currentState);
     return () => subscription.remove();
   },
 };

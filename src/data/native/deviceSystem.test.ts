@@ -14,6 +14,19 @@ it('lists language tags in order of preference', () => {
   expect(deviceSystem.getLanguageTags()).toEqual(['sv-SE', 'en-GB']);
 });
 
+it("reports the region's decimal separator, whatever the language", () => {
+  localizeModule.getLocales.mockReturnValue([{ languageTag: 'en-GB' }]);
+  localizeModule.getNumberFormatSettings.mockReturnValue({
+    decimalSeparator: ',',
+    groupingSeparator: '.',
+  });
+  expect(deviceSystem.getDecimalSeparator()).toBe(',');
+});
+
+it('reports a three-part app version', () => {
+  expect(deviceSystem.getAppVersion()).toMatch(/^\d+\.\d+\.\d+$/);
+});
+
 it.each([
   ['iPhone', false],
   ['iPad', true],

@@ -1,4 +1,7 @@
 import type { Logger } from '@domain/ports/logger';
 
-// A release build on iOS passes only the error level on to the system log.
+/**
+ * Release builds pass `console.error` to logcat or os_log, and treat it as non-fatal. Lower levels
+ * become os_log's `info`, which iOS does not keep.
+ */
 export const logger: Logger = { writeEntry: entry => console.error(entry) };

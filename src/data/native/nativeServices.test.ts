@@ -13,5 +13,5 @@ jest.mock('react-native-quick-base64', () => ({}));
 it('creates the services without using the local network', () => {
   createNativeServices();
   expect(zeroconfState.serviceTypesByScanId.size).toBe(0);
-  expect(tcpState.portsByServerId.size).toBe(0);
+  expect(tcpState.serversById.size).toBe(0);
 });

@@ -40,6 +40,11 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
     expect(listener).toHaveBeenLastCalledWith({ hasLocalNetwork: true, ipAddress: null });
   });
 
+  it('omits the 464XLAT address of an IPv6-only network', async () => {
+    const listener = await subscribeOnNetwork({ defaultType: 'wifi', wifiAddress: '192.0.0.2' });
+    expect(listener).toHaveBeenLastCalledWith({ hasLocalNetwork: true, ipAddress: null });
+  });
+
   it('reports each change once', async () => {
     const listener = await subscribeOnNetwork({ defaultType: 'wifi', wifiAddress });
     setNetwork({ defaultType: 'cellular' });

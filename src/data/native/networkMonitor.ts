@@ -2,15 +2,14 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 
 import type { NetworkMonitor, NetworkState } from '@domain/ports/network';
 
+import { isReachableAddress } from './reachableAddress';
+
 /** NetInfo emits no event for a change during suspension or outside the default network. */
 const REFRESH_INTERVAL_MS = 5000;
 
-/** iOS reports this when the interface has no address. */
-const UNSPECIFIED_ADDRESS = '0.0.0.0';
-
 function getIpAddress({ details }: NetInfoState): string | null {
   const ipAddress = details && 'ipAddress' in details ? details.ipAddress : null;
-  return typeof ipAddress === 'string' && ipAddress !== UNSPECIFIED_ADDRESS ? ipAddress : null;
+  return typeof ipAddress === 'string' && isReachableAddress(ipAddress) ? ipAddress : null;
 }
 
 async function readNetworkState(defaultNetwork: NetInfoState): Promise<NetworkState> {

@@ -25,13 +25,14 @@ it('instantiates the native module on the first render', async () => {
   expect(instantiatePdfModule).toHaveBeenCalled();
 });
 
-it('renders on white A4 pages in the default directory', async () => {
+it('renders on white A4 pages with 40 pt margins in the default directory', async () => {
   await createPdfRenderer().renderPdf(HTML);
   expect(pdfModule.convert).toHaveBeenCalledWith({
     html: HTML,
     width: 595,
     height: 842,
     bgColor: '#FFFFFF',
+    padding: 40,
   });
 });
 

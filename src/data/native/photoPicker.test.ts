@@ -2,10 +2,17 @@ import { readdirSync, writeFileSync } from 'node:fs';
 
 import { imagePickerModule } from '../../../test/nativeFakes/deviceModules';
 import { cacheDirectory, temporaryDirectory } from '../../../test/nativeFakes/fileManager';
+import { captureDeviceLog } from '../../../test/nativeFakes/reactNative';
 import { photoPicker } from './photoPicker';
 
 const ASSET_PATH = `${temporaryDirectory}/photo.jpg`;
 const ASSET = { uri: `file://${ASSET_PATH}`, base64: '/9j/', width: 512, height: 384 };
+
+let logEntries: string[];
+
+beforeEach(() => {
+  logEntries = captureDeviceLog();
+});
 
 function pickWithResponse(response: object) {
   imagePickerModule.launchImageLibrary.mockImplementation((_options, callback) =>
@@ -54,11 +61,16 @@ it('removes the temporary file that the response names', async () => {
 it("removes only the picker's files from the cache", async () => {
   writeFileSync(`${cacheDirectory}/rn_image_picker_lib_temp_1.jpg`, '');
   writeFileSync(`${cacheDirectory}/match.csv`, '');
-  await pickWithResponse({ assets: [ASSET] });
+  await pickWithResponse({ didCancel: true });
   expect(readdirSync(cacheDirectory)).toEqual(['match.csv']);
 });
 
 it('returns the photo when its temporary file cannot be removed', async () => {
   const asset = { ...ASSET, uri: `file://${temporaryDirectory}/missing.jpg` };
   expect(await pickWithResponse({ assets: [asset] })).toMatchObject({ status: 'picked' });
+});
+
+it('logs a failed cleanup', async () => {
+  await pickWithResponse({ assets: [ASSET] });
+  expect(logEntries).toEqual([expect.stringMatching(/^removeTemporaryFiles failed: .*ENOENT/)]);
 });

@@ -6,10 +6,12 @@ import {
   type OptionsCommon,
 } from 'react-native-image-picker';
 
+import { logError } from '@data/logError';
 import type { PhotoPicker, PhotoPickResult } from '@domain/ports/media';
 
 import { fileSystem } from './fileSystem';
 import { decodeFileUri } from './fileUri';
+import { logger } from './logger';
 
 const MAX_SIDE_PIXELS = 512;
 const ANDROID_TEMPORARY_FILE_PREFIX = 'rn_image_picker_lib_temp_';
@@ -47,7 +49,7 @@ function convertResponse(response: ImagePickerResponse): PhotoPickResult {
 
 async function removeTemporaryFiles(response: ImagePickerResponse): Promise<void> {
   // Android also leaves a full-size copy that the response does not name.
-  const cacheFileNames = await fileSystem.listDirectory(fileSystem.cacheDirectory).catch(() => []);
+  const cacheFileNames = await fileSystem.listDirectory(fileSystem.cacheDirectory);
   const paths = new Set(
     cacheFileNames
       .filter(name => name.startsWith(ANDROID_TEMPORARY_FILE_PREFIX))
@@ -57,15 +59,17 @@ async function removeTemporaryFiles(response: ImagePickerResponse): Promise<void
   if (assetUri) {
     paths.add(decodeFileUri(assetUri));
   }
-  // A failed cleanup must not discard the photo.
-  await Promise.allSettled([...paths].map(path => fileSystem.remove(path)));
+  await Promise.all([...paths].map(path => fileSystem.remove(path)));
 }
 
 export const photoPicker: PhotoPicker = {
   async pickPhoto(source) {
     const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
     const response = await launchPicker(PICKER_OPTIONS);
-    await removeTemporaryFiles(response);
+    // A failed cleanup must not discard the photo.
+    await removeTemporaryFiles(response).catch(error =>
+      logError(logger, 'removeTemporaryFiles', error),
+    );
     return convertResponse(response);
   },
 };

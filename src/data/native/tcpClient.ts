@@ -5,111 +5,105 @@ import { systemTime } from '@data/time/systemTime';
 import type { SocketAddress, Sockets, TcpSocket } from '@domain/ports/sockets';
 
 import { wrapSocket } from './tcpConnection';
+import { withTimeout } from './withTimeout';
 
 /** `wifi` binds the socket to the Wi-Fi network. `default` leaves routing to the system. */
-type Route = 'default' | 'wifi';
+type Route = 'wifi' | 'default';
 
-/** During an outage, one call in this many also tries the alternate route. */
-const ALTERNATE_ROUTE_INTERVAL = 5;
+/** A shorter attempt can expire while the peer's radio is in power-save mode. */
+const MIN_SPLIT_ATTEMPT_MS = 500;
 
-interface KnownRoute {
-  host: string;
-  route: Route;
-  /** Calls to `host` since the last success. */
-  callCount: number;
+interface ConnectAttempt {
+  socket: TcpSocket;
+  /** Resolves to `socket` once it is connected. */
+  result: Promise<TcpSocket>;
 }
 
-function getNativeTimeoutMs(timeoutMs: number): number {
-  // iOS truncates connectTimeout to whole seconds.
-  return Platform.OS === 'ios' ? Math.ceil(timeoutMs / 1000) * 1000 : timeoutMs;
-}
-
-function openSocket(address: SocketAddress, timeoutMs: number, route: Route): Promise<TcpSocket> {
-  return new Promise((resolve, reject) => {
-    const options = {
-      host: address.host,
-      port: address.port,
-      connectTimeout: getNativeTimeoutMs(timeoutMs),
-      ...(route === 'wifi' && { interface: route }),
-    };
-    const socket = TcpSockets.createConnection(options, handleConnect);
-    // Wrapped before `connect`, because Android can emit `data` and `end` first.
-    const connection = wrapSocket(socket);
-    let hasFailed = false;
-
-    // The native timeout ends the attempt. destroy() could overtake it and orphan a connection.
-    const cancelTimer = systemTime.startTimer(
-      () => handleFailure(new Error(`connect timed out: timeoutMs=${timeoutMs}`)),
-      timeoutMs,
-    );
-    socket.once('error', handleFailure);
-    socket.once('end', () => handleFailure(new Error('connect failed: closed by peer')));
-
-    function handleFailure(error: Error): void {
-      hasFailed = true;
-      cancelTimer();
-      reject(error);
-    }
-
-    function handleConnect(): void {
-      if (hasFailed) {
-        connection.destroy();
-        return;
+function startAttempt(address: SocketAddress, timeoutMs: number, route: Route): ConnectAttempt {
+  const nativeSocket = new TcpSockets.Socket();
+  // Wrapped before `connect`, because Android can emit `data` and `end` first.
+  const socket = wrapSocket(nativeSocket);
+  const result = new Promise<TcpSocket>((resolve, reject) => {
+    nativeSocket.once('error', reject);
+    nativeSocket.once('end', () => reject(new Error('connect failed: closed by peer')));
+    nativeSocket.once('connect', () => {
+      // On Android, setNoDelay on a destroyed socket terminates the app.
+      if (!nativeSocket.destroyed) {
+        nativeSocket.setNoDelay(true);
+        resolve(socket);
       }
-      cancelTimer();
-      // A deferred setNoDelay would also run on a destroyed socket, which crashes Android.
-      socket.setNoDelay(true);
-      resolve(connection);
-    }
+    });
   });
+  nativeSocket.connect({
+    host: address.host,
+    port: address.port,
+    connectTimeout: Math.ceil(timeoutMs),
+    ...(route === 'wifi' && { interface: route }),
+  });
+  return { socket, result };
+}
+
+/** iOS truncates its timeout to whole seconds, so a timer cancels the attempt. */
+async function connectOnIos(address: SocketAddress, timeoutMs: number): Promise<TcpSocket> {
+  const attempt = startAttempt(address, Math.ceil(timeoutMs / 1000) * 1000, 'default');
+  try {
+    return await withTimeout(attempt.result, timeoutMs, 'connect');
+  } catch (error) {
+    attempt.socket.destroy();
+    throw error;
+  }
 }
 
 /**
- * Android's default route is cellular while Wi-Fi has no internet access, and a phone that hosts
- * a hotspot cannot reach its clients through `wifi`. Until a route to the host is known, each call
- * splits its timeout between both.
+ * The default route is cellular while Wi-Fi has no internet access, and a phone that hosts a
+ * hotspot cannot reach its clients through `wifi`. A call tries the route that last worked, then
+ * the other in the remaining time. A wrong route can fail silently, so every second call with a
+ * long timeout reserves half of it for the other route.
+ *
+ * Only the native timeout ends an attempt. Each blocks one of the library's two threads until
+ * then, and destroy() could overtake it and orphan a connection.
  */
 function createAndroidClient(): Pick<Sockets, 'connect'> {
-  let knownRoute: KnownRoute | null = null;
+  let preferredRoute: Route = 'wifi';
+  const isSplitDueByHost = new Map<string, boolean>();
+
+  function allocateFirstAttemptMs(host: string, timeoutMs: number): number {
+    if (timeoutMs < 2 * MIN_SPLIT_ATTEMPT_MS) {
+      return timeoutMs;
+    }
+    const isSplitDue = isSplitDueByHost.get(host) ?? true;
+    isSplitDueByHost.set(host, !isSplitDue);
+    return isSplitDue ? timeoutMs / 2 : timeoutMs;
+  }
 
   async function connectByRoute(
     address: SocketAddress,
     timeoutMs: number,
     route: Route,
   ): Promise<TcpSocket> {
-    const socket = await openSocket(address, timeoutMs, route);
-    knownRoute = { host: address.host, route, callCount: 0 };
+    const socket = await startAttempt(address, timeoutMs, route).result;
+    preferredRoute = route;
+    isSplitDueByHost.set(address.host, false);
     return socket;
   }
 
-  function connectByEitherRoute(
-    address: SocketAddress,
-    timeoutMs: number,
-    firstRoute: Route,
-  ): Promise<TcpSocket> {
-    const attemptTimeoutMs = Math.ceil(timeoutMs / 2);
-    const alternateRoute = firstRoute === 'wifi' ? 'default' : 'wifi';
-    return connectByRoute(address, attemptTimeoutMs, firstRoute).catch(() =>
-      connectByRoute(address, attemptTimeoutMs, alternateRoute),
-    );
-  }
-
   return {
-    connect(address, timeoutMs) {
-      if (knownRoute?.host !== address.host) {
-        return connectByEitherRoute(address, timeoutMs, 'default');
+    async connect(address, timeoutMs) {
+      const deadlineMs = systemTime.getMonotonicTimeMs() + timeoutMs;
+      const firstAttemptMs = allocateFirstAttemptMs(address.host, timeoutMs);
+      try {
+        return await connectByRoute(address, firstAttemptMs, preferredRoute);
+      } catch (error) {
+        const remainingMs = deadlineMs - systemTime.getMonotonicTimeMs();
+        if (remainingMs <= 0) {
+          throw error;
+        }
+        return connectByRoute(address, remainingMs, preferredRoute === 'wifi' ? 'default' : 'wifi');
       }
-      knownRoute.callCount += 1;
-      return knownRoute.callCount % ALTERNATE_ROUTE_INTERVAL === 0
-        ? connectByEitherRoute(address, timeoutMs, knownRoute.route)
-        : connectByRoute(address, timeoutMs, knownRoute.route);
     },
   };
 }
 
 export function createTcpClient(): Pick<Sockets, 'connect'> {
-  if (Platform.OS === 'android') {
-    return createAndroidClient();
-  }
-  return { connect: (address, timeoutMs) => openSocket(address, timeoutMs, 'default') };
+  return Platform.OS === 'android' ? createAndroidClient() : { connect: connectOnIos };
 }

@@ -1,9 +1,12 @@
-import { flushNativeEvents, settleAfter } from '../../../test/nativeFakes/reactNative';
+import {
+  captureDeviceLog,
+  flushNativeEvents,
+  settleAfter,
+} from '../../../test/nativeFakes/reactNative';
+import { EPHEMERAL_PORT, PEER_ADDRESS } from '../../../test/nativeFakes/scriptedNetwork';
 import {
   acceptConnection,
-  EPHEMERAL_PORT,
   failServer,
-  PEER_ADDRESS,
   resetTcpState,
   tcpState,
 } from '../../../test/nativeFakes/tcpSockets';
@@ -11,11 +14,13 @@ import { startTcpServer } from './tcpServer';
 
 const PORT = 4000;
 const listener = { onSocket: jest.fn(), onError: jest.fn() };
+let logEntries: string[];
 
 jest.useFakeTimers();
 beforeEach(() => {
   jest.clearAllMocks();
   resetTcpState();
+  logEntries = captureDeviceLog();
 });
 
 async function startServerWithClient() {
@@ -41,6 +46,13 @@ it('rebinds a port whose close is still in progress', async () => {
   expect((await settleAfter(startTcpServer(PORT, listener), 1000)).port).toBe(PORT);
 });
 
+it('logs the failure that it retries', async () => {
+  tcpState.serverCloseDelayMs = 20;
+  (await startTcpServer(PORT, listener)).close();
+  await settleAfter(startTcpServer(PORT, listener), 1000);
+  expect(logEntries).toEqual([expect.stringContaining('openServer failed: Error EADDRINUSE')]);
+});
+
 it('reports the remote host of an accepted socket', async () => {
   await startServerWithClient();
   expect(listener.onSocket.mock.lastCall[0].remoteHost).toBe(PEER_ADDRESS.host);
@@ -55,7 +67,7 @@ it('keeps accepted sockets open after close', async () => {
   const { server, nativeSocket } = await startServerWithClient();
   server.close();
   await flushNativeEvents();
-  expect(tcpState.portsByServerId.size).toBe(0);
+  expect(tcpState.serversById.size).toBe(0);
   expect(nativeSocket.isOpen).toBe(true);
 });
 

@@ -1,11 +1,17 @@
 import TcpSockets from 'react-native-tcp-socket';
 
+import { logError } from '@data/logError';
 import { systemTime } from '@data/time/systemTime';
 import type { ServerListener, Sockets, TcpServer } from '@domain/ports/sockets';
 
+import { logger } from './logger';
 import { wrapSocket } from './tcpConnection';
 
-const ALL_IPV4_INTERFACES = '0.0.0.0';
+/**
+ * Accepts IPv6 too: iOS opens one socket for each family, and Android binds a dual-stack socket to
+ * in6addr_any. iOS would reject `::` as an unknown interface.
+ */
+const WILDCARD_ADDRESS = '0.0.0.0';
 const PORT_RELEASE_DELAY_MS = 200;
 
 function openServer(port: number, listener: ServerListener): Promise<TcpServer> {
@@ -39,7 +45,7 @@ function openServer(port: number, listener: ServerListener): Promise<TcpServer> 
       }
     });
 
-    server.listen({ port, host: ALL_IPV4_INTERFACES }, () => {
+    server.listen({ port, host: WILDCARD_ADDRESS }, () => {
       state = 'listening';
       resolve({ port: server.address()?.port ?? port, close: closeServer });
     });
@@ -50,7 +56,8 @@ function openServer(port: number, listener: ServerListener): Promise<TcpServer> 
 export const startTcpServer: Sockets['listen'] = async (port, listener) => {
   try {
     return await openServer(port, listener);
-  } catch {
+  } catch (error) {
+    logError(logger, 'openServer', error);
     await new Promise<void>(resolve => systemTime.startTimer(resolve, PORT_RELEASE_DELAY_MS));
     return openServer(port, listener);
   }

@@ -6,6 +6,7 @@ import type { Advertisement, Discovery } from '@domain/ports/discovery';
 import type { Unsubscribe } from '@domain/ports/subscription';
 
 import { withTimeout } from './withTimeout';
+import { logZeroconfError } from './zeroconfError';
 import { SERVICE_TYPE_OPTIONS, startScan } from './zeroconfScan';
 
 const PUBLISH_TIMEOUT_MS = 10_000;
@@ -26,11 +27,13 @@ export function createAdvertiser(zeroconf: Zeroconf): Pick<Discovery, 'advertise
 
   async function unpublishName(name: string): Promise<void> {
     publishedNames.delete(name);
-    try {
-      await withTimeout(zeroconf.unpublishService(name), UNPUBLISH_TIMEOUT_MS, 'unpublishService');
-    } catch {
+    const withdrawal = zeroconf.unpublishService(name);
+    await withTimeout(withdrawal, UNPUBLISH_TIMEOUT_MS, 'unpublishService').catch(error => {
       // Expected for a name that the responder has already dropped or changed.
-    }
+      if (error.code !== 'NOT_PUBLISHED') {
+        logZeroconfError('unpublishService', error);
+      }
+    });
   }
 
   async function withdrawAdvertisement(): Promise<void> {
@@ -46,7 +49,9 @@ export function createAdvertiser(zeroconf: Zeroconf): Pick<Discovery, 'advertise
       publishedNames.add(service.name);
     } catch (error) {
       // A pending publication cannot be cancelled, so it is withdrawn if it completes later.
-      publication.then(service => unpublishName(service.name)).catch(() => {});
+      publication
+        .then(service => unpublishName(service.name))
+        .catch(cause => logZeroconfError('publishService', cause));
       throw error;
     }
     if (Platform.OS === 'android') {

@@ -1,3 +1,4 @@
+import { captureDeviceLog } from '../../../test/nativeFakes/reactNative';
 import { checkLocalNetworkAccess } from '../../../test/nativeFakes/zeroconf';
 import { createDiscovery } from './zeroconfDiscovery';
 
@@ -7,7 +8,9 @@ it('checks access with the declared service type', async () => {
   expect(checkLocalNetworkAccess).toHaveBeenCalledWith('_scorelark._tcp', expect.any(Number));
 });
 
-it('reports unknown access when the check rejects', async () => {
+it('logs a rejected check and reports unknown access', async () => {
+  const logEntries = captureDeviceLog();
   checkLocalNetworkAccess.mockRejectedValue(new Error('No service type to check with'));
   expect(await createDiscovery().checkAccess()).toBe('unknown');
+  expect(logEntries).toEqual([expect.stringContaining('checkLocalNetworkAccess')]);
 });

@@ -3,6 +3,7 @@ import Zeroconf from 'react-native-zeroconf';
 import type { Discovery } from '@domain/ports/discovery';
 
 import { createAdvertiser } from './zeroconfAdvertiser';
+import { logZeroconfError } from './zeroconfError';
 import { browseServices, SERVICE_TYPE_OPTIONS } from './zeroconfScan';
 
 export function createDiscovery(): Discovery {
@@ -11,6 +12,9 @@ export function createDiscovery(): Discovery {
     advertise: createAdvertiser(zeroconf).advertise,
     browse: browseServices,
     checkAccess: () =>
-      zeroconf.checkLocalNetworkAccess(SERVICE_TYPE_OPTIONS).catch(() => 'unknown'),
+      zeroconf.checkLocalNetworkAccess(SERVICE_TYPE_OPTIONS).catch(error => {
+        logZeroconfError('checkLocalNetworkAccess', error);
+        return 'unknown';
+      }),
   };
 }

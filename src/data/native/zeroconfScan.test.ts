@@ -1,9 +1,12 @@
 import { DeviceEventEmitter } from 'react-native';
 
 import {
+  captureDeviceLog,
   flushNativeEvents,
   installAppState,
+  setAndroidApiLevel,
   setAppState,
+  setPlatform,
 } from '../../../test/nativeFakes/reactNative';
 import {
   emitScanEvent,
@@ -17,6 +20,9 @@ const SERVICE = { name: 'Court 1', port: 4000, txt: { id: 'a1' } };
 jest.useFakeTimers();
 beforeEach(() => {
   DeviceEventEmitter.removeAllListeners();
+  jest.clearAllTimers();
+  captureDeviceLog();
+  setPlatform('ios');
   installAppState();
   resetZeroconfState();
 });
@@ -40,9 +46,17 @@ it('scans for _scorelark._tcp', () => {
   expect([...zeroconfState.serviceTypesByScanId.values()]).toEqual(['_scorelark._tcp']);
 });
 
+it('reports nothing before a service is resolved', () => {
+  expect(startBrowsing().onServices).not.toHaveBeenCalled();
+});
+
 it.each([
   [['fe80::1', '192.0.2.7'], ['192.0.2.7']],
-  [['2001:db8::1'], ['2001:db8::1']],
+  [
+    ['192.0.2.7', '2001:db8::1'],
+    ['192.0.2.7', '2001:db8::1'],
+  ],
+  [['127.0.0.1', '192.0.0.2', '::1', '2001:db8::1'], ['2001:db8::1']],
 ])('reports addresses %j as hosts %j', async (addresses, hosts) => {
   const { onServices } = startBrowsing();
   await resolveService({ addresses });
@@ -122,5 +136,53 @@ describe('when the app becomes active after suspension', () => {
     startBrowsing().unsubscribe();
     suspendAndResume();
     expect(zeroconfState.serviceTypesByScanId.size).toBe(0);
+  });
+});
+
+function publishRemoteService(overrides = {}) {
+  return zeroconfState.registry.addService({ ...SERVICE, ...overrides }, '192.0.2.7');
+}
+
+it.each([
+  ['iOS', () => setPlatform('ios')],
+  ['Android 14', () => setAndroidApiLevel(34)],
+  ['Android 13', () => setAndroidApiLevel(33)],
+])('reports the TXT record of a republished service on %s', async (_name, selectPlatform) => {
+  selectPlatform();
+  const withdrawService = publishRemoteService();
+  const { onServices } = startBrowsing();
+  await flushNativeEvents();
+  withdrawService();
+  publishRemoteService({ txt: { id: 'b2' } });
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(onServices.mock.lastCall[0]).toMatchObject([{ txt: { id: 'b2' } }]);
+});
+
+describe('polling before Android 14', () => {
+  async function browseRemoteService() {
+    setAndroidApiLevel(33);
+    const withdrawService = publishRemoteService();
+    const subscription = startBrowsing();
+    await flushNativeEvents();
+    return { ...subscription, withdrawService };
+  }
+
+  it('does not report an unchanged service again', async () => {
+    const { onServices } = await browseRemoteService();
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(onServices).toHaveBeenCalledTimes(1);
+  });
+
+  it.each(['unsubscribe', 'withdrawService'] as const)('stops after %s', async functionName => {
+    (await browseRemoteService())[functionName]();
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(zeroconfState.resolveCount).toBe(0);
+  });
+
+  it('backs off while a service does not answer', async () => {
+    await browseRemoteService();
+    zeroconfState.host.isOnline = false;
+    await jest.advanceTimersByTimeAsync(600_000);
+    expect(zeroconfState.resolveCount).toBe(8);
   });
 });

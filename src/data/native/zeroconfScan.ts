@@ -1,4 +1,6 @@
-import Zeroconf, { type Service, type ZeroconfError } from 'react-native-zeroconf';
+import { Platform } from 'react-native';
+import Zeroconf, { type Service } from 'react-native-zeroconf';
+import { stringify } from 'safe-stable-stringify';
 
 import {
   type BrowseListener,
@@ -8,32 +10,34 @@ import {
 import type { Unsubscribe } from '@domain/ports/subscription';
 
 import { appLifecycle } from './appLifecycle';
+import { isReachableAddress } from './reachableAddress';
+import { isAccessDenied, logZeroconfError } from './zeroconfError';
+import { pollService } from './zeroconfPolling';
 
 export const SERVICE_TYPE_OPTIONS = { type: DISCOVERY_SERVICE_TYPE, protocol: 'tcp' };
 
-const DNSSD_POLICY_DENIED = -65570;
-const NSD_PERMISSION_DENIED = 7;
+const ANDROID_14_API_LEVEL = 34;
 
-function isAccessDenied({ domain, code }: ZeroconfError): boolean {
-  return (
-    (domain === 'DNSSD' && code === DNSSD_POLICY_DENIED) ||
-    (domain === 'NsdManager' && code === NSD_PERMISSION_DENIED)
-  );
+/** Before Android 14, a scan resolves a service once and misses later TXT or address changes. */
+function isPollingRequired(): boolean {
+  return Platform.OS === 'android' && Platform.Version < ANDROID_14_API_LEVEL;
 }
 
-function convertService({ name, port, txt, ipv4, ipv6 }: Service): DiscoveredService {
-  // Displays listen on IPv4, but before Android 14 the only resolved address may be IPv6.
-  return { name, port, txt, hosts: ipv4.length > 0 ? ipv4 : ipv6 };
+function convertService({ name, port, txt, addresses }: Service): DiscoveredService {
+  return { name, port, txt, hosts: addresses.filter(isReachableAddress) };
 }
 
-/** Restarts the scan whenever the app becomes active, because suspension can end it. */
+/** Restarts the scan whenever the app becomes active again, because suspension can end it. */
 export function startScan(zeroconf: Zeroconf, onRestart?: () => void): Unsubscribe {
   zeroconf.scan(SERVICE_TYPE_OPTIONS);
+  let wasActive = true;
   const unsubscribeLifecycle = appLifecycle.subscribe(state => {
-    if (state === 'active') {
+    const isActive = state === 'active';
+    if (isActive && !wasActive) {
       zeroconf.scan(SERVICE_TYPE_OPTIONS);
       onRestart?.();
     }
+    wasActive = isActive;
   });
   return () => {
     unsubscribeLifecycle();
@@ -46,30 +50,61 @@ export function browseServices(listener: BrowseListener): Unsubscribe {
   const zeroconf = new Zeroconf();
   // getServices() drops a service's addresses when Android finds it on a second interface.
   const servicesByName = new Map<string, DiscoveredService>();
+  const stopPollingByName = new Map<string, Unsubscribe>();
   const reportServices = (): void => listener.onServices([...servicesByName.values()]);
+
+  function updateService(service: Service): void {
+    const discoveredService = convertService(service);
+    if (stringify(discoveredService) !== stringify(servicesByName.get(service.name))) {
+      servicesByName.set(service.name, discoveredService);
+      reportServices();
+    }
+  }
+
+  function startPolling(name: string): void {
+    const options = { ...SERVICE_TYPE_OPTIONS, name };
+    stopPollingByName.set(
+      name,
+      pollService(() => zeroconf.resolveService(options), updateService),
+    );
+  }
+
+  function removeService(name: string): void {
+    servicesByName.delete(name);
+    stopPollingByName.get(name)?.();
+    stopPollingByName.delete(name);
+  }
+
+  function removeAllServices(): void {
+    [...servicesByName.keys()].forEach(removeService);
+  }
 
   const stopScan = startScan(zeroconf, () => {
     // A restarted scan emits no `remove` for services that have disappeared.
-    servicesByName.clear();
+    removeAllServices();
     reportServices();
   });
 
   function stopBrowsing(): void {
     zeroconf.removeDeviceListeners();
     stopScan();
+    removeAllServices();
   }
 
   zeroconf.on('resolved', service => {
-    servicesByName.set(service.name, convertService(service));
-    reportServices();
+    if (isPollingRequired() && !stopPollingByName.has(service.name)) {
+      startPolling(service.name);
+    }
+    updateService(service);
   });
   zeroconf.on('remove', name => {
-    servicesByName.delete(name);
+    removeService(name);
     reportServices();
   });
   zeroconf.on('error', error => {
     // An error with a serviceName concerns one resolution or publication, not the scan.
     if (error.serviceName === undefined) {
+      logZeroconfError('scan', error);
       stopBrowsing();
       listener.onError(isAccessDenied(error) ? 'denied' : 'failed');
     }

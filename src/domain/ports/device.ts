@@ -21,7 +21,7 @@ export interface KeepAwake {
 export type LifecycleState = 'active' | 'inactive' | 'background';
 
 export interface AppLifecycle {
-  /** Reports changes only. The app starts as `active`. */
+  /** Reports the current state, and then each change. The app can start in the background. */
   subscribe(listener: (state: LifecycleState) => void): Unsubscribe;
 }
 

@@ -9,8 +9,14 @@ export interface PhotoPicker {
   pickPhoto(source: PhotoSource): Promise<PhotoPickResult>;
 }
 
+/** The margin on each side of a page. */
+export const PDF_MARGIN_POINTS = 40;
+
 export interface PdfRenderer {
-  /** Renders `html` on A4 pages and resolves to the path of a temporary file. */
+  /**
+   * Renders `html` on A4 pages and resolves to the path of a temporary file. On iOS the renderer
+   * adds the margins. Elsewhere they come from the `@page` rule in `html`.
+   */
   renderPdf(html: string): Promise<string>;
 }
 
