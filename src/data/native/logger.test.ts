@@ -1,5 +1,3 @@
-import { NativeModules } from 'react-native';
-
 import { captureDeviceLog } from '../../../test/nativeFakes/reactNative';
 import { logger } from './logger';
 
@@ -10,7 +8,9 @@ const reportException = jest.fn();
 
 // Sets up the console as React Native does in a release build.
 beforeAll(() => {
-  NativeModules.ExceptionsManager = { reportException };
+  jest.doMock('react-native/Libraries/Core/NativeExceptionsManager', () => ({
+    default: { reportException },
+  }));
   jest.replaceProperty(globalThis, '__DEV__', false);
   jest
     .requireActual('react-native/Libraries/Core/ExceptionsManager')
