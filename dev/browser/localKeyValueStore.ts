@@ -18,5 +18,6 @@ export function createLocalKeyValueStore(prefix: string, isFull: () => boolean):
     remove: removeKey,
     getAllKeys,
     clearAll: () => getAllKeys().forEach(removeKey),
+    compact() {},
   };
 }

@@ -7,5 +7,6 @@ export function createMemoryKeyValueStore(entries: Map<string, string> = new Map
     remove: key => entries.delete(key),
     getAllKeys: () => [...entries.keys()],
     clearAll: () => entries.clear(),
+    compact() {},
   };
 }

@@ -113,11 +113,11 @@ describe('with 250 stored matches', () => {
     expect(getReadKeys().filter(key => key.startsWith('event/'))).toEqual([]);
   });
 
-  it('a point reads nothing and writes two records', () => {
+  it('a point touches only its own match', () => {
     const [getReadKeys, getWrittenKeys] = ['getString', 'set'].map(recordKeys);
     const { id } = running.app.match;
     running.app.addPoints('home');
-    expect(getReadKeys()).toEqual([]);
-    expect(getWrittenKeys()).toEqual([`event/${id}/0`, `match/${id}`]);
+    expect(getReadKeys()).toEqual([`match/${id}`]);
+    expect(getWrittenKeys()).toEqual([`event/${id}/0`, `undo/${id}/0`, `match/${id}`]);
   });
 });

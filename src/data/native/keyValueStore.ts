@@ -22,5 +22,5 @@ export function createKeyValueStore(id: string = STORE_ID): KeyValueStore {
   fileSystem
     .createDirectory(`${fileSystem.documentsDirectory}/mmkv`)
     .catch(error => console.warn('Failed to exclude the MMKV directory from backup', error));
-  return store;
+  return Object.assign(store, { compact: () => store.trim() });
 }

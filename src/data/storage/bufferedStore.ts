@@ -1,75 +1,97 @@
 import type { KeyValueStore } from '@domain/ports/keyValueStore';
 
+import type { QueuedWrite, WriteQueue } from './writeQueue';
+
+interface PendingWrite {
+  /** Undefined for a removal. */
+  value: string | undefined;
+  perform: QueuedWrite;
+}
+
 /**
- * Writes through to a key-value store and never throws. After a failed write it queues later
- * writes in order and serves reads from the queue, so the app continues until `flush` succeeds.
+ * Writes to a key-value store through a queue, and serves reads from the queued writes, so that
+ * the app continues on a full disk. Writes never throw; reads do if the store's do.
  */
 export class BufferedStore {
-  /** In write order. An undefined value is a removal. */
-  private readonly pendingWrites = new Map<string, string | undefined>();
-  private hasFailed = false;
+  /** Each key's queued writes, oldest first. */
+  private readonly pendingWrites = new Map<string, PendingWrite[]>();
 
   constructor(
     private readonly store: KeyValueStore,
-    private readonly onFailingChange: () => void,
+    private readonly queue: WriteQueue,
   ) {}
 
   get isFailing(): boolean {
-    return this.hasFailed;
+    return this.queue.isFailing;
   }
 
   getString(key: string): string | undefined {
-    return this.pendingWrites.has(key) ? this.pendingWrites.get(key) : this.store.getString(key);
+    const lastWrite = this.pendingWrites.get(key)?.at(-1);
+    return lastWrite ? lastWrite.value : this.store.getString(key);
   }
 
-  listKeys(prefix: string): string[] {
+  hasKey(key: string): boolean {
+    return this.getString(key) !== undefined;
+  }
+
+  /** Includes keys whose removal is still queued. */
+  listKeys(...prefixes: string[]): string[] {
     const keys = [...this.store.getAllKeys(), ...this.pendingWrites.keys()];
-    const matchingKeys = new Set(keys.filter(key => key.startsWith(prefix)));
-    return [...matchingKeys].filter(
-      key => !this.pendingWrites.has(key) || this.pendingWrites.get(key) !== undefined,
-    );
+    return [...new Set(keys.filter(key => prefixes.some(prefix => key.startsWith(prefix))))];
   }
 
-  /** Applies after all earlier writes. An undefined `value` removes the key. */
+  /** Returns every value that `key` could have after a kill: the stored one and the queued ones. */
+  listPossibleValues(key: string): string[] {
+    const queuedValues = this.pendingWrites.get(key)?.map(write => write.value) ?? [];
+    return [this.store.getString(key), ...queuedValues].filter(value => value !== undefined);
+  }
+
+  /** Applies after all earlier writes of the queue. An undefined `value` removes the key. */
   write(key: string, value: string | undefined): void {
-    this.pendingWrites.delete(key);
-    this.pendingWrites.set(key, value);
-    this.flush();
-  }
-
-  /** Skips the queue, because a removal may free the space that queued writes need. */
-  removeImmediately(key: string): void {
-    try {
-      this.store.remove(key);
-      this.pendingWrites.delete(key);
-    } catch {
-      this.write(key, undefined);
-    }
-  }
-
-  flush(): void {
-    try {
-      for (const [key, value] of this.pendingWrites) {
-        if (value === undefined) {
-          this.store.remove(key);
-        } else {
-          this.store.set(key, value);
-        }
+    const writes = this.pendingWrites.get(key) ?? [];
+    const perform = (): void => {
+      if (value === undefined) {
+        this.store.remove(key);
+      } else {
+        this.store.set(key, value);
+      }
+      writes.shift();
+      if (writes.length === 0) {
         this.pendingWrites.delete(key);
       }
-    } catch {
-      // The write stays queued, and `isFailing` reports it.
-    }
-    const hasFailed = this.pendingWrites.size > 0;
-    if (hasFailed !== this.hasFailed) {
-      this.hasFailed = hasFailed;
-      this.onFailingChange();
+    };
+    writes.push({ value, perform });
+    this.pendingWrites.set(key, writes);
+    this.queue.enqueue(perform);
+  }
+
+  /** Skips the queue, because removals may free the space that it needs. Keeps the order of `keys`. */
+  removeImmediately(keys: string[]): void {
+    for (const [index, key] of keys.entries()) {
+      try {
+        this.store.remove(key);
+        this.cancelWrites(key);
+      } catch {
+        // The queue retries the removal, and logs and reports its failure.
+        keys.slice(index).forEach(remainingKey => this.write(remainingKey, undefined));
+        return;
+      }
     }
   }
 
-  /** Unlike the other methods, throws on failure, and then changes nothing. */
+  /** Throws on failure, and then changes nothing. */
   clearAll(): void {
     this.store.clearAll();
-    this.pendingWrites.clear();
+    [...this.pendingWrites.keys()].forEach(key => this.cancelWrites(key));
+  }
+
+  /** Throws on failure. */
+  compact(): void {
+    this.store.compact();
+  }
+
+  private cancelWrites(key: string): void {
+    this.pendingWrites.get(key)?.forEach(write => this.queue.cancel(write.perform));
+    this.pendingWrites.delete(key);
   }
 }

@@ -1,17 +1,26 @@
+import type { SportKey } from '@domain/match/rules';
+
 /** docs/storage.md describes this format. Changing it requires a new version and a migration. */
 export const FORMAT_VERSION = 2;
 
 export const MATCH_KEY_PREFIX = 'match/';
+/** Format 1 moved damaged records here. */
 export const QUARANTINE_KEY_PREFIX = 'quarantine/';
 
-export const STORAGE_KEYS = {
+/** Keys of the store that the phone backs up. */
+export const MAIN_KEYS = {
   format: 'format',
   activeMatchId: 'app/activeMatchId',
   role: 'app/role',
-  unseenCorruption: 'app/unseenCorruption',
+  dismissedDamage: 'app/dismissedDamage',
   lastIndexPage: 'index/lastPage',
+  pendingCompaction: 'pending/compaction',
   pendingDeletion: 'pending/deletion',
+  pendingIndexRepair: 'pending/indexRepair',
   pendingPhotoCleanup: 'pending/photoCleanup',
+} as const;
+
+export const DEVICE_ONLY_KEYS = {
   controllerPairing: 'controller/pairing',
   deletedMatchIds: 'controller/deletedMatchIds',
   displayId: 'display/id',
@@ -20,16 +29,33 @@ export const STORAGE_KEYS = {
   displayBoard: 'display/board',
 } as const;
 
+/** Where one match is stored. A number from 0 follows each prefix. */
+export interface MatchKeys {
+  snapshot: string;
+  eventPrefix: string;
+  undoPrefix: string;
+}
+
+export const REPLICA_KEYS: MatchKeys = {
+  snapshot: 'replica/match',
+  eventPrefix: 'replica/event/',
+  undoPrefix: 'replica/undo/',
+};
+
+export function getMatchKeys(matchId: string): MatchKeys {
+  return {
+    snapshot: MATCH_KEY_PREFIX + matchId,
+    eventPrefix: `event/${matchId}/`,
+    undoPrefix: `undo/${matchId}/`,
+  };
+}
+
 export function getSettingKey(name: string): string {
   return `setting/${name}`;
 }
 
-export function getMatchKey(matchId: string): string {
-  return MATCH_KEY_PREFIX + matchId;
-}
-
-export function getEventKey(matchId: string, index: number): string {
-  return `event/${matchId}/${index}`;
+export function getLastRulesKey(sport: SportKey): string {
+  return `lastRules/${sport}`;
 }
 
 export function getIndexPageKey(pageNumber: number): string {

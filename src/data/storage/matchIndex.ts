@@ -3,8 +3,9 @@ import { z } from 'zod';
 import type { Match } from '@domain/match/match';
 import { sportKeySchema } from '@domain/match/rules';
 
-import { getIndexPageKey, STORAGE_KEYS } from './keys';
+import { getIndexPageKey, MAIN_KEYS, MATCH_KEY_PREFIX } from './keys';
 import type { RecordStore } from './recordStore';
+import { readWithFallback } from './storeGuard';
 
 const PAGE_SIZE = 100;
 const MAX_PAGE_NUMBER = 100_000;
@@ -17,49 +18,64 @@ const pageNumberSchema = z.number().int().min(0).max(MAX_PAGE_NUMBER);
 /** The fields of a match that never change, so that scoring never rewrites the index. */
 export type MatchIndexEntry = z.infer<typeof entrySchema>;
 
-/** Lists matches in creation order, in pages. It is rebuilt from the matches if it is corrupt. */
+/** Oldest first. Entries of the same time keep their order. */
+function sortEntries(entries: MatchIndexEntry[]): MatchIndexEntry[] {
+  return entries
+    .map((entry, position) => ({ entry, position, timeMs: Date.parse(entry.createdAt) }))
+    .sort((left, right) => left.timeMs - right.timeMs || left.position - right.position)
+    .map(({ entry }) => entry);
+}
+
+/**
+ * Lists matches by `createdAt`, in pages. While it is damaged or incomplete, reads use a scan of
+ * the matches, and the next change stores that scan.
+ */
 export class MatchIndex {
+  private scannedEntries: MatchIndexEntry[] | null = null;
+
   constructor(
     private readonly records: RecordStore,
-    private readonly scanMatches: () => Match[],
+    private readonly loadMatch: (matchId: string) => Match | null,
   ) {}
 
   /** Returns up to `maxCount` entries that satisfy `predicate`, newest first, and reads no further. */
   listNewest(maxCount: number, predicate: (entry: MatchIndexEntry) => boolean): MatchIndexEntry[] {
     const entries: MatchIndexEntry[] = [];
-    let pageNumber = this.getLastPageNumber();
-    for (; pageNumber >= 0 && entries.length < maxCount; pageNumber--) {
-      const page = this.readPage(pageNumber);
-      if (!page) {
-        this.rebuild();
-        return this.listNewest(maxCount, predicate);
-      }
-      for (const entry of page.reverse()) {
+    let pageNumber = this.scannedEntries ? 0 : this.readLastPageNumber();
+    while (pageNumber !== null && pageNumber >= 0 && entries.length < maxCount) {
+      const page = this.scannedEntries ?? this.readPage(pageNumber);
+      for (const entry of page?.toReversed() ?? []) {
         if (entries.length < maxCount && predicate(entry)) {
           entries.push(entry);
         }
       }
+      pageNumber = page ? pageNumber - 1 : null;
+    }
+    if (pageNumber === null) {
+      this.scannedEntries = this.scanEntries([]);
+      return this.listNewest(maxCount, predicate);
     }
     return entries;
   }
 
+  /** Never throws. */
   add(match: Match): void {
-    const pageNumber = this.getLastPageNumber();
-    const page = this.readPage(pageNumber);
     const entry = entrySchema.parse(match);
-    if (!page) {
-      this.rebuild();
-      this.add(match);
-    } else if (page.length < PAGE_SIZE) {
-      this.records.write(getIndexPageKey(pageNumber), [...page, entry]);
-    } else {
-      this.records.write(getIndexPageKey(pageNumber + 1), [entry]);
-      this.records.write(STORAGE_KEYS.lastIndexPage, pageNumber + 1);
-    }
+    readWithFallback(
+      () => {
+        if (this.scannedEntries || !this.insertEntry(entry)) {
+          this.writePages(0, this.scanEntries([entry]));
+        }
+      },
+      () => this.invalidate(),
+    );
   }
 
   remove(matchId: string): void {
-    for (let pageNumber = this.getLastPageNumber(); pageNumber >= 0; pageNumber--) {
+    if (this.scannedEntries) {
+      this.repair();
+    }
+    for (let pageNumber = this.readLastPageNumber() ?? -1; pageNumber >= 0; pageNumber--) {
       const page = this.readPage(pageNumber);
       if (page?.some(entry => entry.id === matchId)) {
         const remainingEntries = page.filter(entry => entry.id !== matchId);
@@ -69,26 +85,86 @@ export class MatchIndex {
     }
   }
 
+  /** Rewrites the index if it is damaged, out of order, or lacks a stored match. */
+  repair(): void {
+    const listedEntries = this.listNewest(Infinity, () => true).reverse();
+    const entries = this.scanEntries(listedEntries);
+    if (this.scannedEntries || entries.some((entry, index) => entry !== listedEntries[index])) {
+      this.writePages(0, entries);
+    }
+  }
+
+  /** Makes the next read scan the matches. */
+  invalidate(): void {
+    this.scannedEntries = null;
+    this.records.remove(MAIN_KEYS.lastIndexPage);
+  }
+
+  /** Returns false, and writes nothing, if a record of the index is missing or damaged. */
+  private insertEntry(entry: MatchIndexEntry): boolean {
+    const lastPageNumber = this.readLastPageNumber();
+    if (lastPageNumber === null) {
+      return false;
+    }
+    const pageNumber = this.findPageNumber(entry, lastPageNumber);
+    const page = this.readPage(pageNumber);
+    if (!page) {
+      return false;
+    }
+    const entries = sortEntries([...page.filter(other => other.id !== entry.id), entry]);
+    // An earlier page grows instead of splitting, which would renumber all later ones.
+    if (pageNumber === lastPageNumber && entries.length > PAGE_SIZE) {
+      this.writePages(pageNumber, entries);
+    } else {
+      this.records.write(getIndexPageKey(pageNumber), entries);
+    }
+    return true;
+  }
+
+  /** Returns the first page that has an entry newer than `entry`, or else the last page. */
+  private findPageNumber(entry: MatchIndexEntry, lastPageNumber: number): number {
+    let foundPageNumber = lastPageNumber;
+    for (let pageNumber = lastPageNumber - 1; pageNumber >= 0; pageNumber--) {
+      const newestEntry = this.readPage(pageNumber)?.at(-1);
+      if (!newestEntry) {
+        continue;
+      }
+      if (Date.parse(newestEntry.createdAt) <= Date.parse(entry.createdAt)) {
+        break;
+      }
+      foundPageNumber = pageNumber;
+    }
+    return foundPageNumber;
+  }
+
+  /** Returns `knownEntries` and an entry for every other stored match, sorted. */
+  private scanEntries(knownEntries: MatchIndexEntry[]): MatchIndexEntry[] {
+    const knownIds = new Set(knownEntries.map(entry => entry.id));
+    const otherEntries = this.records.store
+      .listKeys(MATCH_KEY_PREFIX)
+      .map(key => key.slice(MATCH_KEY_PREFIX.length))
+      .filter(matchId => !knownIds.has(matchId))
+      .flatMap(matchId => this.loadMatch(matchId) ?? [])
+      .map(match => entrySchema.parse(match));
+    return sortEntries([...otherEntries, ...knownEntries]);
+  }
+
+  /** Replaces the pages from `firstPageNumber` on. The index is invalid until the last write. */
+  private writePages(firstPageNumber: number, entries: MatchIndexEntry[]): void {
+    this.invalidate();
+    const pageCount = Math.max(1, Math.ceil(entries.length / PAGE_SIZE));
+    for (let offset = 0; offset < pageCount; offset++) {
+      const page = entries.slice(offset * PAGE_SIZE, (offset + 1) * PAGE_SIZE);
+      this.records.write(getIndexPageKey(firstPageNumber + offset), page);
+    }
+    this.records.write(MAIN_KEYS.lastIndexPage, firstPageNumber + pageCount - 1);
+  }
+
   private readPage(pageNumber: number): MatchIndexEntry[] | null {
     return this.records.read(getIndexPageKey(pageNumber), pageSchema);
   }
 
-  private getLastPageNumber(): number {
-    return this.records.read(STORAGE_KEYS.lastIndexPage, pageNumberSchema) ?? this.rebuild();
-  }
-
-  /** Returns the last page number. That is written last, so an interrupted rebuild restarts. */
-  private rebuild(): number {
-    this.records.remove(STORAGE_KEYS.lastIndexPage);
-    const entries = this.scanMatches()
-      .map(match => entrySchema.parse(match))
-      .sort((left, right) => Date.parse(left.createdAt) - Date.parse(right.createdAt));
-    const lastPageNumber = Math.floor(entries.length / PAGE_SIZE);
-    for (let pageNumber = 0; pageNumber <= lastPageNumber; pageNumber++) {
-      const page = entries.slice(pageNumber * PAGE_SIZE, (pageNumber + 1) * PAGE_SIZE);
-      this.records.write(getIndexPageKey(pageNumber), page);
-    }
-    this.records.write(STORAGE_KEYS.lastIndexPage, lastPageNumber);
-    return lastPageNumber;
+  private readLastPageNumber(): number | null {
+    return this.records.read(MAIN_KEYS.lastIndexPage, pageNumberSchema);
   }
 }

@@ -1,114 +1,216 @@
+import { sha256 } from '@noble/hashes/sha2.js';
 import { z } from 'zod';
 
-import { scoreEventSchema, type ScoreEvent } from '@domain/match/event';
+import type { ScoreEvent } from '@domain/match/event';
 import { matchIdSchema, type Match } from '@domain/match/match';
+import {
+  compareSnapshots,
+  copyRecordWithId,
+  findDivergenceIndex,
+  serializeEvent,
+  type MatchRecord,
+  type PartialRecord,
+} from '@domain/match/record';
 import type { SportKey } from '@domain/match/rules';
 import { matchSnapshotSchema, type MatchSnapshot, type MatchUpdate } from '@domain/match/snapshot';
+import { encodeHex, encodeUtf8 } from '@domain/text/bytes';
 
-import { getEventKey, getMatchKey, MATCH_KEY_PREFIX, STORAGE_KEYS } from './keys';
+import { getMatchKeys, MAIN_KEYS } from './keys';
 import { MatchIndex, type MatchIndexEntry } from './matchIndex';
 import type { RecordStore } from './recordStore';
+import { StoredMatch, type StoredCopy } from './storedMatch';
+import { readWithFallback } from './storeGuard';
+
+const COPY_ID_BYTES = 8;
 
 const deletionSchema = z.object({
   matchId: matchIdSchema,
   eventCount: matchSnapshotSchema.shape.eventCount,
 });
 
+/** `reject` writes nothing. Otherwise the named copy keeps the id, and the other gets a new one. */
+export type DivergencePolicy = 'reject' | 'keepStored' | 'keepImported';
+/** `diverged` under every policy. `replaced` includes a repair. */
+export type ImportResult = 'added' | 'replaced' | 'unchanged' | 'diverged';
+
+export interface MatchInspection {
+  snapshot: MatchSnapshot;
+  /** The log up to its first missing or damaged event. */
+  intactEvents: ScoreEvent[];
+  isDamaged: boolean;
+}
+
 function isOfSport(entry: MatchIndexEntry, sport: SportKey | null): boolean {
   return sport === null || entry.sport === sport;
 }
 
-/** Stores matches and their events. One write commits each operation; see docs/storage.md. */
+function takeUntilGap(events: (ScoreEvent | null)[]): ScoreEvent[] {
+  const endIndex = events.includes(null) ? events.indexOf(null) : events.length;
+  return events.slice(0, endIndex).filter(event => event !== null);
+}
+
+/** Derives the id from the branch's first event, so all copies of one branch get the same id. */
+function renameBranch(copy: PartialRecord, divergenceIndex: number): PartialRecord {
+  const hash = sha256(encodeUtf8(serializeEvent(copy.events[divergenceIndex]!)));
+  return copyRecordWithId(copy, encodeHex(hash.slice(0, COPY_ID_BYTES)));
+}
+
+/**
+ * Stores matches. One write commits each operation; see docs/storage.md. Reads write nothing, and
+ * throw StoreReadError if the store fails.
+ */
 export class MatchRepository {
-  private readonly index: MatchIndex;
+  readonly index: MatchIndex;
 
   constructor(private readonly records: RecordStore) {
-    this.index = new MatchIndex(records, () => this.scanMatches());
+    this.index = new MatchIndex(records, matchId => this.loadMatch(matchId));
   }
 
   /** The index entry comes first: an entry without a match is skipped, the reverse would be lost. */
-  addMatch(update: MatchUpdate): void {
-    this.index.add(update.snapshot.match);
-    this.saveUpdate(update);
-  }
-
-  /** Writing the snapshot commits the events, because readers stop at its `eventCount`. */
-  saveUpdate({ snapshot, events }: MatchUpdate): void {
-    const matchId = snapshot.match.id;
-    const firstIndex = snapshot.eventCount - events.length;
-    events.forEach((event, offset) =>
-      this.records.write(getEventKey(matchId, firstIndex + offset), event),
+  addMatch(copy: PartialRecord): void {
+    const { match } = copy.snapshot;
+    const storedMatch = this.openMatch(match.id);
+    const isListed = readWithFallback(
+      () => storedMatch.readMatch() !== null,
+      () => false,
     );
-    this.records.write(getMatchKey(matchId), snapshot);
-  }
-
-  /** Returns null, and drops the index entry, if the match is missing or corrupt. */
-  loadSnapshot(matchId: string): MatchSnapshot | null {
-    const snapshot = this.records.read(getMatchKey(matchId), matchSnapshotSchema);
-    if (!snapshot) {
-      this.index.remove(matchId);
+    if (!isListed) {
+      this.index.add(match);
     }
-    return snapshot;
+    storedMatch.writeUpdate(copy);
   }
 
-  /** Omits corrupt events, so the result can be shorter than `snapshot.eventCount`. */
-  loadEvents({ match, eventCount }: MatchSnapshot): ScoreEvent[] {
-    return Array.from({ length: eventCount }, (_, index) =>
-      this.records.read(getEventKey(match.id, index), scoreEventSchema),
-    ).filter(event => event !== null);
+  saveUpdate(update: MatchUpdate): void {
+    this.openMatch(update.snapshot.match.id).writeUpdate(update);
   }
 
-  /** Lists the matches of `sport`, or all if it is null, newest first. Reads no match record. */
+  /** Idempotent. Keeps the later of `record` and the stored copy, and repairs the stored one. */
+  importRecord({ snapshot, events }: MatchRecord, onDivergence: DivergencePolicy): ImportResult {
+    return this.importCopy({ snapshot, events }, onDivergence);
+  }
+
+  hasDivergedFrom({ snapshot, events }: MatchRecord): boolean {
+    const storedCopy = this.openMatch(snapshot.match.id).readCopy();
+    return findDivergenceIndex(storedCopy?.events ?? [], events) !== null;
+  }
+
+  /** Null if the match is missing or unreadable. Quicker than `loadSnapshot`. */
+  loadMatch(matchId: string): Match | null {
+    return this.openMatch(matchId).readMatch();
+  }
+
+  /** Null if the match is missing or unreadable. Leaves out damaged undo steps. */
+  loadSnapshot(matchId: string): MatchSnapshot | null {
+    return this.openMatch(matchId).readSnapshot()?.snapshot ?? null;
+  }
+
+  /** Omits missing and damaged events, so the result can be shorter than `snapshot.eventCount`. */
+  loadEvents(snapshot: MatchSnapshot): ScoreEvent[] {
+    const events = this.openMatch(snapshot.match.id).readEvents(snapshot);
+    return events.filter(event => event !== null);
+  }
+
+  /** Returns the events from `firstIndex` up to the first missing or damaged one. */
+  loadIntactEvents(snapshot: MatchSnapshot, firstIndex: number): ScoreEvent[] {
+    return takeUntilGap(this.openMatch(snapshot.match.id).readEvents(snapshot, firstIndex));
+  }
+
+  inspectMatch(matchId: string): MatchInspection | null {
+    const storedCopy = this.openMatch(matchId).readCopy();
+    if (!storedCopy) {
+      return null;
+    }
+    const { snapshot, events, isDamaged } = storedCopy;
+    return { snapshot, intactEvents: takeUntilGap(events), isDamaged };
+  }
+
+  /** Lists the matches of `sport`, or all if it is null, by date with the newest first. */
   listEntries(sport: SportKey | null, maxCount: number = Infinity): MatchIndexEntry[] {
-    return this.index.listNewest(maxCount, entry => isOfSport(entry, sport));
+    return this.index.listNewest(
+      maxCount,
+      entry => isOfSport(entry, sport) && this.openMatch(entry.id).isListable(),
+    );
   }
 
   hasFinishedMatch(sport: SportKey | null): boolean {
     const isFinished = (entry: MatchIndexEntry): boolean =>
-      isOfSport(entry, sport) && this.loadSnapshot(entry.id)?.match.state === 'finished';
+      isOfSport(entry, sport) && this.loadMatch(entry.id)?.state === 'finished';
     return this.index.listNewest(1, isFinished).length > 0;
   }
 
   loadMatches(entries: MatchIndexEntry[]): Match[] {
-    return entries.flatMap(entry => this.loadSnapshot(entry.id)?.match ?? []);
+    return entries.flatMap(entry => this.loadMatch(entry.id) ?? []);
   }
 
   loadRecentMatches(maxCount: number): Match[] {
     const entries = this.listEntries(null, maxCount);
     const matches = this.loadMatches(entries);
-    // Loading drops the entries of corrupt matches, which makes room for older ones.
+    // A match that failed to load is no longer listed, which makes room for an older one.
     return matches.length < entries.length ? this.loadRecentMatches(maxCount) : matches;
   }
 
   deleteMatch(matchId: string): void {
-    const eventCount = this.loadSnapshot(matchId)?.eventCount ?? 0;
-    this.records.write(STORAGE_KEYS.pendingDeletion, { matchId, eventCount });
+    const eventCount = this.openMatch(matchId).readEventCount();
+    this.records.write(MAIN_KEYS.pendingDeletion, { matchId, eventCount });
     this.completePendingDeletion();
   }
 
   /** Idempotent. Runs at start-up too, in case the app stopped part-way. */
   completePendingDeletion(): void {
-    const deletion = this.records.read(STORAGE_KEYS.pendingDeletion, deletionSchema);
+    const deletion = this.records.read(MAIN_KEYS.pendingDeletion, deletionSchema);
     if (!deletion) {
       return;
     }
     const { matchId, eventCount } = deletion;
-    this.records.remove(getMatchKey(matchId));
-    // An interrupted save can leave uncommitted events after the last committed one.
-    let storedCount = eventCount;
-    while (this.records.store.getString(getEventKey(matchId, storedCount)) !== undefined) {
-      storedCount += 1;
-    }
-    for (let index = storedCount - 1; index >= 0; index--) {
-      this.records.remove(getEventKey(matchId, index));
-    }
+    this.records.store.removeImmediately(this.openMatch(matchId).listKeysToRemove(eventCount));
     this.index.remove(matchId);
-    this.records.remove(STORAGE_KEYS.pendingDeletion);
+    this.records.write(MAIN_KEYS.pendingCompaction, true);
+    this.records.remove(MAIN_KEYS.pendingDeletion);
   }
 
-  private scanMatches(): Match[] {
-    return this.records.store
-      .listKeys(MATCH_KEY_PREFIX)
-      .flatMap(key => this.records.read(key, matchSnapshotSchema)?.match ?? []);
+  private importCopy(copy: PartialRecord, onDivergence: DivergencePolicy): ImportResult {
+    const storedCopy = this.openMatch(copy.snapshot.match.id).readCopy();
+    if (!storedCopy) {
+      this.overwriteMatch(copy);
+      return 'added';
+    }
+    const divergenceIndex = findDivergenceIndex(storedCopy.events, copy.events);
+    if (divergenceIndex === null) {
+      return this.mergeCopies(storedCopy, copy);
+    }
+    if (onDivergence === 'keepStored') {
+      this.importCopy(renameBranch(copy, divergenceIndex), 'keepStored');
+    } else if (onDivergence === 'keepImported') {
+      this.importCopy(renameBranch(storedCopy, divergenceIndex), 'keepStored');
+      this.overwriteMatch(copy);
+    }
+    return 'diverged';
+  }
+
+  /** For copies whose logs have not diverged. */
+  private mergeCopies(storedCopy: StoredCopy, { snapshot, events }: PartialRecord): ImportResult {
+    const storedMatch = this.openMatch(snapshot.match.id);
+    const lackingEvents = events.map((event, index) => (storedCopy.events[index] ? null : event));
+    storedMatch.writeEvents(lackingEvents, 0);
+    const order = compareSnapshots(snapshot, storedCopy.snapshot);
+    const replacesSnapshot = order > 0 || (order === 0 && storedCopy.isDamaged);
+    if (replacesSnapshot) {
+      storedMatch.writeUpdate({ snapshot, events: [] });
+    }
+    return replacesSnapshot || lackingEvents.some(event => event !== null)
+      ? 'replaced'
+      : 'unchanged';
+  }
+
+  /** Removes the old snapshot first, so that it is never read with another log's events. */
+  private overwriteMatch(copy: PartialRecord): void {
+    const matchId = copy.snapshot.match.id;
+    this.openMatch(matchId).remove();
+    this.index.remove(matchId);
+    this.addMatch(copy);
+  }
+
+  private openMatch(matchId: string): StoredMatch {
+    return new StoredMatch(this.records, getMatchKeys(matchId));
   }
 }

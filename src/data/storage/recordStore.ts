@@ -3,19 +3,22 @@ import type { z } from 'zod';
 import { parseJson } from '@domain/text/json';
 
 import type { BufferedStore } from './bufferedStore';
-import { QUARANTINE_KEY_PREFIX } from './keys';
 
 export interface StoredRecord<Value> {
+  /** Null if the record is missing or damaged. Throws StoreReadError if the store fails. */
   read(): Value | null;
   /** Null removes the record. */
   write(value: Value | null): void;
 }
 
-/** Validated JSON records. A record that fails validation is quarantined and reads as missing. */
+/** Validated JSON records. A damaged record reads as missing, and stays in place. */
 export class RecordStore {
+  /** The keys in which reads have found damage since the app started. */
+  readonly damagedKeys = new Set<string>();
+
   constructor(
     readonly store: BufferedStore,
-    private readonly onCorruption: () => void,
+    private readonly onDamage: () => void,
   ) {}
 
   read<Value>(key: string, schema: z.ZodType<Value>): Value | null {
@@ -25,7 +28,7 @@ export class RecordStore {
     }
     const value = parseJson(text, schema);
     if (value === null) {
-      this.quarantineRecord(key, text);
+      this.reportDamage(key);
     }
     return value;
   }
@@ -35,7 +38,7 @@ export class RecordStore {
   }
 
   remove(key: string): void {
-    this.store.removeImmediately(key);
+    this.store.write(key, undefined);
   }
 
   openRecord<Value>(key: string, schema: z.ZodType<Value>): StoredRecord<Value> {
@@ -45,14 +48,22 @@ export class RecordStore {
     };
   }
 
-  private quarantineRecord(key: string, text: string): void {
-    let copyNumber = 1;
-    while (this.store.getString(`${QUARANTINE_KEY_PREFIX}${key}/${copyNumber}`) !== undefined) {
-      copyNumber += 1;
+  reportDamage(key: string): void {
+    if (!this.damagedKeys.has(key)) {
+      this.damagedKeys.add(key);
+      this.onDamage();
     }
-    this.store.write(`${QUARANTINE_KEY_PREFIX}${key}/${copyNumber}`, text);
-    this.onCorruption();
-    // Queued behind the copy, so the original survives if the copy cannot be written.
-    this.store.write(key, undefined);
   }
+
+  /** Throws on failure, and then changes nothing. */
+  clearAll(): void {
+    this.store.clearAll();
+    this.damagedKeys.clear();
+  }
+}
+
+export interface RecordStores {
+  /** Part of the phone's backup. */
+  main: RecordStore;
+  deviceOnly: RecordStore;
 }

@@ -11,29 +11,34 @@ import {
   type Pairing,
 } from '@domain/link/pairing';
 import { matchIdSchema } from '@domain/match/match';
+import type { MatchRecord } from '@domain/match/record';
+import { rulesSchema, type Rules, type SportKey } from '@domain/match/rules';
+import type { KeyValueStore } from '@domain/ports/keyValueStore';
 import type { Services } from '@domain/ports/services';
 import type { Unsubscribe } from '@domain/ports/subscription';
 
-import { createEmitter } from '../emitter';
-import { BufferedStore } from './bufferedStore';
-import { guardNewerFormat } from './formatGuard';
-import { FORMAT_VERSION, STORAGE_KEYS } from './keys';
-import { MatchRepository } from './matchRepository';
-import { applyMigrations } from './migrations/applyMigrations';
+import { DEVICE_ONLY_KEYS, getLastRulesKey, MAIN_KEYS } from './keys';
+import { MatchRepository, type DivergencePolicy, type ImportResult } from './matchRepository';
 import { PhotoRepository } from './photoRepository';
-import { RecordStore, type StoredRecord } from './recordStore';
+import type { StoredRecord } from './recordStore';
+import { ReplicaRepository } from './replicaRepository';
 import { SettingsRepository } from './settingsRepository';
+import { readWithFallback } from './storeGuard';
+import { Stores, type StorageStatus } from './stores';
 
-export interface StorageStatus {
-  saveProblem: 'writeFailed' | 'newerFormat' | null;
-  /** A record was quarantined, and the user has not yet dismissed the notice. */
-  hasUnseenCorruption: boolean;
-}
+type StorageServices = Pick<
+  Services,
+  'keyValueStore' | 'deviceOnlyStore' | 'files' | 'crypto' | 'logger'
+>;
 
+/** Writes never throw. Reads throw StoreReadError while a store cannot be read. */
 export interface AppStorage {
   matches: MatchRepository;
+  replica: ReplicaRepository;
   photos: PhotoRepository;
   settings: SettingsRepository;
+  /** The rules under which each sport was last started. */
+  lastRules: { read(sport: SportKey): Rules | null; write(rules: Rules): void };
   activeMatchId: StoredRecord<string>;
   role: StoredRecord<Role>;
   controllerPairing: StoredRecord<ControllerPairing>;
@@ -43,74 +48,112 @@ export interface AppStorage {
   displayPairing: StoredRecord<Pairing>;
   displayLock: StoredRecord<PairingLock>;
   displayBoard: StoredRecord<DisplayBoard>;
+  /** `matches.importRecord` with the record's photos. Saving the match is its last step. */
+  importRecord(
+    record: MatchRecord,
+    photos: Uint8Array[],
+    onDivergence: DivergencePolicy,
+  ): Promise<ImportResult>;
+  /** For rendering, which must not throw: while reads fail, `query` sees no matches. */
+  queryMatches<Result>(query: (matches: MatchRepository) => Result): Result;
   getStatus(): StorageStatus;
   onStatusChange(listener: () => void): Unsubscribe;
   acknowledgeCorruption(): void;
-  retryFailedWrites(): void;
-  /** Throws, and changes nothing, if the store cannot be cleared. */
+  retryFailedOperations(): void;
+  /** Does the pending work whose time grows with the number of matches. Throws if it fails. */
+  runMaintenance(): void;
+  /** Throws, and keeps every match, if a store cannot be cleared. */
   clearAll(): void;
 }
 
-export function openStorage(
-  services: Pick<Services, 'keyValueStore' | 'files' | 'crypto'>,
-): AppStorage {
-  const statusChanges = createEmitter<[]>();
-  const guardedStore = guardNewerFormat(services.keyValueStore);
-  const store = new BufferedStore(guardedStore, statusChanges.emit);
-  const records = new RecordStore(store, () => setUnseenCorruption(true));
-  const format = records.openRecord(STORAGE_KEYS.format, z.int().min(1).max(FORMAT_VERSION));
-  const unseenCorruption = records.openRecord(STORAGE_KEYS.unseenCorruption, z.literal(true));
-  const matches = new MatchRepository(records);
-  const photos = new PhotoRepository(records, services.files, services.crypto);
+const EMPTY_STORE: KeyValueStore = {
+  getString: () => undefined,
+  getAllKeys: () => [],
+  set() {},
+  remove() {},
+  clearAll() {},
+  compact() {},
+};
 
-  function setUnseenCorruption(value: true | null): void {
-    unseenCorruption.write(value);
-    statusChanges.emit();
-  }
+export function openStorage(services: StorageServices): AppStorage {
+  const stores = new Stores(services);
+  const { main, deviceOnly } = stores;
+  const matches = new MatchRepository(main);
+  const photos = new PhotoRepository(stores, services);
 
-  function initializeStore(): void {
-    // An empty store may be one that was cleared just before the app stopped.
-    photos.requestCleanup();
-    format.write(FORMAT_VERSION);
-  }
-
-  function getSaveProblem(): StorageStatus['saveProblem'] {
-    if (guardedStore.hasNewerFormat()) {
-      return 'newerFormat';
+  function runPendingTask(markerKey: string, runTask: () => void): void {
+    if (main.store.hasKey(markerKey)) {
+      runTask();
+      main.remove(markerKey);
     }
-    return store.isFailing ? 'writeFailed' : null;
   }
 
-  const storedFormat = format.read();
-  if (storedFormat === null) {
-    photos.requestCleanup();
+  function createEmptyRepository(): MatchRepository {
+    return openStorage({ ...services, keyValueStore: EMPTY_STORE, deviceOnlyStore: EMPTY_STORE })
+      .matches;
   }
-  applyMigrations(store, storedFormat ?? 1);
-  matches.completePendingDeletion();
+
+  stores.open();
+  readWithFallback(
+    () => matches.completePendingDeletion(),
+    () => undefined,
+  );
 
   return {
     matches,
+    replica: new ReplicaRepository(deviceOnly, () => photos.requestCleanup()),
     photos,
-    settings: new SettingsRepository(records),
-    activeMatchId: records.openRecord(STORAGE_KEYS.activeMatchId, matchIdSchema),
-    role: records.openRecord(STORAGE_KEYS.role, roleSchema),
-    controllerPairing: records.openRecord(STORAGE_KEYS.controllerPairing, controllerPairingSchema),
-    deletedMatchIds: records.openRecord(STORAGE_KEYS.deletedMatchIds, z.array(matchIdSchema)),
-    displayId: records.openRecord(STORAGE_KEYS.displayId, displayIdSchema),
-    displayPairing: records.openRecord(STORAGE_KEYS.displayPairing, pairingSchema),
-    displayLock: records.openRecord(STORAGE_KEYS.displayLock, pairingLockSchema),
-    displayBoard: records.openRecord(STORAGE_KEYS.displayBoard, displayBoardSchema),
-    getStatus: () => ({
-      saveProblem: getSaveProblem(),
-      hasUnseenCorruption: unseenCorruption.read() === true,
-    }),
-    onStatusChange: statusChanges.subscribe,
-    acknowledgeCorruption: () => setUnseenCorruption(null),
-    retryFailedWrites: () => store.flush(),
+    settings: new SettingsRepository(main),
+    lastRules: {
+      read: sport =>
+        readWithFallback(
+          () => main.read(getLastRulesKey(sport), rulesSchema),
+          () => null,
+        ),
+      write: rules => main.write(getLastRulesKey(rules.key), rules),
+    },
+    activeMatchId: main.openRecord(MAIN_KEYS.activeMatchId, matchIdSchema),
+    role: main.openRecord(MAIN_KEYS.role, roleSchema),
+    controllerPairing: deviceOnly.openRecord(
+      DEVICE_ONLY_KEYS.controllerPairing,
+      controllerPairingSchema,
+    ),
+    deletedMatchIds: deviceOnly.openRecord(
+      DEVICE_ONLY_KEYS.deletedMatchIds,
+      z.array(matchIdSchema),
+    ),
+    displayId: deviceOnly.openRecord(DEVICE_ONLY_KEYS.displayId, displayIdSchema),
+    displayPairing: deviceOnly.openRecord(DEVICE_ONLY_KEYS.displayPairing, pairingSchema),
+    displayLock: deviceOnly.openRecord(DEVICE_ONLY_KEYS.displayLock, pairingLockSchema),
+    displayBoard: deviceOnly.openRecord(DEVICE_ONLY_KEYS.displayBoard, displayBoardSchema),
+    async importRecord(record, photoContents, onDivergence) {
+      if (onDivergence === 'reject' && matches.hasDivergedFrom(record)) {
+        return 'diverged';
+      }
+      return photos.importMatchPhotos(record.snapshot.match, photoContents, () =>
+        matches.importRecord(record, onDivergence),
+      );
+    },
+    queryMatches: query =>
+      readWithFallback(
+        () => query(matches),
+        () => query(createEmptyRepository()),
+      ),
+    getStatus: () => stores.getStatus(),
+    onStatusChange: stores.statusChanges.subscribe,
+    acknowledgeCorruption: () => stores.dismissDamage(),
+    retryFailedOperations: () => stores.retry(),
+    runMaintenance() {
+      // Until the queued writes are on disk, the main store may still hold a pair key.
+      if (stores.getStatus().saveProblem === null) {
+        matches.completePendingDeletion();
+        runPendingTask(MAIN_KEYS.pendingIndexRepair, () => matches.index.repair());
+        runPendingTask(MAIN_KEYS.pendingCompaction, () => main.store.compact());
+      }
+    },
     clearAll() {
-      store.clearAll();
-      initializeStore();
-      statusChanges.emit();
+      stores.clearAll();
+      matches.index.invalidate();
     },
   };
 }

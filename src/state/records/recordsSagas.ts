@@ -1,21 +1,34 @@
 import { fork, put, take, type SagaGenerator } from 'typed-redux-saga';
 
 import { deleteExportedFiles } from '@data/export/exportFiles';
+import { logError } from '@data/logError';
 
 import { allDataCleared } from '../app/appActions';
+import { selectRole } from '../app/appSlice';
 import type { AppContext } from '../context';
 import { waitFor, watchSelector, watchSubscription } from '../effects';
-import { selectStorageStatus, storageStatusChanged } from './recordsSlice';
+import type { RootState } from '../rootReducer';
+import { selectRecordsVersion, selectStorageStatus, storageStatusChanged } from './recordsSlice';
 
-const SAVE_RETRY_INTERVAL_MS = 2000;
+const RETRY_INTERVAL_MS = 2000;
+/** Lets a screen finish drawing, and several deletions share one compaction. */
+const MAINTENANCE_DELAY_MS = 3000;
 
 export function* runRecordsSagas(context: AppContext): SagaGenerator<void> {
   yield* fork(watchStorageStatus, context);
   yield* fork(deleteUnusedFiles, context);
-  yield* watchSelector(
-    state => selectStorageStatus(state).saveProblem === 'writeFailed' || null,
-    () => retryFailedWrites(context),
-  );
+  yield* fork(() => watchSelector(selectIdleVersion, () => runMaintenance(context)));
+  yield* watchSelector(selectIsRetryable, () => retryFailedOperations(context));
+}
+
+/** Null while a pause could delay a point. Otherwise it changes with every change of the records. */
+function selectIdleVersion(state: RootState): number | null {
+  return selectRole(state) === null ? selectRecordsVersion(state) : null;
+}
+
+function selectIsRetryable(state: RootState): true | null {
+  const { saveProblem } = selectStorageStatus(state);
+  return saveProblem === 'readFailed' || saveProblem === 'writeFailed' || null;
 }
 
 function* watchStorageStatus(context: AppContext): SagaGenerator<void> {
@@ -31,10 +44,20 @@ function* watchStorageStatus(context: AppContext): SagaGenerator<void> {
   );
 }
 
-function* retryFailedWrites(context: AppContext): SagaGenerator<void> {
+function* retryFailedOperations(context: AppContext): SagaGenerator<void> {
   while (true) {
-    yield* waitFor(context, SAVE_RETRY_INTERVAL_MS);
-    context.storage.retryFailedWrites();
+    yield* waitFor(context, RETRY_INTERVAL_MS);
+    context.storage.retryFailedOperations();
+  }
+}
+
+function* runMaintenance(context: AppContext): SagaGenerator<void> {
+  yield* waitFor(context, MAINTENANCE_DELAY_MS);
+  try {
+    context.storage.runMaintenance();
+  } catch (error) {
+    // The work stays pending, so the next change or start tries again.
+    logError(context.services.logger, 'runMaintenance', error);
   }
 }
 

@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { StorageStatus } from '@data/storage/storage';
+import type { StorageStatus } from '@data/storage/stores';
 
 import { allDataCleared, matchDeleted } from '../app/appActions';
 import { matchUpdated } from '../scoring/scoringSlice';
@@ -24,6 +24,10 @@ const recordsSlice = createSlice({
       state.storageStatus = action.payload;
       state.version += 1;
     },
+    /** Dispatch after `importRecord`, so that open lists read again. */
+    recordImported(state) {
+      state.version += 1;
+    },
   },
   extraReducers: builder =>
     builder.addMatcher(isAnyOf(matchUpdated, matchDeleted, allDataCleared), state => {
@@ -36,5 +40,5 @@ const recordsSlice = createSlice({
 });
 
 export const recordsReducer = recordsSlice.reducer;
-export const { storageStatusChanged } = recordsSlice.actions;
+export const { storageStatusChanged, recordImported } = recordsSlice.actions;
 export const { selectRecordsVersion, selectStorageStatus } = recordsSlice.selectors;

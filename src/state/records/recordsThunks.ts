@@ -1,13 +1,20 @@
+import { logError } from '@data/logError';
 import type { PhotoImportResult } from '@data/storage/photoRepository';
 import type { PhotoPickResult, PhotoSource } from '@domain/ports/media';
 
 import { allDataCleared, matchDeleted } from '../app/appActions';
 import type { AppThunk } from '../store';
 
+const MAX_DELETED_MATCH_IDS = 50;
+
 export type TeamPhotoResult = PhotoImportResult | Exclude<PhotoPickResult, { status: 'picked' }>;
 
 export function deleteMatch(matchId: string): AppThunk {
   return (dispatch, _getState, { storage }) => {
+    if (storage.matches.loadMatch(matchId)?.mode === 'paired') {
+      const deletedIds = [...(storage.deletedMatchIds.read() ?? []), matchId];
+      storage.deletedMatchIds.write(deletedIds.slice(-MAX_DELETED_MATCH_IDS));
+    }
     storage.photos.requestCleanup();
     storage.matches.deleteMatch(matchId);
     dispatch(matchDeleted({ matchId }));
@@ -15,12 +22,13 @@ export function deleteMatch(matchId: string): AppThunk {
   };
 }
 
-/** Returns false if the store could not be cleared, in which case nothing has changed. */
+/** Returns false if the store could not be cleared, in which case every match remains. */
 export function clearAllData(): AppThunk<boolean> {
-  return (dispatch, _getState, { storage }) => {
+  return (dispatch, _getState, { services, storage }) => {
     try {
       storage.clearAll();
-    } catch {
+    } catch (error) {
+      logError(services.logger, 'clearAllData', error);
       return false;
     }
     dispatch(allDataCleared());
@@ -33,7 +41,8 @@ export function pickTeamPhoto(source: PhotoSource): AppThunk<Promise<TeamPhotoRe
     try {
       const result = await services.photoPicker.pickPhoto(source);
       return result.status === 'picked' ? await storage.photos.importPhoto(result.base64) : result;
-    } catch {
+    } catch (error) {
+      logError(services.logger, 'pickTeamPhoto', error);
       return { status: 'failed' };
     }
   };

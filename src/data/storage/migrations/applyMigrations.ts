@@ -1,5 +1,5 @@
-import type { BufferedStore } from '../bufferedStore';
-import { STORAGE_KEYS } from '../keys';
+import { MAIN_KEYS } from '../keys';
+import type { RecordStores } from '../recordStore';
 import { FORMAT_2_MIGRATION } from './format2';
 import type { Migration } from './migration';
 
@@ -7,9 +7,9 @@ import type { Migration } from './migration';
 const MIGRATIONS: Migration[] = [FORMAT_2_MIGRATION];
 
 /** Writing a migration's format commits it. */
-export function applyMigrations(store: BufferedStore, storedFormat: number): void {
+export function applyMigrations({ main, deviceOnly }: RecordStores, storedFormat: number): void {
   for (const migration of MIGRATIONS.filter(({ toFormat }) => toFormat > storedFormat)) {
-    migration.upgradeStore(store);
-    store.write(STORAGE_KEYS.format, String(migration.toFormat));
+    migration.upgradeStores(main.store, deviceOnly.store);
+    main.write(MAIN_KEYS.format, migration.toFormat);
   }
 }

@@ -1,5 +1,7 @@
 export const storageText = {
   storage: {
+    readFailed:
+      'Lecture des données impossible pour le moment. Rien n’est supprimé : l’appli réessaie.',
     writeFailed:
       'Enregistrement impossible. Gardez l’appli ouverte et libérez de l’espace : il reprendra tout seul.',
     newerFormat:
