@@ -40,7 +40,7 @@ export class MatchPlayer {
   }
 
   applyAction(action: MatchAction): void {
-    const update = applyMatchAction(this.snapshot, action, this.nowMs);
+    const update = applyMatchAction(this.snapshot, action, this.nowMs, () => this.events);
     if (update) {
       this.snapshot = update.snapshot;
       this.events.push(...update.events);

@@ -1,6 +1,7 @@
-import { MAX_CLOCK_MS, type Match } from './match';
+import { isInPlay, MAX_CLOCK_MS, type Match } from './match';
 import type { IntegerRange, Rules } from './rules';
-import type { ClockSnapshot } from './snapshot';
+import { getTimerDueAt, getTimerElapsedMs, type Timer } from './timer';
+import type { ClockSnapshot } from './undoStep';
 
 export const RESET_CLOCK: ClockSnapshot = {
   clockMs: 0,
@@ -14,10 +15,11 @@ export function hasClock(rules: Rules): boolean {
 }
 
 /** Returns 0 if the rules have no clock. Overtime is never longer than a regular period. */
-function getPeriodLengthMs(rules: Rules, period: number): number {
+export function getPeriodLengthMs(rules: Rules, period: number): number {
   const regularSeconds = rules.periodSeconds ?? 0;
   const overtimeSeconds = Math.min(regularSeconds, rules.overtimeSeconds ?? regularSeconds);
-  return (period > rules.periods ? overtimeSeconds : regularSeconds) * 1000;
+  const playedSeconds = rules.playedPeriodSeconds[period - 1];
+  return (playedSeconds ?? (period > rules.periods ? overtimeSeconds : regularSeconds)) * 1000;
 }
 
 function getEarlierPeriodsMs(rules: Rules, period: number): number {
@@ -32,9 +34,16 @@ export function getMaxElapsedMs({ rules, period }: Match): number {
   return rules.clockDirection === 'down' ? getPeriodLengthMs(rules, period) : MAX_CLOCK_MS;
 }
 
+function getClockTimer({ rules, period, clockMs, clockStartedAt }: Match): Timer {
+  return {
+    accumulatedMs: clockMs,
+    startedAt: clockStartedAt,
+    lengthMs: getPeriodLengthMs(rules, period),
+  };
+}
+
 export function getElapsedMs(match: Match, nowMs: number): number {
-  const runningMs = match.clockStartedAt === null ? 0 : Math.max(0, nowMs - match.clockStartedAt);
-  return Math.min(match.clockMs + runningMs, getMaxElapsedMs(match));
+  return Math.min(getTimerElapsedMs(getClockTimer(match), nowMs), getMaxElapsedMs(match));
 }
 
 /** Converts the time elapsed in `period` to the time that the board shows. */
@@ -63,16 +72,18 @@ export function getReadingRangeMs(match: Match): IntegerRange {
 
 /** Returns when the running clock reaches the period's length, or null if it will not. */
 export function getTimeUpDueAt(match: Match): number | null {
-  if (match.clockStartedAt === null || match.timeUpAt !== null) {
-    return null;
-  }
-  const remainingMs = getPeriodLengthMs(match.rules, match.period) - match.clockMs;
-  const isInAddedTime = match.rules.clockDirection === 'up' && remainingMs <= 0;
-  return isInAddedTime ? null : match.clockStartedAt + remainingMs;
+  const isInAddedTime = match.rules.clockDirection === 'up' && isTimeUp(match);
+  return match.timeUpAt !== null || isInAddedTime ? null : getTimerDueAt(getClockTimer(match));
+}
+
+/** True at 0 or in added time, whether the clock ran there or was set there. */
+export function isTimeUp({ rules, period, clockMs, timeUpAt }: Match): boolean {
+  return hasClock(rules) && (timeUpAt !== null || clockMs >= getPeriodLengthMs(rules, period));
 }
 
 export function canStartClock(match: Match): boolean {
-  return hasClock(match.rules) && !match.clockRunning && match.clockMs < getMaxElapsedMs(match);
+  const hasTimeLeft = hasClock(match.rules) && match.clockMs < getMaxElapsedMs(match);
+  return isInPlay(match) && hasTimeLeft && !match.clockRunning;
 }
 
 /** Returns what pressing the clock does, or null if it can be neither started nor paused. */

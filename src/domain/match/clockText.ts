@@ -46,6 +46,16 @@ export function getNextTickDelayMs(readingMs: number, direction: ClockDirection)
   return readingMs % stepMs || stepMs;
 }
 
+/** Rounds up to whole seconds, so it shows 0:00 only at 0. */
+export function formatCountdown(remainingMs: number): string {
+  return formatDuration(Math.ceil(remainingMs / SECOND_MS));
+}
+
+/** Returns the time until a countdown's text changes. */
+export function getCountdownTickDelayMs(remainingMs: number): number {
+  return remainingMs % SECOND_MS || SECOND_MS;
+}
+
 /** Parses the Set clock fields. One may be empty. Returns null unless both are valid. */
 export function parseReadingMs(minutesText: string, secondsText: string): number | null {
   if (minutesText.trim() === '' && secondsText.trim() === '') {

@@ -8,6 +8,7 @@ export interface MatchSetup {
   home: TeamProfile;
   away: TeamProfile;
   mode: MatchMode;
+  isRematch?: boolean;
 }
 
 export function createTeam(matchId: string, side: Side, profile: TeamProfile): Team {
@@ -20,7 +21,7 @@ export function createSnapshot(setup: MatchSetup, matchId: string, nowMs: number
     match: {
       id: matchId,
       sport: setup.rules.key,
-      rules: setup.rules,
+      rules: { ...setup.rules, playedPeriodSeconds: [] },
       home: createTeam(matchId, 'home', setup.home),
       away: createTeam(matchId, 'away', setup.away),
       homeScore: 0,
@@ -29,14 +30,23 @@ export function createSnapshot(setup: MatchSetup, matchId: string, nowMs: number
       awayFouls: 0,
       period: 1,
       games: [],
+      playOnTarget: null,
+      penalties: null,
+      timeouts: { home: 0, away: 0 },
       server: null,
       sidesSwapped: false,
       clockMs: 0,
       clockRunning: false,
       clockStartedAt: null,
       timeUpAt: null,
+      countdown: null,
+      countdownEndedAt: null,
+      countdownLengthsMs: {},
+      dueBreak: null,
+      swapStatus: null,
       state: 'live',
       winner: null,
+      ending: null,
       mode: setup.mode,
       createdAt: new Date(nowMs).toISOString(),
       finishedAt: null,
@@ -46,6 +56,7 @@ export function createSnapshot(setup: MatchSetup, matchId: string, nowMs: number
     undoSteps: [],
     rallyWinners: '',
     serveChoices: [],
-    gameEndedAt: null,
+    isRematch: setup.isRematch ?? false,
+    logTimeOffsetMs: 0,
   };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { clockMsSchema, matchIdSchema, periodSchema, scoreSchema } from './match';
+import { clockMsSchema, declaredEndingSchema, matchIdSchema, periodSchema, scoreSchema, scoresSchema } from './match';
 import { sideSchema } from './team';
 
 const baseEventSchema = z.object({
@@ -9,9 +9,9 @@ const baseEventSchema = z.object({
   matchId: matchIdSchema,
   /** For `period`, the game's winner. For `end`, the match's winner. */
   team: sideSchema.nullable(),
-  /** Points or fouls added. For `period`, 1 if a game was won. Otherwise 0. */
+  /** Points, penalties or fouls added to `team`. For `period`, 1 if a game was won. Otherwise 0. */
   delta: z.number().int(),
-  /** For `period`, the period that ended. */
+  /** For `period`, the period that ended. For `correction`, that of the corrected entry. */
   period: periodSchema,
   /** Time elapsed in `period`. */
   clockMs: clockMsSchema,
@@ -30,7 +30,26 @@ export const scoreEventSchema = z.discriminatedUnion('type', [
   }),
   baseEventSchema.extend({ type: z.literal('period') }),
   baseEventSchema.extend({ type: z.literal('undo'), undoneEventIds: z.array(z.string()) }),
-  baseEventSchema.extend({ type: z.literal('end') }),
+  baseEventSchema.extend({ type: z.literal('end'), ending: declaredEndingSchema.optional() }),
+  baseEventSchema.extend({ type: z.literal('timeout') }),
+  baseEventSchema.extend({ type: z.literal('playOn') }),
+  baseEventSchema.extend({ type: z.literal('shootOut') }),
+  baseEventSchema.extend({ type: z.literal('penalty'), penalties: scoresSchema }),
+  baseEventSchema.extend({ type: z.literal('rules') }),
+  baseEventSchema.extend({
+    type: z.literal('correction'),
+    /** `transfer` gives the opponent what `team` loses. */
+    correction: z.enum(['remove', 'transfer']),
+    entryType: z.enum(['point', 'foul']),
+    correctedEventId: z.string(),
+  }),
+  // Stands for the events that were lost when a handover found the board ahead of the log.
+  baseEventSchema.extend({
+    type: z.literal('boardCorrection'),
+    /** The lost events lie between this period and `period`. */
+    earliestPeriod: periodSchema,
+    foulDeltas: z.object({ home: z.number().int(), away: z.number().int() }),
+  }),
 ]);
 
 /** One entry in a match's append-only log. */
@@ -43,4 +62,4 @@ type BaseEvent = z.infer<typeof baseEventSchema>;
 export type EventFields = {
   [Type in ScoreEvent['type']]: Omit<EventOfType<Type>, keyof BaseEvent>;
 }[ScoreEvent['type']] &
-  Partial<Pick<BaseEvent, 'team' | 'delta'>>;
+  Partial<Pick<BaseEvent, 'team' | 'delta' | 'period' | 'clockMs'>>;

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
-import { createIntegerSchema, RULE_RANGES, rulesSchema, sportKeySchema } from './rules';
+import { createIntegerSchema, MAX_PERIOD, RULE_RANGES, rulesSchema, sportKeySchema } from './rules';
 import { sideSchema, teamSchema, type Side, type SideCounts } from './team';
 
 export const MAX_SCORE = 999;
 export const MAX_FOULS = 99;
-export const MAX_PERIOD = 99;
+export const MAX_TIMEOUTS = 99;
+export const MAX_COUNTDOWN_MS = 60 * 60 * 1000;
 /** A count-up clock that is left running holds at 999:59. */
 export const MAX_CLOCK_MS = (999 * 60 + 59) * 1000;
 
@@ -16,6 +17,29 @@ export const clockMsSchema = z.number().min(0).max(MAX_CLOCK_MS);
 /** Epoch milliseconds, within the range of Date. */
 export const timestampSchema = z.number().min(-8.64e15).max(8.64e15);
 const foulCountSchema = createIntegerSchema({ min: 0, max: MAX_FOULS });
+const timeoutCountSchema = createIntegerSchema({ min: 0, max: MAX_TIMEOUTS });
+export const scoresSchema = z.object({ home: scoreSchema, away: scoreSchema });
+
+const breakKindSchema = z.enum(['break', 'halfTime', 'interval']);
+/** A `break` lies between periods, and an `interval` in the middle of a game. */
+export type BreakKind = z.infer<typeof breakKindSchema>;
+
+const countdownKindSchema = z.enum(['timeout', 'warmUp', ...breakKindSchema.options]);
+export type CountdownKind = z.infer<typeof countdownKindSchema>;
+
+const countdownLengthSchema = createIntegerSchema({ min: 1, max: MAX_COUNTDOWN_MS });
+const countdownSchema = z.object({
+  kind: countdownKindSchema,
+  /** The team that took a time-out. */
+  side: sideSchema.nullable(),
+  startedAt: timestampSchema,
+  lengthMs: countdownLengthSchema,
+});
+export type Countdown = z.infer<typeof countdownSchema>;
+
+/** An ending that overrides the score. */
+export const declaredEndingSchema = z.enum(['retired', 'walkover', 'abandoned']);
+export type DeclaredEnding = z.infer<typeof declaredEndingSchema>;
 
 export const matchSchema = z.object({
   id: matchIdSchema,
@@ -30,7 +54,15 @@ export const matchSchema = z.object({
   awayFouls: foulCountSchema,
   period: periodSchema,
   /** The scores of finished games. The higher score won the game. */
-  games: z.array(z.object({ home: scoreSchema, away: scoreSchema })).max(RULE_RANGES.periods.max),
+  games: z.array(scoresSchema).max(RULE_RANGES.periods.max),
+  /** The score that wins the open game, once it is played on after a level time-up. */
+  playOnTarget: scoreSchema.nullable().default(null),
+  /** The shoot-out's score, or null if there has been none. */
+  penalties: scoresSchema.nullable().default(null),
+  /** Time-outs taken since the sport last reset the count. */
+  timeouts: z
+    .object({ home: timeoutCountSchema, away: timeoutCountSchema })
+    .default({ home: 0, away: 0 }),
   server: sideSchema.nullable(),
   sidesSwapped: z.boolean(),
   /** Time elapsed in the period, excluding the time since `clockStartedAt`. */
@@ -40,8 +72,20 @@ export const matchSchema = z.object({
   clockStartedAt: timestampSchema.nullable(),
   /** When the running clock reached the period's length, in the same time base. */
   timeUpAt: timestampSchema.nullable(),
+  /** It never runs together with the match clock. */
+  countdown: countdownSchema.nullable().default(null),
+  /** When a countdown last reached 0. */
+  countdownEndedAt: timestampSchema.nullable().default(null),
+  /** The lengths that the user chose, which replace the sport's for this match. */
+  countdownLengthsMs: z.partialRecord(countdownKindSchema, countdownLengthSchema).default({}),
+  /** A break that has become due, until it is taken or play resumes. */
+  dueBreak: breakKindSchema.nullable().default(null),
+  /** `doneEarly` means that the sides were swapped at time-up, before the next period began. */
+  swapStatus: z.enum(['due', 'doneEarly']).nullable().default(null),
   state: z.enum(['setup', 'live', 'paused', 'finished']),
+  /** Null until the match is finished, and if it was abandoned. */
   winner: z.enum(['home', 'away', 'draw']).nullable(),
+  ending: declaredEndingSchema.nullable().default(null),
   mode: z.enum(['single', 'paired']),
   createdAt: z.iso.datetime(),
   finishedAt: z.iso.datetime().nullable(),
@@ -59,8 +103,14 @@ export const consistentMatchSchema = matchSchema.refine(
     match.away.side === 'away' &&
     match.games.length <= match.period &&
     match.clockRunning === (match.clockStartedAt !== null) &&
-    (match.state === 'finished') === (match.winner !== null),
+    !(match.clockRunning && match.countdown !== null) &&
+    (match.state === 'finished') === (match.winner !== null || match.ending === 'abandoned'),
 );
+
+/** False once the match has finished or gone to a shoot-out. */
+export function isInPlay(match: Match): boolean {
+  return match.state !== 'finished' && match.penalties === null;
+}
 
 export function listPhotoUris(match: Match): string[] {
   return [...new Set([match.home.photoUri, match.away.photoUri])].filter(uri => uri !== null);
@@ -68,6 +118,10 @@ export function listPhotoUris(match: Match): string[] {
 
 export function getScores(match: Match): SideCounts {
   return { home: match.homeScore, away: match.awayScore };
+}
+
+export function getLeadingScore(match: Match): number {
+  return Math.max(match.homeScore, match.awayScore);
 }
 
 export function getFouls(match: Match): SideCounts {

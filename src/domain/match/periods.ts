@@ -1,14 +1,19 @@
+import { isTimeUp } from './clock';
 import { hasGames } from './games';
-import { MAX_PERIOD, type Match } from './match';
-import type { Rules } from './rules';
+import type { Match } from './match';
+import { MAX_PERIOD, type Rules } from './rules';
 
 /** What ending the current period leads to. */
-export type PeriodEnding = 'endGame' | 'nextPeriod' | 'overtimeOrDraw' | 'endMatch';
+export type PeriodEnding = 'endGame' | 'playOnOrDraw' | 'nextPeriod' | 'overtimeOrDraw' | 'endMatch';
 
 export function getPeriodEnding(match: Match): PeriodEnding {
   const { rules, period } = match;
+  const isLevel = match.homeScore === match.awayScore;
+  if (match.penalties !== null) {
+    return 'endMatch';
+  }
   if (hasGames(rules)) {
-    return 'endGame';
+    return isLevel && isTimeUp(match) && match.playOnTarget === null ? 'playOnOrDraw' : 'endGame';
   }
   const overtimePeriodCount = period - rules.periods;
   if (overtimePeriodCount < 0 || overtimePeriodCount % rules.overtimePeriods !== 0) {
@@ -18,7 +23,7 @@ export function getPeriodEnding(match: Match): PeriodEnding {
     rules.overtimeSeconds !== null &&
     (overtimePeriodCount === 0 || rules.overtimeRepeats) &&
     period + rules.overtimePeriods <= MAX_PERIOD;
-  return isOvertimeAllowed && match.homeScore === match.awayScore ? 'overtimeOrDraw' : 'endMatch';
+  return isOvertimeAllowed && isLevel ? 'overtimeOrDraw' : 'endMatch';
 }
 
 export interface PeriodName {

@@ -1,7 +1,9 @@
-import { getCurrentTarget, hasGames, isDecidingGame } from './games';
-import type { Match } from './match';
+import type { Entry } from './entries';
+import { getGameTarget, hasGames, isDecidingGame } from './games';
+import { isInPlay, type Match } from './match';
 import type { Rules } from './rules';
-import type { MatchSnapshot, ServeChoice } from './snapshot';
+import type { ServeChoice } from './playState';
+import type { MatchSnapshot } from './snapshot';
 import { getLeader, getOpponent, type Side } from './team';
 
 const RALLY_CODES: Record<Side, string> = { home: 'H', away: 'A' };
@@ -17,6 +19,17 @@ export function recordRally(rallyWinners: string, side: Side, delta: number): st
   }
   const index = rallyWinners.lastIndexOf(RALLY_CODES[side]);
   return index < 0 ? rallyWinners : rallyWinners.slice(0, index) + rallyWinners.slice(index + 1);
+}
+
+/** Returns the open game's `rallyWinners` as the log's effective entries give them. */
+export function deriveRallyWinners(match: Match, entries: Entry[]): string {
+  if (!hasServe(match.rules)) {
+    return '';
+  }
+  return entries
+    .filter(entry => entry.type === 'point' && entry.period === match.period)
+    .map(entry => RALLY_CODES[entry.side].repeat(entry.isFromBoard ? entry.amount : 1))
+    .join('');
 }
 
 /** Records that `side` serves next. Earlier games' first servers are kept for alternation. */
@@ -48,7 +61,7 @@ export function listValidServeChoices({
 /** Derives the next server, so that undo and -1 need no rule of their own. Null if unknown. */
 export function deriveServer(snapshot: MatchSnapshot): Side | null {
   const { match, rallyWinners, serveChoices } = snapshot;
-  if (!hasServe(match.rules) || match.state === 'finished') {
+  if (!hasServe(match.rules) || !isInPlay(match)) {
     return null;
   }
   if (match.rules.serveRule === 'everyTwoPoints') {
@@ -91,9 +104,13 @@ function deriveRotatingServer({ match, rallyWinners, serveChoices }: MatchSnapsh
 }
 
 function countServeChanges(match: Match, rallyCount: number): number {
-  const ralliesToDeuce = 2 * ((getCurrentTarget(match) ?? 1) - 1);
+  const ralliesToDeuce = 2 * ((getGameTarget(match) ?? 1) - 1);
   const ralliesBeforeDeuce = Math.min(rallyCount, ralliesToDeuce);
-  return Math.floor(ralliesBeforeDeuce / 2) + rallyCount - ralliesBeforeDeuce;
+  const turnCount = ralliesBeforeDeuce / match.rules.servesPerTurn;
+  // Deuce cuts a turn short if the rallies before it are no multiple of `servesPerTurn`.
+  return rallyCount < ralliesToDeuce
+    ? Math.floor(turnCount)
+    : Math.ceil(turnCount) + rallyCount - ralliesToDeuce;
 }
 
 function alternateSide(side: Side, changeCount: number): Side {

@@ -6,9 +6,14 @@ const TIMED_DEFAULTS = {
   winBy: 1,
   scoreCap: null,
   decidingTarget: null,
+  decidingCap: null,
+  playsAllGames: false,
+  playOnPoints: 1,
   gameName: 'game',
   serveRule: 'none',
+  servesPerTurn: 2,
   periodSeconds: 600,
+  playedPeriodSeconds: [],
   clockDirection: 'down',
   overtimeSeconds: 300,
   overtimePeriods: 1,
@@ -70,17 +75,17 @@ export const SPORT_TEMPLATES: Record<SportKey, Rules> = {
   custom: { ...TIMED_DEFAULTS, key: 'custom', periods: 2 },
 };
 
-export interface GameFormat {
-  periods: number;
-  targetScore: number;
-  scoreCap: number;
-}
+export type GameFormat = Pick<Rules, 'periods' | 'targetScore' | 'scoreCap' | 'servesPerTurn'>;
 
 /** Scoring systems that Match Setup offers in one tap. */
 export const GAME_FORMATS: Partial<Record<SportKey, GameFormat[]>> = {
   badminton: [
-    { periods: 3, targetScore: 21, scoreCap: 30 },
-    { periods: 3, targetScore: 15, scoreCap: 21 },
+    { periods: 3, targetScore: 21, scoreCap: 30, servesPerTurn: 2 },
+    { periods: 3, targetScore: 15, scoreCap: 21, servesPerTurn: 2 },
+  ],
+  tableTennis: [
+    { periods: 5, targetScore: 11, scoreCap: null, servesPerTurn: 2 },
+    { periods: 3, targetScore: 21, scoreCap: null, servesPerTurn: 5 },
   ],
 };
 

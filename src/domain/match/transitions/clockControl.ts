@@ -10,7 +10,7 @@ import {
 } from '../clock';
 import type { EventOfType } from '../event';
 import type { Match } from '../match';
-import type { ClockSnapshot, MatchUpdate } from '../snapshot';
+import type { MatchUpdate } from '../snapshot';
 import { appendEvent, patchMatch, patchSnapshot } from './transition';
 
 function recordClockChange(
@@ -23,8 +23,9 @@ function recordClockChange(
 }
 
 export function startClock(update: MatchUpdate, nowMs: number): MatchUpdate | null {
+  const fields = { clockRunning: true, clockStartedAt: nowMs, countdown: null, dueBreak: null };
   return canStartClock(update.snapshot.match)
-    ? recordClockChange(update, 'start', { clockRunning: true, clockStartedAt: nowMs }, nowMs)
+    ? recordClockChange(update, 'start', fields, nowMs)
     : null;
 }
 
@@ -56,7 +57,7 @@ export function setClock(
 }
 
 /** Records time-up at the moment that it was due, which may be long before `nowMs`. */
-export function checkClock(update: MatchUpdate, nowMs: number): MatchUpdate | null {
+export function recordTimeUp(update: MatchUpdate, nowMs: number): MatchUpdate | null {
   const { match } = update.snapshot;
   const dueAt = getTimeUpDueAt(match);
   if (dueAt === null || nowMs < dueAt) {
@@ -64,25 +65,4 @@ export function checkClock(update: MatchUpdate, nowMs: number): MatchUpdate | nu
   }
   const nextMatch = match.rules.clockDirection === 'down' ? stopClock(match, dueAt) : match;
   return recordClockChange(update, 'timeUp', { ...nextMatch, timeUpAt: dueAt }, dueAt);
-}
-
-/** Moves every timestamp that is compared with the current time by `deltaMs`. */
-export function shiftWallClock(update: MatchUpdate, deltaMs: number): MatchUpdate {
-  const { match, undoSteps, gameEndedAt } = update.snapshot;
-  const shiftTime = (timeMs: number | null): number | null =>
-    timeMs === null ? null : timeMs + deltaMs;
-  const shiftClock = <Clock extends ClockSnapshot>(clock: Clock): Clock => ({
-    ...clock,
-    clockStartedAt: shiftTime(clock.clockStartedAt),
-    timeUpAt: shiftTime(clock.timeUpAt),
-  });
-  return patchSnapshot(update, {
-    match: shiftClock(match),
-    gameEndedAt: shiftTime(gameEndedAt),
-    undoSteps: undoSteps.map(step => ({
-      ...step,
-      at: step.at + deltaMs,
-      clock: step.clock && { ...step.clock, before: shiftClock(step.clock.before) },
-    })),
-  });
 }

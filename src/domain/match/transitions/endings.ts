@@ -1,30 +1,78 @@
-import { RESET_CLOCK, stopClock } from '../clock';
+import { isTimeUp, RESET_CLOCK, stopClock } from '../clock';
+import { areTimeoutsResetAtStartOf } from '../countdown';
+import { createSnapshot } from '../createSnapshot';
 import { areFoulsResetAtStartOf } from '../fouls';
-import { countGamesWon, getGamesToWin } from '../games';
-import { getScores } from '../match';
+import { areGamesComplete, hasGames } from '../games';
+import { getScores, isInPlay, MAX_SCORE, type DeclaredEnding, type Match } from '../match';
+import { getOffersAfterPeriod } from '../offers';
 import { getMatchLeader } from '../outcome';
+import { canEndMatch, canStartPenalties } from '../penalties';
 import { getPeriodEnding } from '../periods';
-import type { MatchSnapshot, MatchUpdate } from '../snapshot';
-import { getLeader } from '../team';
-import { appendEvent, patchMatch, patchSnapshot } from './transition';
+import type { MatchUpdate } from '../snapshot';
+import { getLeader, type Side } from '../team';
+import { appendEvent, formatLogTime, patchMatch, patchSnapshot } from './transition';
 
-/** Scoring is ignored for this long after a game ends, so a double tap cannot affect the next. */
-export const GAME_END_LOCKOUT_MS = 400;
-
-export function hasGameJustEnded({ gameEndedAt }: MatchSnapshot, nowMs: number): boolean {
-  return gameEndedAt !== null && Math.abs(nowMs - gameEndedAt) < GAME_END_LOCKOUT_MS;
+function finishMatch(update: MatchUpdate, nowMs: number): MatchUpdate {
+  return patchMatch(update, {
+    ...stopClock(update.snapshot.match, nowMs),
+    countdown: null,
+    state: 'finished',
+    finishedAt: formatLogTime(update.snapshot, nowMs),
+  });
 }
 
-export function endMatch(update: MatchUpdate, nowMs: number): MatchUpdate {
-  const { match } = update.snapshot;
-  const winner = getMatchLeader(match);
-  const next = patchMatch(update, {
-    ...stopClock(match, nowMs),
-    state: 'finished',
-    winner: winner ?? 'draw',
-    finishedAt: new Date(nowMs).toISOString(),
-  });
+function finishOnScore(update: MatchUpdate, nowMs: number): MatchUpdate {
+  const winner = getMatchLeader(update.snapshot.match);
+  const next = patchMatch(finishMatch(update, nowMs), { winner: winner ?? 'draw' });
   return appendEvent(next, { type: 'end', team: winner }, nowMs);
+}
+
+export function declareEnding(
+  update: MatchUpdate,
+  ending: DeclaredEnding,
+  winner: Side | null,
+  nowMs: number,
+): MatchUpdate {
+  const next = patchMatch(finishMatch(update, nowMs), { winner, ending });
+  return appendEvent(next, { type: 'end', team: winner, ending }, nowMs);
+}
+
+/** A last game whose time is up counts as played. Any other open game stays unfinished. */
+export function endMatch(update: MatchUpdate, nowMs: number): MatchUpdate | null {
+  const { match } = update.snapshot;
+  const { rules, games } = match;
+  if (!canEndMatch(match)) {
+    return null;
+  }
+  const isLastGame =
+    hasGames(rules) && areGamesComplete({ rules, games: [...games, getScores(match)] });
+  return isInPlay(match) && isLastGame && isTimeUp(match)
+    ? endGame(update, nowMs)
+    : finishOnScore(update, nowMs);
+}
+
+/** Returns the result that End match would give. Its times are not meaningful. */
+export function previewEndMatch(match: Match): Match {
+  const snapshot = { ...createSnapshot(match, match.id, 0), match };
+  return endMatch({ snapshot, events: [] }, 0)?.snapshot.match ?? match;
+}
+
+export function startPenalties(update: MatchUpdate, nowMs: number): MatchUpdate | null {
+  const { match } = update.snapshot;
+  if (!canStartPenalties(match)) {
+    return null;
+  }
+  const fields = { ...stopClock(match, nowMs), countdown: null, penalties: { home: 0, away: 0 } };
+  return appendEvent(patchMatch(update, fields), { type: 'shootOut' }, nowMs);
+}
+
+export function playOn(update: MatchUpdate, nowMs: number): MatchUpdate | null {
+  const { match } = update.snapshot;
+  if (getPeriodEnding(match) !== 'playOnOrDraw') {
+    return null;
+  }
+  const playOnTarget = Math.min(match.homeScore + match.rules.playOnPoints, MAX_SCORE);
+  return appendEvent(patchMatch(update, { playOnTarget }), { type: 'playOn' }, nowMs);
 }
 
 /** Gives the open game to its leader, or to nobody when level. */
@@ -34,21 +82,18 @@ export function endGame(update: MatchUpdate, nowMs: number): MatchUpdate {
   const winner = getLeader(scores);
   let next = appendEvent(update, { type: 'period', team: winner, delta: winner ? 1 : 0 }, nowMs);
   next = patchMatch(next, { games: [...match.games, scores] });
-  next = patchSnapshot(next, { gameEndedAt: nowMs, rallyWinners: '' });
-
-  const gamesWon = countGamesWon(next.snapshot.match);
-  const hasMajority = Math.max(gamesWon.home, gamesWon.away) >= getGamesToWin(match.rules);
-  if (hasMajority || match.period >= match.rules.periods) {
-    return endMatch(next, nowMs);
-  }
-  return startNextPeriod(patchMatch(next, { homeScore: 0, awayScore: 0 }));
+  next = patchSnapshot(next, { rallyWinners: '' });
+  return areGamesComplete(next.snapshot.match)
+    ? finishOnScore(next, nowMs)
+    : startNextPeriod(patchMatch(next, { homeScore: 0, awayScore: 0, playOnTarget: null }));
 }
 
 /** Never ends a timed match: that takes an explicit `endMatch`. */
 export function endPeriod(update: MatchUpdate, nowMs: number): MatchUpdate | null {
   switch (getPeriodEnding(update.snapshot.match)) {
     case 'endGame':
-      return hasGameJustEnded(update.snapshot, nowMs) ? null : endGame(update, nowMs);
+    case 'playOnOrDraw':
+      return endGame(update, nowMs);
     case 'nextPeriod':
     case 'overtimeOrDraw':
       return startNextPeriod(appendEvent(update, { type: 'period' }, nowMs));
@@ -58,9 +103,15 @@ export function endPeriod(update: MatchUpdate, nowMs: number): MatchUpdate | nul
 }
 
 function startNextPeriod(update: MatchUpdate): MatchUpdate {
-  const { rules, period } = update.snapshot.match;
-  const next = patchMatch(update, { ...RESET_CLOCK, period: period + 1 });
-  return areFoulsResetAtStartOf(rules, period + 1)
-    ? patchMatch(next, { homeFouls: 0, awayFouls: 0 })
-    : next;
+  const { rules, period: endedPeriod, swapStatus } = update.snapshot.match;
+  const period = endedPeriod + 1;
+  return patchMatch(update, {
+    period,
+    countdown: null,
+    ...RESET_CLOCK,
+    ...getOffersAfterPeriod(rules, endedPeriod),
+    ...(swapStatus === 'doneEarly' && { swapStatus: null }),
+    ...(areFoulsResetAtStartOf(rules, period) && { homeFouls: 0, awayFouls: 0 }),
+    ...(areTimeoutsResetAtStartOf(rules, period) && { timeouts: { home: 0, away: 0 } }),
+  });
 }

@@ -1,14 +1,15 @@
-import { getGameWinner } from '../games';
-import { getFouls, getScores, MAX_FOULS, MAX_SCORE, type Match } from '../match';
+import { getGameWinner, hasGames } from '../games';
+import { getFouls, getLeadingScore, getScores, MAX_FOULS, MAX_SCORE, type Match } from '../match';
+import { getOffersAfterScore } from '../offers';
 import { hasServe, recordRally } from '../serve';
 import type { MatchUpdate } from '../snapshot';
-import type { Side } from '../team';
-import { endGame, hasGameJustEnded } from './endings';
+import type { Side, SideCounts } from '../team';
+import { endGame } from './endings';
 import { appendEvent, patchMatch, patchSnapshot } from './transition';
 
-/** Returns the part of `delta` that keeps the score within its range. */
+/** Returns the part of `delta` that keeps the score, or the shoot-out's, within its range. */
 export function clampPointDelta(match: Match, side: Side, delta: number): number {
-  const score = getScores(match)[side];
+  const score = (match.penalties ?? getScores(match))[side];
   return Math.max(0, Math.min(score + delta, MAX_SCORE)) - score;
 }
 
@@ -19,9 +20,12 @@ export function addPoints(
   nowMs: number,
 ): MatchUpdate | null {
   const { match, rallyWinners } = update.snapshot;
-  const isAllowedStep = requestedDelta === -1 || match.rules.pointSteps.includes(requestedDelta);
   const delta = clampPointDelta(match, side, requestedDelta);
-  if (hasGameJustEnded(update.snapshot, nowMs) || !isAllowedStep || delta === 0) {
+  if (delta !== 0 && match.penalties !== null) {
+    return addPenalty(update, match.penalties, side, Math.sign(delta), nowMs);
+  }
+  const isAllowedStep = requestedDelta === -1 || match.rules.pointSteps.includes(requestedDelta);
+  if (!isAllowedStep || delta === 0) {
     return null;
   }
 
@@ -32,7 +36,40 @@ export function addPoints(
     next = patchSnapshot(next, { rallyWinners: recordRally(rallyWinners, side, delta) });
   }
   next = appendEvent(next, { type: 'point', team: side, delta }, nowMs);
-  return getGameWinner(match, scores) ? endGame(next, nowMs) : next;
+  return applyScoreEffects(match, delta > 0 ? resumePlay(next) : next, nowMs);
+}
+
+function addPenalty(
+  update: MatchUpdate,
+  previousPenalties: SideCounts,
+  side: Side,
+  delta: number,
+  nowMs: number,
+): MatchUpdate {
+  const penalties = { ...previousPenalties, [side]: previousPenalties[side] + delta };
+  const next = patchMatch(update, { penalties });
+  return appendEvent(next, { type: 'penalty', team: side, delta, penalties }, nowMs);
+}
+
+/** In a timed match a point may be entered late, so it leaves a time-out or a break running. */
+function resumePlay(update: MatchUpdate): MatchUpdate {
+  const { rules, countdown, swapStatus } = update.snapshot.match;
+  return patchMatch(update, {
+    countdown: hasGames(rules) || countdown?.kind === 'warmUp' ? null : countdown,
+    dueBreak: null,
+    swapStatus: swapStatus === 'due' ? null : swapStatus,
+  });
+}
+
+/** Ends the open game if its new score wins it, and otherwise updates the midpoint's offers. */
+export function applyScoreEffects(previous: Match, update: MatchUpdate, nowMs: number): MatchUpdate {
+  const { match } = update.snapshot;
+  if (getGameWinner(match, getScores(match)) !== null) {
+    return endGame(update, nowMs);
+  }
+  return hasGames(match.rules) && getLeadingScore(match) !== getLeadingScore(previous)
+    ? patchMatch(update, getOffersAfterScore(previous, match))
+    : update;
 }
 
 export function addFoul(

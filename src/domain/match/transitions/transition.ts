@@ -13,6 +13,11 @@ export function patchMatch(update: MatchUpdate, fields: Partial<Match>): MatchUp
   return patchSnapshot(update, { match: { ...update.snapshot.match, ...fields } });
 }
 
+/** Converts this device's time to that of the device on which the log began. */
+export function formatLogTime(snapshot: MatchSnapshot, timeMs: number): string {
+  return new Date(Math.round(timeMs - snapshot.logTimeOffsetMs)).toISOString();
+}
+
 /** Appends an event that records the match's current period, clock and score. */
 export function appendEvent(update: MatchUpdate, fields: EventFields, atMs: number): MatchUpdate {
   const { match, eventCount } = update.snapshot;
@@ -23,7 +28,7 @@ export function appendEvent(update: MatchUpdate, fields: EventFields, atMs: numb
     delta: 0,
     period: match.period,
     clockMs: getElapsedMs(match, atMs),
-    at: new Date(atMs).toISOString(),
+    at: formatLogTime(update.snapshot, atMs),
     homeScore: match.homeScore,
     awayScore: match.awayScore,
     ...fields,

@@ -1,12 +1,32 @@
-import { getElapsedMs, getMaxElapsedMs, setElapsedMs, stopClock } from '../clock';
-import type { Match } from '../match';
-import type { MatchSnapshot, MatchUpdate, UndoStep } from '../snapshot';
+import { getElapsedMs, getMaxElapsedMs, hasClock, RESET_CLOCK, setElapsedMs, stopClock } from '../clock';
+import { getCountdownRemainingMs } from '../countdown';
+import { consistentMatchSchema, matchSchema, type Match } from '../match';
+import { playStateSchema } from '../playState';
+import type { MatchSnapshot, MatchUpdate } from '../snapshot';
+import type { UndoStep } from '../undoStep';
 import { appendEvent, patchSnapshot } from './transition';
 
 const MAX_UNDO_STEPS = 20;
 
 /** Within this time, undo restores the clock as if the action had not happened. */
 const CLOCK_UNDO_WINDOW_MS = 5000;
+
+const MATCH_FIELDS = matchSchema.keyof().options.filter(name => !(name in RESET_CLOCK));
+const CLOCK_FIELDS = matchSchema.keyof().options.filter(name => name in RESET_CLOCK);
+const STATE_FIELDS = playStateSchema.omit({ match: true }).keyof().options;
+
+/** Returns the values in `previous` of those `fields` that differ in `next`. */
+function createReversePatch<State>(
+  previous: State,
+  next: State,
+  fields: (keyof State)[],
+): Partial<State> {
+  const patch: Partial<State> = {};
+  for (const name of fields.filter(field => previous[field] !== next[field])) {
+    patch[name] = previous[name];
+  }
+  return patch;
+}
 
 function isClockToggle(step: UndoStep): boolean {
   return step.action === 'startClock' || step.action === 'pauseClock';
@@ -39,18 +59,17 @@ export function pushUndoStep(
   action: UndoStep['action'],
   nowMs: number,
 ): MatchUpdate {
-  const { homeScore, awayScore, homeFouls, awayFouls, period } = previous.match;
   const { clockMs, clockRunning, clockStartedAt, timeUpAt } = previous.match;
   const { match } = update.snapshot;
-  const hasClockChanged = clockMs !== match.clockMs || clockStartedAt !== match.clockStartedAt;
+  const hasClockChanged = CLOCK_FIELDS.some(name => previous.match[name] !== match[name]);
   const step: UndoStep = {
     action,
     team: update.events[0]?.team ?? null,
     delta: update.events[0]?.delta ?? 0,
     at: nowMs,
     eventIds: update.events.map(event => event.id),
-    counters: { homeScore, awayScore, homeFouls, awayFouls, period },
-    rallyWinners: previous.rallyWinners,
+    matchPatch: createReversePatch(previous.match, match, MATCH_FIELDS),
+    statePatch: createReversePatch(previous, update.snapshot, STATE_FIELDS),
     clock: hasClockChanged
       ? {
           before: { clockMs, clockRunning, clockStartedAt, timeUpAt },
@@ -67,31 +86,53 @@ export function pushUndoStep(
   return patchSnapshot(update, { undoSteps });
 }
 
+/** Returns `match` unfinished, with its current period open. */
+export function clearResult(match: Match): Match {
+  const { games, period } = match;
+  return {
+    ...match,
+    games: games.length < period ? games : games.slice(0, period - 1),
+    state: 'live',
+    winner: null,
+    ending: null,
+    finishedAt: null,
+  };
+}
+
 export function undoLastStep(update: MatchUpdate, nowMs: number): MatchUpdate | null {
   const undoSteps = listUndoableSteps(update.snapshot, nowMs);
   const step = undoSteps.pop();
   if (!step) {
     return null;
   }
-  const { match } = update.snapshot;
-  const reopenedMatch: Match = {
-    ...match,
-    ...step.counters,
-    games: match.games.slice(0, step.counters.period - 1),
-    state: 'live',
-    winner: null,
-    finishedAt: null,
-  };
-  const next = patchSnapshot(update, {
-    match: restoreClock(reopenedMatch, step, getElapsedMs(match, nowMs), nowMs),
-    undoSteps,
-    rallyWinners: step.rallyWinners,
-    gameEndedAt: null,
-  });
+  const elapsedMs = getElapsedMs(update.snapshot.match, nowMs);
+  // A step of format 1 patches neither the games nor the result.
+  let match = clearResult({ ...update.snapshot.match, ...step.matchPatch });
+  match = restoreClock(match, step, elapsedMs, nowMs);
+  match = dropStaleCountdown(match, step, nowMs);
+  // A damaged or received step can be valid alone and still contradict its match.
+  if (!consistentMatchSchema.safeParse(match).success) {
+    return null;
+  }
+  const next = patchSnapshot(update, { ...step.statePatch, match, undoSteps });
   return appendEvent(next, { type: 'undo', team: step.team, undoneEventIds: step.eventIds }, nowMs);
 }
 
+/** Drops a countdown that has run out, or that the undone step made due. */
+function dropStaleCountdown(match: Match, { matchPatch }: UndoStep, nowMs: number): Match {
+  if (match.countdown === null) {
+    return match;
+  }
+  const followedStep = !matchPatch.countdown && ('period' in matchPatch || 'dueBreak' in matchPatch);
+  const hasRunOut = getCountdownRemainingMs(match.countdown, nowMs) === 0;
+  return followedStep || hasRunOut || match.clockRunning ? { ...match, countdown: null } : match;
+}
+
 function restoreClock(match: Match, step: UndoStep, elapsedMs: number, nowMs: number): Match {
+  // Undoing an edit of the rules can remove the clock.
+  if (!hasClock(match.rules)) {
+    return { ...match, ...RESET_CLOCK };
+  }
   if (step.clock === null) {
     return match;
   }

@@ -1,11 +1,14 @@
 import type { TFunction } from 'i18next';
 
 import type { ScoreEvent } from '@domain/match/event';
-import type { Match } from '@domain/match/match';
+import { hasSeveralGames } from '@domain/match/games';
+import { getScores, type Countdown, type Match } from '@domain/match/match';
+import { formatGameScores, formatScore, getEnding, getResultScore, getResultUnit } from '@domain/match/outcome';
 import { getPeriodEnding, getPeriodName } from '@domain/match/periods';
+import type { RulesRefusal } from '@domain/match/ruleEdits';
 import type { Rules } from '@domain/match/rules';
-import type { UndoStep } from '@domain/match/snapshot';
-import type { SideCounts } from '@domain/match/team';
+import { getOpponent, SIDES, type Side, type SideCounts } from '@domain/match/team';
+import type { UndoStep } from '@domain/match/undoStep';
 
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
 
@@ -42,10 +45,65 @@ export function describeScore({ home, away }: Match, score: SideCounts): string 
 }
 
 export function describeResult(t: TFunction, match: Match): string {
+  if (match.ending === 'abandoned') {
+    return t('endings.abandoned');
+  }
   if (match.winner === null || match.winner === 'draw') {
     return t(match.winner === null ? 'result.inProgress' : 'result.draw');
   }
   return t('result.win', { team: isolateName(match[match.winner].name) });
+}
+
+/** Returns the score together with how the match ended, such as "1–1 (4–3 pens)". */
+export function formatResult(t: TFunction, match: Match): string {
+  const score = formatScore(getResultScore(match));
+  const ending = getEnding(match);
+  switch (ending) {
+    case null:
+      return score;
+    case 'walkover':
+      return t('endings.walkover');
+    case 'retired':
+    case 'abandoned':
+      return t(`result.${ending}`, { score: formatGameScores(match) || score });
+    case 'penalties':
+      return `${score} (${describeEnding(t, match)})`;
+    case 'early':
+      return t('result.early', { score, unit: t(`result.units.${getResultUnit(match)}`) });
+  }
+}
+
+/** Returns a caption for the numbers of `getResultScore`, or null if they need none. */
+export function describeEnding(
+  t: TFunction,
+  match: Match,
+  [firstSide, secondSide]: readonly [Side, Side] = SIDES,
+): string | null {
+  const ending = getEnding(match);
+  if (ending === null) {
+    return null;
+  }
+  if (ending === 'penalties' && match.penalties) {
+    const { [firstSide]: home, [secondSide]: away } = match.penalties;
+    return t('result.penalties', { score: formatScore({ home, away }) });
+  }
+  const endingText = t(`endings.${ending}`);
+  const unit = t(`result.units.${getResultUnit(match)}`);
+  return ending !== 'walkover' && hasSeveralGames(match.rules)
+    ? t('result.endingWithUnit', { ending: endingText, unit })
+    : endingText;
+}
+
+export function describeCountdown(t: TFunction, match: Match, { kind, side }: Countdown): string {
+  const label = t(`countdowns.${kind}`);
+  return side === null ? label : `${label} · ${isolateName(match[side].name)}`;
+}
+
+export function describeRulesRefusal(t: TFunction, match: Match, refusal: RulesRefusal): string {
+  return t(`rulesRefusals.${refusal}`, {
+    period: formatPeriod(t, match.rules, match.period),
+    score: formatScore(getScores(match)),
+  });
 }
 
 /** Names the action that an undo would reverse, without its team. */
@@ -64,6 +122,7 @@ export function describeUndoAction(
 
 export function describeEvent(t: TFunction, match: Match, event: ScoreEvent): string {
   const team = event.team && isolateName(match[event.team].name);
+  const opponent = event.team && isolateName(match[getOpponent(event.team)].name);
   switch (event.type) {
     case 'point':
     case 'foul':
@@ -74,8 +133,28 @@ export function describeEvent(t: TFunction, match: Match, event: ScoreEvent): st
       const period = formatPeriod(t, match.rules, event.period);
       return team ? t('events.gameWon', { period, team }) : t('events.periodEnded', { period });
     }
-    case 'undo':
+    case 'penalty': {
+      const score = formatScore(event.penalties);
+      return t(event.delta > 0 ? 'events.penalty' : 'events.penaltyRemoved', { team, score });
+    }
+    case 'correction': {
+      const action = describeUndoAction(t, { action: event.entryType, delta: -event.delta });
+      return t(`events.correction.${event.correction}`, { entry: `${team} ${action}`, opponent });
+    }
+    case 'boardCorrection': {
+      const score = formatScore({ home: event.homeScore, away: event.awayScore });
+      return t('events.boardCorrection', { score });
+    }
     case 'end':
+      return event.ending
+        ? t(`events.endings.${event.ending}`, { winner: team, loser: opponent })
+        : t('events.end');
+    case 'timeout':
+      return t('events.timeout', { team });
+    case 'playOn':
+    case 'shootOut':
+    case 'rules':
+    case 'undo':
       return t(`events.${event.type}`);
   }
 }

@@ -1,0 +1,80 @@
+import { isTimeUp } from './clock';
+import { getConventions } from './conventions';
+import { getCountdownLengthMs, hasCountdown } from './countdown';
+import { getGameTarget, hasGames } from './games';
+import { getLeadingScore, isInPlay, type BreakKind, type Match } from './match';
+import { getPeriodEnding } from './periods';
+import type { Rules } from './rules';
+import { hasServe } from './serve';
+
+/** Something that the user may want to do now. No offer blocks a point. */
+export type Offer =
+  | { kind: 'endGame' }
+  | { kind: 'playOnOrDraw' }
+  | { kind: 'break'; breakKind: BreakKind; lengthMs: number }
+  | { kind: 'swapSides' }
+  | { kind: 'chooseServer' };
+
+type DueOffers = Pick<Match, 'dueBreak' | 'swapStatus'>;
+
+/** Returns what becomes due when `period` ends and another follows. */
+export function getOffersAfterPeriod(rules: Rules, period: number): DueOffers {
+  const isHalfTime = !hasGames(rules) && period === rules.periods / 2;
+  const isMidOvertime =
+    period > rules.periods && (period - rules.periods) % rules.overtimePeriods !== 0;
+  return {
+    dueBreak: isHalfTime && hasCountdown(rules, 'halfTime') ? 'halfTime' : 'break',
+    swapStatus: hasGames(rules) || isHalfTime || isMidOvertime ? 'due' : null,
+  };
+}
+
+/** Returns what is due after the score changed: nothing, unless the leader reached the midpoint. */
+export function getOffersAfterScore(previous: Match, match: Match): DueOffers {
+  const { rules, period } = match;
+  const target = getGameTarget(match);
+  const { roundMidpoint } = getConventions(rules);
+  const midpoint = target !== null && roundMidpoint ? roundMidpoint(target / 2) : Infinity;
+  const isReached = getLeadingScore(previous) < midpoint && getLeadingScore(match) >= midpoint;
+  return {
+    dueBreak: isReached && hasCountdown(rules, 'interval') ? 'interval' : null,
+    swapStatus: isReached && period === rules.periods ? 'due' : null,
+  };
+}
+
+/** Returns what the end of the period will make due, if its time is up and another follows. */
+function getOffersAtTimeUp(match: Match): DueOffers | null {
+  return isTimeUp(match) && getPeriodEnding(match) === 'nextPeriod'
+    ? getOffersAfterPeriod(match.rules, match.period)
+    : null;
+}
+
+export function getBreakDueAtTimeUp(match: Match): BreakKind | null {
+  return getOffersAtTimeUp(match)?.dueBreak ?? null;
+}
+
+export function isSwapDueAtTimeUp(match: Match): boolean {
+  const isDue = getOffersAtTimeUp(match)?.swapStatus === 'due';
+  return isDue && !match.clockRunning && match.swapStatus !== 'doneEarly';
+}
+
+/** Lists the offers that are due, most urgent first. */
+export function listOffers(match: Match): Offer[] {
+  if (!isInPlay(match)) {
+    return [];
+  }
+  const offers: Offer[] = [];
+  if (hasGames(match.rules) && isTimeUp(match) && match.playOnTarget === null) {
+    offers.push({ kind: getPeriodEnding(match) === 'playOnOrDraw' ? 'playOnOrDraw' : 'endGame' });
+  }
+  const breakKind = getBreakDueAtTimeUp(match) ?? match.dueBreak;
+  if (breakKind !== null && match.countdown === null) {
+    offers.push({ kind: 'break', breakKind, lengthMs: getCountdownLengthMs(match, breakKind) });
+  }
+  if (match.swapStatus === 'due' || isSwapDueAtTimeUp(match)) {
+    offers.push({ kind: 'swapSides' });
+  }
+  if (hasServe(match.rules) && match.server === null) {
+    offers.push({ kind: 'chooseServer' });
+  }
+  return offers;
+}
