@@ -8,7 +8,7 @@ import { applyMatchAction } from './applyAction';
 import { getScores } from './match';
 import { buildMatchReport, sumPeriods } from './report';
 import { SPORT_KEYS } from './rules';
-import { undoActionSchema } from './snapshot';
+import { undoActionSchema } from './undoStep';
 
 const sideArbitrary = fc.constantFrom('home', 'away');
 const actionArbitrary = fc.oneof(

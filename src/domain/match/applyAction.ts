@@ -157,7 +157,7 @@ function runTransition(
     case 'suspend':
       return pauseClock(update, nowMs) ?? endCountdown(update) ?? update;
     case 'resume':
-      return update;
+      return match.state === deriveState(match) ? null : update;
     case 'raiseRev':
       return action.aboveRev >= match.rev ? patchMatch(update, { rev: action.aboveRev }) : null;
   }

@@ -1,11 +1,5 @@
 import { getConventions } from './conventions';
-import {
-  getLeadingScore,
-  isInPlay,
-  type Countdown,
-  type CountdownKind,
-  type Match,
-} from './match';
+import { getLeadingScore, isInPlay, type Countdown, type CountdownKind, type Match } from './match';
 import type { Rules } from './rules';
 import type { Side } from './team';
 import { SPORT_TEMPLATES } from './templates';

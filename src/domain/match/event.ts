@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { clockMsSchema, declaredEndingSchema, matchIdSchema, periodSchema, scoreSchema, scoresSchema } from './match';
+import {
+  clockMsSchema,
+  declaredEndingSchema,
+  matchIdSchema,
+  periodSchema,
+  scoreSchema,
+  scoresSchema,
+} from './match';
 import { sideSchema } from './team';
 
 const baseEventSchema = z.object({

@@ -4,7 +4,8 @@ import type { Match } from './match';
 import { MAX_PERIOD, type Rules } from './rules';
 
 /** What ending the current period leads to. */
-export type PeriodEnding = 'endGame' | 'playOnOrDraw' | 'nextPeriod' | 'overtimeOrDraw' | 'endMatch';
+export type PeriodEnding =
+  'endGame' | 'playOnOrDraw' | 'nextPeriod' | 'overtimeOrDraw' | 'endMatch';
 
 export function getPeriodEnding(match: Match): PeriodEnding {
   const { rules, period } = match;

@@ -32,7 +32,8 @@ function createPatchSchema<Schema extends z.ZodObject>(
     name,
     z.optional(field instanceof z.ZodDefault ? field.unwrap() : field),
   ]);
-  return z.object(Object.fromEntries(fields)) as z.ZodType<Partial<z.infer<Schema>>>;
+  const patchSchema: z.ZodType = z.object(Object.fromEntries(fields));
+  return patchSchema as z.ZodType<Partial<z.infer<Schema>>>;
 }
 
 const clockSnapshotSchema = matchSchema.pick({
@@ -72,12 +73,10 @@ const format1StepSchema = baseStepSchema
     }),
     rallyWinners: playStateSchema.shape.rallyWinners,
   })
-  .transform(
-    ({ counters, rallyWinners, ...step }): UndoStep => ({
-      ...step,
-      matchPatch: counters,
-      statePatch: { rallyWinners },
-    }),
-  );
+  .transform(({ counters, rallyWinners, ...step }): UndoStep => ({
+    ...step,
+    matchPatch: counters,
+    statePatch: { rallyWinners },
+  }));
 
 export const undoStepSchema = z.union([patchStepSchema, format1StepSchema]);

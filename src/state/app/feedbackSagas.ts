@@ -1,5 +1,9 @@
 import { fork, put, select, take, takeEvery, type SagaGenerator } from 'typed-redux-saga';
 
+import { logError } from '@data/logError';
+import type { HapticPattern, SoundName } from '@domain/ports/device';
+import type { Services } from '@domain/ports/services';
+
 import type { AppContext } from '../context';
 import { pointRejected, matchUpdated } from '../scoring/scoringSlice';
 import { selectSettings } from '../settings/settingsSlice';
@@ -8,40 +12,57 @@ import { timeUpSignalled } from './appActions';
 /** A later horn would interrupt whatever is happening by then, such as after a restart. */
 const MAX_HORN_DELAY_MS = 5000;
 
-export function* signalTimeUpIfRecent(context: AppContext, timeUpAt: number): SagaGenerator<void> {
-  if (context.clock.getNowMs() - timeUpAt < MAX_HORN_DELAY_MS) {
+/** Signals that the match clock or a countdown ran out at `dueAt`, in this device's time. */
+export function* signalTimeUpIfRecent(context: AppContext, dueAt: number): SagaGenerator<void> {
+  if (context.clock.getNowMs() - dueAt < MAX_HORN_DELAY_MS) {
     yield* put(timeUpSignalled());
   }
 }
 
-export function* runFeedbackSagas(context: AppContext): SagaGenerator<void> {
-  const { sound, haptics } = context.services;
+// Each output catches its own exception, so that a failure of one never silences the other.
 
-  yield* fork(playScoreFeedback, context);
+function playSound({ sound, logger }: Services, name: SoundName): void {
+  try {
+    sound.playSound(name);
+  } catch (error) {
+    logError(logger, 'playSound', error);
+  }
+}
+
+function playHaptics({ haptics, logger }: Services, pattern: HapticPattern): void {
+  try {
+    haptics.playPattern(pattern);
+  } catch (error) {
+    logError(logger, 'playHaptics', error);
+  }
+}
+
+export function* runFeedbackSagas({ services }: AppContext): SagaGenerator<void> {
+  yield* fork(watchScoreFeedback, services);
 
   yield* takeEvery(pointRejected, function* () {
     const { feedback } = yield* select(selectSettings);
     if (feedback) {
-      haptics.playPattern('rejected');
+      playHaptics(services, 'rejected');
     }
   });
 
   yield* takeEvery(timeUpSignalled, () => {
-    sound.playSound('horn');
-    haptics.playPattern('timeUp');
+    playSound(services, 'horn');
+    playHaptics(services, 'timeUp');
   });
 }
 
-function* playScoreFeedback({ services }: AppContext): SagaGenerator<void> {
+function* watchScoreFeedback(services: Services): SagaGenerator<void> {
   while (true) {
     const { events } = (yield* take(matchUpdated)).payload;
-    const pointEvent = events.find(event => event.type === 'point');
-    if (pointEvent && (yield* select(selectSettings)).feedback) {
+    const scoreEvent = events.find(event => event.type === 'point' || event.type === 'penalty');
+    if (scoreEvent && (yield* select(selectSettings)).feedback) {
       // Deferred, so that the state reaches the socket before these native calls are queued.
       services.time.startTimer(() => {
-        services.haptics.playPattern('score');
-        if (pointEvent.delta > 0) {
-          services.sound.playSound('score');
+        playHaptics(services, 'score');
+        if (scoreEvent.delta > 0) {
+          playSound(services, 'score');
         }
       }, 0);
     }

@@ -1,10 +1,10 @@
-import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { MatchAction } from '@domain/match/action';
 import type { MatchSetup } from '@domain/match/createSnapshot';
 import type { Match } from '@domain/match/match';
 import type { MatchSnapshot, MatchUpdate } from '@domain/match/snapshot';
-import type { Side } from '@domain/match/team';
+import type { Side, TeamProfile } from '@domain/match/team';
 import { allDataCleared, matchDeleted } from '@state/app/appActions';
 
 export interface ScoringState {
@@ -21,25 +21,55 @@ export const matchResumeRequested = createAction<{ matchId: string }>(
   'scoring/matchResumeRequested',
 );
 export const matchActionRequested = createAction<MatchAction>('scoring/matchActionRequested');
+/** Makes a finished match the active one and undoes its finish. */
+export const matchReopenRequested = createAction<{ matchId: string }>(
+  'scoring/matchReopenRequested',
+);
+/** Makes the stored copy of a match the active one, as it is, even if that match is active. */
+export const matchReloadRequested = createAction<{ matchId: string }>(
+  'scoring/matchReloadRequested',
+);
+/** Edits any stored match without making it the active one. */
+export const teamsEditRequested = createAction<{
+  matchId: string;
+  home: TeamProfile;
+  away: TeamProfile;
+}>('scoring/teamsEditRequested');
 
-/** The active snapshot changed or was replaced, and saving it has been attempted. */
-export const matchUpdated = createAction<MatchUpdate>('scoring/matchUpdated');
-export const pointRejected = createAction<Side>('scoring/pointRejected');
-
-// Not a createSlice reducer: Immer would traverse and freeze the whole snapshot on every tap.
-export function scoringReducer(state = initialState, action: UnknownAction): ScoringState {
-  if (matchUpdated.match(action)) {
-    return { ...state, snapshot: action.payload.snapshot };
-  }
-  if (pointRejected.match(action)) {
-    const side = action.payload;
-    const rejectionCounts = { ...state.rejectionCounts, [side]: state.rejectionCounts[side] + 1 };
-    return { ...state, rejectionCounts };
-  }
-  const isActiveMatchDeleted =
-    matchDeleted.match(action) && action.payload.matchId === state.snapshot?.match.id;
-  return isActiveMatchDeleted || allDataCleared.match(action) ? initialState : state;
+export function rematchRequested({
+  rules,
+  home,
+  away,
+  mode,
+}: MatchSetup): PayloadAction<MatchSetup> {
+  return matchStartRequested({ rules, home, away, mode, isRematch: true });
 }
+
+/** A match other than the active one was saved. */
+export const storedMatchChanged = createAction<{ matchId: string }>('scoring/storedMatchChanged');
+
+const scoringSlice = createSlice({
+  name: 'scoring',
+  initialState,
+  reducers: {
+    /** The active snapshot changed or was replaced, and saving it has been attempted. */
+    matchUpdated(state, action: PayloadAction<MatchUpdate>) {
+      state.snapshot = action.payload.snapshot;
+    },
+    pointRejected(state, action: PayloadAction<Side>) {
+      state.rejectionCounts[action.payload] += 1;
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(matchDeleted, (state, action) =>
+        action.payload.matchId === state.snapshot?.match.id ? initialState : state,
+      )
+      .addCase(allDataCleared, () => initialState),
+});
+
+export const scoringReducer = scoringSlice.reducer;
+export const { matchUpdated, pointRejected } = scoringSlice.actions;
 
 export function selectSnapshot(state: { scoring: ScoringState }): MatchSnapshot | null {
   return state.scoring.snapshot;

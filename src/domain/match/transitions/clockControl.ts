@@ -11,7 +11,7 @@ import {
 import type { EventOfType } from '../event';
 import type { Match } from '../match';
 import type { MatchUpdate } from '../snapshot';
-import { appendEvent, patchMatch, patchSnapshot } from './transition';
+import { appendEvent, patchMatch } from './transition';
 
 function recordClockChange(
   update: MatchUpdate,

@@ -62,7 +62,11 @@ function resumePlay(update: MatchUpdate): MatchUpdate {
 }
 
 /** Ends the open game if its new score wins it, and otherwise updates the midpoint's offers. */
-export function applyScoreEffects(previous: Match, update: MatchUpdate, nowMs: number): MatchUpdate {
+export function applyScoreEffects(
+  previous: Match,
+  update: MatchUpdate,
+  nowMs: number,
+): MatchUpdate {
   const { match } = update.snapshot;
   if (getGameWinner(match, getScores(match)) !== null) {
     return endGame(update, nowMs);

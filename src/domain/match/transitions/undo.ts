@@ -1,4 +1,11 @@
-import { getElapsedMs, getMaxElapsedMs, hasClock, RESET_CLOCK, setElapsedMs, stopClock } from '../clock';
+import {
+  getElapsedMs,
+  getMaxElapsedMs,
+  hasClock,
+  RESET_CLOCK,
+  setElapsedMs,
+  stopClock,
+} from '../clock';
 import { getCountdownRemainingMs } from '../countdown';
 import { consistentMatchSchema, matchSchema, type Match } from '../match';
 import { playStateSchema } from '../playState';
@@ -123,7 +130,8 @@ function dropStaleCountdown(match: Match, { matchPatch }: UndoStep, nowMs: numbe
   if (match.countdown === null) {
     return match;
   }
-  const followedStep = !matchPatch.countdown && ('period' in matchPatch || 'dueBreak' in matchPatch);
+  const followedStep =
+    !matchPatch.countdown && ('period' in matchPatch || 'dueBreak' in matchPatch);
   const hasRunOut = getCountdownRemainingMs(match.countdown, nowMs) === 0;
   return followedStep || hasRunOut || match.clockRunning ? { ...match, countdown: null } : match;
 }

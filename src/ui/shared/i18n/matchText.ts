@@ -3,7 +3,13 @@ import type { TFunction } from 'i18next';
 import type { ScoreEvent } from '@domain/match/event';
 import { hasSeveralGames } from '@domain/match/games';
 import { getScores, type Countdown, type Match } from '@domain/match/match';
-import { formatGameScores, formatScore, getEnding, getResultScore, getResultUnit } from '@domain/match/outcome';
+import {
+  formatGameScores,
+  formatScore,
+  getEnding,
+  getResultScore,
+  getResultUnit,
+} from '@domain/match/outcome';
 import { getPeriodEnding, getPeriodName } from '@domain/match/periods';
 import type { RulesRefusal } from '@domain/match/ruleEdits';
 import type { Rules } from '@domain/match/rules';

@@ -67,7 +67,8 @@ export const matchText = {
   rulesRefusals: {
     changesFinishedPeriods:
       'This would change what has been played. After the first period, a target or a clock cannot be added or removed. In overtime, the number of periods is fixed.',
-    endsMatch: 'The match would already be over under these rules. Allow for {{period}}, or use End match.',
+    endsMatch:
+      'The match would already be over under these rules. Allow for {{period}}, or use End match.',
     endsGame: '{{period}} would already be won at {{score}}. Set a higher target or cap.',
     endsPeriod: 'More time than that has been played ({{period}}). Set a longer time.',
   },

@@ -66,9 +66,11 @@ export const matchText = {
   },
   rulesRefusals: {
     changesFinishedPeriods:
-      'Cela modifierait ce qui a été joué. Après la première période, on ne peut ni ajouter ni retirer un score cible ou un chrono. En prolongation, le nombre de périodes est fixé.',
-    endsMatch: 'Avec ces règles, le match serait déjà terminé (en cours : {{period}}). Allongez-le, ou terminez le match.',
-    endsGame: '{{period}} : le score de {{score}} serait déjà gagnant. Augmentez le score cible ou le plafond.',
+      'Cela modifierait ce qui a été joué. Après la première période, on ne peut ni ajouter ni retirer un score à atteindre ou un chrono. En prolongation, le nombre de périodes est fixé.',
+    endsMatch:
+      'Avec ces règles, le match serait déjà terminé (en cours : {{period}}). Allongez-le, ou terminez le match.',
+    endsGame:
+      '{{period}} : le score de {{score}} serait déjà gagnant. Augmentez le score à atteindre ou le plafond.',
     endsPeriod: 'Cette durée est déjà écoulée ({{period}}). Choisissez une durée plus longue.',
   },
   undoActions: {
@@ -117,6 +119,6 @@ export const matchText = {
       remove: 'Correction : {{entry}} ne compte plus',
       transfer: 'Correction : {{entry}} compte pour {{opponent}}',
     },
-    boardCorrection: 'Correction : score repris de l’afficheur ({{score}})',
+    boardCorrection: 'Correction : score repris de l’écran ({{score}})',
   },
 };
