@@ -30,6 +30,8 @@ NativeModules.RNFSManager = {
     mkdirSync(path, { recursive: true });
     if (options.NSURLIsExcludedFromBackupKey) {
       backupExclusions.add(path);
+    } else if (options.NSURLIsExcludedFromBackupKey === false) {
+      backupExclusions.delete(path);
     }
   },
   readDir: async (path: string) => (await fs.readdir(path)).map(name => ({ name })),

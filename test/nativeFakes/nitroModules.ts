@@ -1,5 +1,7 @@
 import nodeCrypto from 'node:crypto';
 
+import { mmkvFactory } from './mmkv';
+
 // Replaces the C++ objects behind quick-crypto and MMKV; both libraries' JavaScript still runs.
 
 /** Like C++, accepts only an ArrayBuffer and reads all of it. */
@@ -63,21 +65,6 @@ function deriveKeySync(
   );
 }
 
-export const createNativeMmkv = jest.fn((_configuration: object) => {
-  const values = new Map<string, string>();
-  return {
-    getString: (key: string) => values.get(key),
-    set(key: string, value: string) {
-      if (key === '') {
-        throw new Error('Cannot set a value for an empty key');
-      }
-      values.set(key, value);
-    },
-    remove: (key: string) => values.delete(key),
-    getAllKeys: () => [...values.keys()],
-  };
-});
-
 const hybridObjectFactories = {
   Utils: () => ({
     stringToBuffer: (text: string, encoding: BufferEncoding) =>
@@ -93,7 +80,7 @@ const hybridObjectFactories = {
   Hkdf: () => ({ deriveKeySync }),
   Cipher: () => ({ getCipherInfo: (name: string) => nodeCrypto.getCipherInfo(name) }),
   CipherFactory: () => ({ createCipher }),
-  MMKVFactory: () => ({ initializeMMKV() {}, createMMKV: createNativeMmkv }),
+  MMKVFactory: () => mmkvFactory,
   MMKVPlatformContext: () => ({ getBaseDirectory: () => '/mmkv', getAppGroupDirectory() {} }),
 };
 

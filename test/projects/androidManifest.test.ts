@@ -8,6 +8,8 @@ import {
   readXml,
 } from './projectFiles';
 
+const MAIN_STORE_PATHS = ['mmkv/scorelark-main', 'mmkv/scorelark-main.crc'];
+
 const manifest = readAndroidManifest();
 const [application] = findAttributes(manifest, 'application');
 const [activity] = findAttributes(manifest, 'activity');
@@ -42,18 +44,23 @@ describe('AndroidManifest.xml', () => {
     );
   });
 
-  it('disables backup', () => {
+  it('enables backup, with rules for before and after Android 12', () => {
     expect(application).toMatchObject({
-      'android:allowBackup': 'false',
+      'android:allowBackup': 'true',
       'android:dataExtractionRules': '@xml/data_extraction_rules',
+      'android:fullBackupContent': '@xml/backup_rules',
     });
   });
 
-  it.each(['cloud-backup', 'device-transfer'])('excludes all app data from %s', tagName => {
-    const sections = findElements(readAndroidResource('xml/data_extraction_rules'), tagName);
+  it.each([
+    ['backup_rules', 'full-backup-content', MAIN_STORE_PATHS],
+    ['data_extraction_rules', 'cloud-backup', MAIN_STORE_PATHS],
+    ['data_extraction_rules', 'device-transfer', [...MAIN_STORE_PATHS, 'photos']],
+  ])('in %s, limits %s to %j', (resourceName, tagName, expectedPaths) => {
+    const sections = findElements(readAndroidResource(`xml/${resourceName}`), tagName);
 
-    expect(sections.flatMap(section => findAttributes(section, 'exclude'))).toEqual(
-      ['root', 'file', 'database', 'sharedpref', 'external'].map(domain => ({ domain, path: '.' })),
+    expect(sections.flatMap(section => findAttributes(section, 'include'))).toEqual(
+      expectedPaths.map(path => ({ domain: 'file', path })),
     );
   });
 

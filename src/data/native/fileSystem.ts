@@ -5,11 +5,15 @@ import { encodeBase64, encodeUtf8 } from '@domain/text/bytes';
 
 import { encodeFileUri } from './fileUri';
 
+/** Creates the directory if it is missing. Android ignores `isExcluded`: its manifest decides. */
+export function setBackupExclusion(directory: string, isExcluded: boolean): Promise<void> {
+  return RNFS.mkdir(directory, { NSURLIsExcludedFromBackupKey: isExcluded });
+}
+
 export const fileSystem: FileSystem = {
   documentsDirectory: RNFS.DocumentDirectoryPath,
   cacheDirectory: RNFS.CachesDirectoryPath,
-  // Android ignores this option; its manifest controls backup.
-  createDirectory: path => RNFS.mkdir(path, { NSURLIsExcludedFromBackupKey: true }),
+  createDirectory: path => setBackupExclusion(path, true),
   listDirectory: path => RNFS.readdir(path),
   exists: path => RNFS.exists(path),
   readFile: (path, encoding) => RNFS.readFile(path, encoding),

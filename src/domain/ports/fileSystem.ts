@@ -4,7 +4,7 @@ export type FileEncoding = 'utf8' | 'base64';
 export interface FileSystem {
   readonly documentsDirectory: string;
   readonly cacheDirectory: string;
-  /** Creates missing parents, and succeeds if the directory exists. */
+  /** Creates missing parents, and succeeds if the directory exists. Cloud backups omit it. */
   createDirectory(path: string): Promise<void>;
   /** Resolves to the entries' names. Rejects if the directory is missing. */
   listDirectory(path: string): Promise<string[]>;

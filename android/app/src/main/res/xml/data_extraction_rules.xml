@@ -1,18 +1,13 @@
 <?xml version="1.0" encoding="utf-8"?>
-<!-- From Android 12, allowBackup="false" does not prevent device-to-device transfer. -->
+<!-- From Android 12. What is not listed stays out, such as the device-only store. -->
 <data-extraction-rules>
     <cloud-backup>
-        <exclude domain="root" path="." />
-        <exclude domain="file" path="." />
-        <exclude domain="database" path="." />
-        <exclude domain="sharedpref" path="." />
-        <exclude domain="external" path="." />
+        <include domain="file" path="mmkv/scorelark-main" />
+        <include domain="file" path="mmkv/scorelark-main.crc" />
     </cloud-backup>
     <device-transfer>
-        <exclude domain="root" path="." />
-        <exclude domain="file" path="." />
-        <exclude domain="database" path="." />
-        <exclude domain="sharedpref" path="." />
-        <exclude domain="external" path="." />
+        <include domain="file" path="mmkv/scorelark-main" />
+        <include domain="file" path="mmkv/scorelark-main.crc" />
+        <include domain="file" path="photos" />
     </device-transfer>
 </data-extraction-rules>
