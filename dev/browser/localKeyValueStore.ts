@@ -1,7 +1,13 @@
 import type { KeyValueStore } from '@domain/ports/keyValueStore';
 
-/** The keys of localStorage that start with `prefix`. Writes throw while `isFull` returns true. */
-export function createLocalKeyValueStore(prefix: string, isFull: () => boolean): KeyValueStore {
+function assertFreeSpace(isFull: () => boolean, key: string): void {
+  if (isFull()) {
+    throw new Error(`ENOSPC: storage is full: key=${key}`);
+  }
+}
+
+/** The keys of localStorage that start with `prefix`. `set` throws while `isFull` returns true. */
+export function createLocalFileStore(prefix: string, isFull: () => boolean): KeyValueStore {
   const getAllKeys = (): string[] =>
     Object.keys(localStorage)
       .filter(key => key.startsWith(prefix))
@@ -10,14 +16,26 @@ export function createLocalKeyValueStore(prefix: string, isFull: () => boolean):
   return {
     getString: key => localStorage.getItem(prefix + key) ?? undefined,
     set(key, value) {
-      if (isFull()) {
-        throw new Error(`Storage is full: key=${key}`);
-      }
+      assertFreeSpace(isFull, key);
       localStorage.setItem(prefix + key, value);
     },
     remove: removeKey,
     getAllKeys,
     clearAll: () => getAllKeys().forEach(removeKey),
     compact() {},
+  };
+}
+
+/** Stands in for MMKV, which appends a removal, so that one fails on a full disk too. */
+export function createLocalKeyValueStore(prefix: string, isFull: () => boolean): KeyValueStore {
+  const store = createLocalFileStore(prefix, isFull);
+  return {
+    ...store,
+    remove(key) {
+      if (store.getString(key) !== undefined) {
+        assertFreeSpace(isFull, key);
+        store.remove(key);
+      }
+    },
   };
 }

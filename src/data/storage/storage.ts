@@ -26,6 +26,8 @@ import { SettingsRepository } from './settingsRepository';
 import { readWithFallback } from './storeGuard';
 import { Stores, type StorageStatus } from './stores';
 
+const MAX_DELETED_MATCH_IDS = 50;
+
 type StorageServices = Pick<
   Services,
   'keyValueStore' | 'deviceOnlyStore' | 'files' | 'crypto' | 'logger'
@@ -54,6 +56,8 @@ export interface AppStorage {
     photos: Uint8Array[],
     onDivergence: DivergencePolicy,
   ): Promise<ImportResult>;
+  /** Also lists a paired match in `deletedMatchIds`, and starts a photo cleanup. */
+  deleteMatch(matchId: string): void;
   /** For rendering, which must not throw: while reads fail, `query` sees no matches. */
   queryMatches<Result>(query: (matches: MatchRepository) => Result): Result;
   getStatus(): StorageStatus;
@@ -80,6 +84,20 @@ export function openStorage(services: StorageServices): AppStorage {
   const { main, deviceOnly } = stores;
   const matches = new MatchRepository(main);
   const photos = new PhotoRepository(stores, services);
+  const deletedMatchIds = deviceOnly.openRecord(
+    DEVICE_ONLY_KEYS.deletedMatchIds,
+    z.array(matchIdSchema),
+  );
+
+  function deleteMatch(matchId: string): void {
+    if (matches.loadMatch(matchId)?.mode === 'paired') {
+      const matchIds = [...(deletedMatchIds.read() ?? []), matchId];
+      deletedMatchIds.write(matchIds.slice(-MAX_DELETED_MATCH_IDS));
+    }
+    photos.requestCleanup();
+    matches.deleteMatch(matchId);
+    photos.runPendingCleanup();
+  }
 
   function runPendingTask(markerKey: string, runTask: () => void): void {
     if (main.store.hasKey(markerKey)) {
@@ -118,10 +136,7 @@ export function openStorage(services: StorageServices): AppStorage {
       DEVICE_ONLY_KEYS.controllerPairing,
       controllerPairingSchema,
     ),
-    deletedMatchIds: deviceOnly.openRecord(
-      DEVICE_ONLY_KEYS.deletedMatchIds,
-      z.array(matchIdSchema),
-    ),
+    deletedMatchIds,
     displayId: deviceOnly.openRecord(DEVICE_ONLY_KEYS.displayId, displayIdSchema),
     displayPairing: deviceOnly.openRecord(DEVICE_ONLY_KEYS.displayPairing, pairingSchema),
     displayLock: deviceOnly.openRecord(DEVICE_ONLY_KEYS.displayLock, pairingLockSchema),
@@ -134,6 +149,7 @@ export function openStorage(services: StorageServices): AppStorage {
         matches.importRecord(record, onDivergence),
       );
     },
+    deleteMatch,
     queryMatches: query =>
       readWithFallback(
         () => query(matches),

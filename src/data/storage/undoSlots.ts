@@ -1,6 +1,7 @@
 import { stringify } from 'safe-stable-stringify';
 
-import { matchSnapshotSchema, type UndoStep } from '@domain/match/snapshot';
+import { matchSnapshotSchema } from '@domain/match/snapshot';
+import type { UndoStep } from '@domain/match/undoStep';
 import { parseJson } from '@domain/text/json';
 
 import type { BufferedStore } from './bufferedStore';

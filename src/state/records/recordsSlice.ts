@@ -3,7 +3,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { StorageStatus } from '@data/storage/stores';
 
 import { allDataCleared, matchDeleted } from '../app/appActions';
-import { matchUpdated } from '../scoring/scoringSlice';
+import { matchUpdated, storedMatchChanged } from '../scoring/scoringSlice';
 
 export interface RecordsState {
   /** Rises whenever a stored match changes. Screens read matches from storage on demand. */
@@ -30,9 +30,12 @@ const recordsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addMatcher(isAnyOf(matchUpdated, matchDeleted, allDataCleared), state => {
-      state.version += 1;
-    }),
+    builder.addMatcher(
+      isAnyOf(matchUpdated, storedMatchChanged, matchDeleted, allDataCleared),
+      state => {
+        state.version += 1;
+      },
+    ),
   selectors: {
     selectRecordsVersion: state => state.version,
     selectStorageStatus: state => state.storageStatus,

@@ -5,20 +5,12 @@ import type { PhotoPickResult, PhotoSource } from '@domain/ports/media';
 import { allDataCleared, matchDeleted } from '../app/appActions';
 import type { AppThunk } from '../store';
 
-const MAX_DELETED_MATCH_IDS = 50;
-
 export type TeamPhotoResult = PhotoImportResult | Exclude<PhotoPickResult, { status: 'picked' }>;
 
 export function deleteMatch(matchId: string): AppThunk {
   return (dispatch, _getState, { storage }) => {
-    if (storage.matches.loadMatch(matchId)?.mode === 'paired') {
-      const deletedIds = [...(storage.deletedMatchIds.read() ?? []), matchId];
-      storage.deletedMatchIds.write(deletedIds.slice(-MAX_DELETED_MATCH_IDS));
-    }
-    storage.photos.requestCleanup();
-    storage.matches.deleteMatch(matchId);
+    storage.deleteMatch(matchId);
     dispatch(matchDeleted({ matchId }));
-    storage.photos.runPendingCleanup();
   };
 }
 
