@@ -17,7 +17,7 @@ import {
   createFileInputPicker,
   createServerPdfRenderer,
 } from './browserMedia';
-import { createLocalKeyValueStore } from './localKeyValueStore';
+import { createLocalFileStore, createLocalKeyValueStore } from './localKeyValueStore';
 import { RelayClient } from './relayClient';
 import { createRelayDiscovery, createRelayNetworkMonitor } from './relayDiscovery';
 import { createRelaySockets } from './relaySockets';
@@ -59,7 +59,7 @@ export function createBrowserDevice(options: DeviceOptions): {
   const prefix = `scorelark/${encodeURIComponent(options.deviceName)}`;
   const keyValueStore = createLocalKeyValueStore(`${prefix}/store/`, () => flags.isFull);
   const deviceOnlyStore = createLocalKeyValueStore(`${prefix}/deviceOnly/`, () => flags.isFull);
-  const documents = createLocalKeyValueStore(`${prefix}/files`, () => flags.isFull);
+  const documents = createLocalFileStore(`${prefix}/files`, () => flags.isFull);
   const files = createKeyValueFileSystem(documents, createMemoryKeyValueStore());
   const players = { score: new Audio(scoreUrl), horn: new Audio(hornUrl) };
   suppressGestureClicks();
