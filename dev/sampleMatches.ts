@@ -16,7 +16,7 @@ const FIXTURES: [SportKey, SampleTeam, SampleTeam][] = [
   ['volleyball', ['Year 9', 'purple'], ['Year 10', 'teal']],
   ['football', ['Rovers', 'red'], ['Harbour', 'teal']],
   ['badminton', ['North', 'green'], ['South', 'slate']],
-  ['tableTennis', ['Table 1', 'blue'], ['Table 2', 'gold']],
+  ['tableTennis', ['Table 1', 'blue'], ['Table 2', 'green']],
 ];
 
 function playTimedPeriod(player: MatchPlayer, randomInt: RandomInt): void {
