@@ -1,6 +1,7 @@
 import type { FileSystem } from '@domain/ports/fileSystem';
 import type { Services } from '@domain/ports/services';
 
+import { logError } from '../logError';
 import { createTaskQueue } from '../taskQueue';
 
 export type ExportFormat = 'csv' | 'pdf';
@@ -31,10 +32,14 @@ async function removeIfPresent(files: FileSystem, path: string): Promise<void> {
   }
 }
 
-/** Writes the file and opens the share sheet. Resolves to null on success or cancellation. */
+/**
+ * Writes the file and, unless `signal` was aborted meanwhile, opens the share sheet.
+ * Resolves to null on success or cancellation.
+ */
 export async function shareDocument(
-  { files, pdf, share }: Pick<Services, 'files' | 'pdf' | 'share'>,
+  { files, pdf, share, logger }: Services,
   { format, fileStem, content }: ExportDocument,
+  signal: AbortSignal,
 ): Promise<ExportFailure | null> {
   const path = `${getExportDirectory(files)}/${fileStem}.${format}`;
   let step: ExportFailure = 'render';
@@ -51,9 +56,12 @@ export async function shareDocument(
       }
     });
     step = 'share';
-    await share.shareFile(path, MIME_TYPES[format]);
+    if (!signal.aborted) {
+      await share.shareFile(path, MIME_TYPES[format]);
+    }
     return null;
-  } catch {
+  } catch (error) {
+    logError(logger, 'shareDocument', error);
     return step;
   }
 }

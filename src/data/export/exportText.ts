@@ -1,16 +1,14 @@
 import type { ScoreEvent } from '@domain/match/event';
-import { hasGames } from '@domain/match/games';
 import type { Match } from '@domain/match/match';
+import type { ColumnHeading } from '@domain/match/reportTables';
 import type { Rules, SportKey } from '@domain/match/rules';
 
-export type ExportLabel =
+import type { ResultsFilter } from './resultsFilter';
+
+type ExportLabel =
   | 'home'
   | 'away'
   | 'team'
-  | 'total'
-  | 'scoresByPeriod'
-  | 'scoresByGame'
-  | 'scoresBySet'
   | 'fouls'
   | 'timeline'
   | 'period'
@@ -18,25 +16,28 @@ export type ExportLabel =
   | 'event'
   | 'score'
   | 'undone'
+  | 'corrected'
   | 'results'
-  | 'date'
-  | 'sport';
+  | 'date';
 
-/** The translated text that a PDF needs. All of it is plain text, never HTML. */
+/** The translated text that an export needs. All of it is plain text, never HTML. */
 export interface ExportText {
   languageTag: string;
   getLabel(label: ExportLabel): string;
   formatSport(sport: SportKey): string;
+  formatColumnHeading(rules: Rules, heading: ColumnHeading): string;
   formatShortPeriod(rules: Rules, period: number): string;
+  formatScoresTitle(rules: Rules): string;
   formatDateTime(isoTime: string): string;
+  formatPageNumber(page: number, pageCount: number): string;
   describeRules(rules: Rules): string;
   describeResult(match: Match): string;
+  /** The score together with how the match ended. */
+  formatResult(match: Match): string;
+  listResultDetails(match: Match): string[];
   describeEvent(match: Match, event: ScoreEvent): string;
-}
-
-export function getPeriodScoresLabel(rules: Rules): ExportLabel {
-  if (!hasGames(rules)) {
-    return 'scoresByPeriod';
-  }
-  return rules.gameName === 'set' ? 'scoresBySet' : 'scoresByGame';
+  describeMissingEvents(count: number): string;
+  describeResultsFilter(filter: ResultsFilter): string;
+  /** The words of a results file's name. */
+  nameResults(sport: SportKey | null): string;
 }

@@ -1,27 +1,38 @@
 import type { Match } from '@domain/match/match';
-import type { SportKey } from '@domain/match/rules';
 import type { Team } from '@domain/match/team';
+import { encodeUtf8 } from '@domain/text/bytes';
+import { shortenName } from '@domain/text/distinctNames';
+import { truncateName } from '@domain/text/names';
 
-import { formatLocalTime } from './localTime';
+import type { ExportText } from './exportText';
+import { formatLocalDay, formatLocalTime } from './localTime';
+import type { ResultsFilter } from './resultsFilter';
 
-/** ASCII only, because Android parses file paths as URIs. Falls back to the team's side. */
-function getTeamSlug({ name, side }: Team): string {
-  const words = name
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
-    .match(/[A-Za-z0-9]+/g);
-  return words?.join('-').slice(0, 40) ?? side;
+/** Keeps two names and the date within the file systems' limit of 255 bytes. */
+const MAX_NAME_BYTES = 100;
+const SHORT_NAME_LENGTH = 10;
+
+/** Keeps words and emoji of any script. Android parses paths as URIs, so punctuation must go. */
+function createSlug(text: string): string {
+  return text.match(/[\p{L}\p{M}\p{N}\p{So}]+/gu)?.join('-') ?? '';
+}
+
+function createTeamSlug({ name, side }: Team, opponent: Team): string {
+  const isTooLong = encodeUtf8(name).length > MAX_NAME_BYTES;
+  const shortName = isTooLong ? shortenName(name, opponent.name, SHORT_NAME_LENGTH) : name;
+  return createSlug(truncateName(shortName, MAX_NAME_BYTES)) || side;
 }
 
 /** Returns `YYYY-MM-DD-HHMM`. */
-function getTimeSlug(isoTime: string): string {
-  return formatLocalTime(isoTime).replace(/ (\d+):(\d+):\d+$/, '-$1$2');
+function createTimeSlug(time: string | number): string {
+  return formatLocalTime(time).replace(/ (\d+):(\d+):\d+$/, '-$1$2');
 }
 
 export function getMatchFileStem({ createdAt, home, away }: Match): string {
-  return `${getTimeSlug(createdAt)}-${getTeamSlug(home)}-vs-${getTeamSlug(away)}`;
+  return `${createTimeSlug(createdAt)}-${createTeamSlug(home, away)}-vs-${createTeamSlug(away, home)}`;
 }
 
-export function getResultsFileStem(nowMs: number, sport: SportKey | null): string {
-  return `${getTimeSlug(new Date(nowMs).toISOString())}-${sport ?? 'all'}-results`;
+export function getResultsFileStem(filter: ResultsFilter, nowMs: number, text: ExportText): string {
+  const timeSlug = filter.day === null ? createTimeSlug(nowMs) : formatLocalDay(filter.day);
+  return `${timeSlug}-${createSlug(text.nameResults(filter.sport).toLowerCase())}`;
 }

@@ -1,63 +1,100 @@
 import { hasClock } from '@domain/match/clock';
 import { formatEventReading } from '@domain/match/clockText';
-import { formatScore, getResultScore } from '@domain/match/outcome';
-import { formatRunningScore, sumPeriods, type MatchReport } from '@domain/match/report';
-import { SIDES, type Side, type Team } from '@domain/match/team';
-import { getInitials } from '@domain/text/names';
+import type { Match } from '@domain/match/match';
+import { getEnding } from '@domain/match/outcome';
+import {
+  formatResultScore,
+  formatRunningScore,
+  getCancellation,
+  listNotableEntries,
+  type MatchReport,
+  type TimelineEntry,
+} from '@domain/match/report';
+import { listFoulColumns, listScoreColumns, type TableColumn } from '@domain/match/reportTables';
+import { getOpponent, SIDES, type Side } from '@domain/match/team';
+import { getTeamColours, getTextColourOn } from '@domain/match/teamColours';
+import { getDistinctInitials } from '@domain/text/distinctNames';
 
-import { getPeriodScoresLabel, type ExportText } from './exportText';
+import type { ExportText } from './exportText';
 import { html, type Html } from './html';
-import { buildReportPage } from './reportPage';
+import { estimateLineCount, getRowHeight, paginateRows, type TableRow } from './pagination';
+import { buildReportDocument } from './reportPage';
 
-/** `photos` holds data URIs: the web views that render PDFs cannot load the app's files. */
-export function buildMatchHtml(
-  report: MatchReport,
-  photos: Record<Side, string | null>,
-  text: ExportText,
-): string {
+/** With the longest names, ending and rules, and the notice of missing events. */
+const MAX_OVERVIEW_HEIGHT = 460;
+const EVENT_WIDTH = 320;
+
+/** Data URIs: the web views that render PDFs cannot load the app's files. */
+type TeamPhotos = Record<Side, string | null>;
+
+export function buildMatchHtml(report: MatchReport, photos: TeamPhotos, text: ExportText): string {
   const { match } = report;
   const title = `${text.formatSport(match.sport)} · ${text.formatDateTime(match.createdAt)}`;
-  const body = html`
-    <div class="teams">
-      ${renderTeam(match.home, photos.home, text)}
-      <div class="final-score">${formatScore(getResultScore(match))}</div>
-      ${renderTeam(match.away, photos.away, text)}
-    </div>
-    <p class="outcome"><strong>${text.describeResult(match)}</strong></p>
-    <p class="outcome muted">${text.describeRules(match.rules)}</p>
-    ${renderPeriodTable(report, 'scores', text)} ${renderPeriodTable(report, 'fouls', text)}
-    ${renderTimeline(report, text)}
-  `;
-  return buildReportPage(text.languageTag, title, body);
+  const timelineRows = listNotableEntries(report).map(entry => renderEntry(match, entry, text));
+  const pages = paginateRows(timelineRows, MAX_OVERVIEW_HEIGHT).map(
+    (rows, index) =>
+      html`${index === 0 && renderOverview(report, photos, text)}
+      ${rows.length > 0 && renderTimeline(match, rows, text)}`,
+  );
+  return buildReportDocument(title, pages, text);
 }
 
-function renderTeam(team: Team, photo: string | null, text: ExportText): Html {
+function renderOverview(report: MatchReport, photos: TeamPhotos, text: ExportText): Html {
+  const { match, periods, missingEventCount } = report;
+  const tables = [
+    renderPeriodTable(text.formatScoresTitle(match.rules), match, listScoreColumns(report), text),
+    renderPeriodTable(text.getLabel('fouls'), match, listFoulColumns(report), text),
+  ];
+  return html`
+    <div class="teams">
+      ${renderTeam(match, 'home', photos.home, text)}
+      <div class="final-score">${formatResultScore(match)}</div>
+      ${renderTeam(match, 'away', photos.away, text)}
+    </div>
+    <p class="outcome">
+      <strong>${text.describeResult(match)}</strong>
+      ${getEnding(match) !== null && html`<span class="ending">${text.formatResult(match)}</span>`}
+    </p>
+    <p class="outcome muted">${text.describeRules(match.rules)}</p>
+    ${missingEventCount > 0 && html`<p class="outcome warning">${text.describeMissingEvents(missingEventCount)}</p>`}
+    ${periods.length > 0 && tables}
+  `;
+}
+
+function renderTeam(match: Match, side: Side, photo: string | null, text: ExportText): Html {
+  const { name } = match[side];
+  const colour = getTeamColours(match)[side];
   const avatar = photo
     ? html`<img class="avatar" alt="" src="${photo}" />`
-    : html`<div class="avatar" style="background: ${team.colour}">${getInitials(team.name)}</div>`;
+    : html`<div class="avatar" style="background: ${colour}; color: ${getTextColourOn(colour)}">
+        ${getDistinctInitials(name, match[getOpponent(side)].name)}
+      </div>`;
   return html`<div class="team">
     ${avatar}
-    <div class="team-name"><bdi>${team.name}</bdi></div>
-    <div class="muted">${text.getLabel(team.side)}</div>
+    <div class="team-name"><bdi>${name}</bdi></div>
+    <div class="muted">${text.getLabel(side)}</div>
   </div>`;
 }
 
-function renderPeriodTable(report: MatchReport, field: 'scores' | 'fouls', text: ExportText): Html {
-  const { match, periods } = report;
-  const headings = [
-    ...periods.map(({ period }) => text.formatShortPeriod(match.rules, period)),
-    text.getLabel('total'),
-  ];
+function renderPeriodTable(
+  title: string,
+  match: Match,
+  columns: TableColumn[],
+  text: ExportText,
+): Html {
+  const headings = columns.map(({ heading }) => text.formatColumnHeading(match.rules, heading));
+  const renderCell = ({ counts, winner }: TableColumn, side: Side): Html =>
+    html`<td class="number">
+      ${winner === side ? html`<strong>${counts[side]}</strong>` : counts[side]}
+    </td>`;
   const rows = SIDES.map(
     side =>
       html`<tr>
         <th><bdi>${match[side].name}</bdi></th>
-        ${periods.map(totals => html`<td class="number">${totals[field][side]}</td>`)}
-        <th class="number">${sumPeriods(periods, field)[side]}</th>
+        ${columns.map(column => renderCell(column, side))}
       </tr>`,
   );
-  return html`<section>
-    <h2>${text.getLabel(field === 'fouls' ? 'fouls' : getPeriodScoresLabel(match.rules))}</h2>
+  return html`<h2>${title}</h2>
     <table>
       <thead>
         <tr>
@@ -66,25 +103,29 @@ function renderPeriodTable(report: MatchReport, field: 'scores' | 'fouls', text:
         </tr>
       </thead>
       ${rows}
-    </table>
-  </section>`;
+    </table>`;
 }
 
-function renderTimeline({ match, timeline }: MatchReport, text: ExportText): Html {
+function renderEntry(match: Match, entry: TimelineEntry, text: ExportText): TableRow {
   const { rules } = match;
-  const undoneLabel = text.getLabel('undone');
-  const rows = timeline.map(entry => {
-    const { event, isUndone } = entry;
-    const description = text.describeEvent(match, event);
-    return html`<tr>
+  const { event } = entry;
+  const description = text.describeEvent(match, event);
+  const cancellation = getCancellation(entry);
+  const remark = cancellation === null ? '' : text.getLabel(cancellation);
+  return {
+    height: getRowHeight(estimateLineCount(`${description} ${remark}`, EVENT_WIDTH)),
+    content: html`<tr>
       <td class="number">${text.formatShortPeriod(rules, event.period)}</td>
       ${hasClock(rules) && html`<td class="number">${formatEventReading(rules, event)}</td>`}
       <td>
-        ${isUndone ? html`<span class="undone">${description}</span> ${undoneLabel}` : description}
+        ${remark ? html`<span class="cancelled">${description}</span> ${remark}` : description}
       </td>
       <th class="number">${formatRunningScore(entry) ?? ''}</th>
-    </tr>`;
-  });
+    </tr>`,
+  };
+}
+
+function renderTimeline({ rules }: Match, rows: Html[], text: ExportText): Html {
   return html`<h2>${text.getLabel('timeline')}</h2>
     <table>
       <thead>

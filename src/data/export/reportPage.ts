@@ -1,9 +1,16 @@
+import { PDF_MARGIN_POINTS } from '@domain/ports/media';
+
+import type { ExportText } from './exportText';
 import { html, type Html } from './html';
+import { CELL_PADDING, FONT_SIZE, LINE_HEIGHT } from './pagination';
 
 const STYLE_SHEET = html`<style>
-  @page {
-    size: A4;
-    margin: 14mm;
+  /* Only iOS supports this property. There the renderer sets the paper and its margins. */
+  @supports not (-webkit-touch-callout: none) {
+    @page {
+      size: A4;
+      margin: ${PDF_MARGIN_POINTS}pt;
+    }
   }
   * {
     box-sizing: border-box;
@@ -14,11 +21,16 @@ const STYLE_SHEET = html`<style>
     margin: 0;
     color: #111827;
     font:
-      10.5pt/1.35 -apple-system,
+      ${FONT_SIZE}pt/${LINE_HEIGHT}pt -apple-system,
       Roboto,
       'Noto Sans',
       sans-serif;
     font-variant-numeric: tabular-nums;
+    word-break: break-word;
+    -webkit-text-size-adjust: none;
+  }
+  .page + .page {
+    page-break-before: always;
   }
   header {
     display: flex;
@@ -30,27 +42,23 @@ const STYLE_SHEET = html`<style>
   }
   h1 {
     margin: 0;
-    font-size: 17pt;
+    font-size: 15pt;
+    line-height: 20pt;
   }
   h2 {
-    margin: 16pt 0 5pt;
+    margin: 14pt 0 6pt;
     font-size: 12pt;
-    page-break-after: avoid;
   }
   table {
     width: 100%;
     border-collapse: collapse;
   }
-  thead {
-    display: table-header-group;
-  }
-  tr,
-  section {
+  tr {
     page-break-inside: avoid;
   }
   th,
   td {
-    padding: 3pt 6pt;
+    padding: ${CELL_PADDING}pt 5pt;
     border-bottom: 0.5pt solid #d1d5db;
     text-align: left;
   }
@@ -61,6 +69,7 @@ const STYLE_SHEET = html`<style>
     white-space: nowrap;
   }
   .brand {
+    margin-left: 8pt;
     color: #047857;
     font-weight: 700;
   }
@@ -69,20 +78,48 @@ const STYLE_SHEET = html`<style>
   }
   .number {
     width: 1%;
-    min-width: 34pt;
+    min-width: 30pt;
     text-align: center;
     white-space: nowrap;
   }
   .end {
     text-align: right;
   }
-  .undone {
+  .unbroken {
+    white-space: nowrap;
+  }
+  .warning {
+    color: #b91c1c;
+  }
+  .results {
+    table-layout: fixed;
+  }
+  .results .date {
+    width: 26%;
+  }
+  .results .score {
+    width: 12%;
+    text-align: center;
+  }
+  .results .details {
+    text-align: center;
+  }
+  .results tbody tr:first-child > * {
+    padding-bottom: 0;
+    border: none;
+  }
+  .results tbody tr:last-child > * {
+    padding-top: 0;
+    font-size: 9pt;
+    vertical-align: top;
+  }
+  .cancelled {
     color: #586070;
     text-decoration: line-through;
   }
   .teams {
     display: flex;
-    align-items: center;
+    align-items: flex-start;
     text-align: center;
   }
   .team {
@@ -91,26 +128,28 @@ const STYLE_SHEET = html`<style>
   }
   .team-name {
     margin-top: 6pt;
-    font-size: 17pt;
+    font-size: 15pt;
     font-weight: 700;
-    overflow-wrap: break-word;
+    line-height: 18pt;
   }
   .avatar {
     display: block;
-    width: 84pt;
-    height: 84pt;
+    width: 72pt;
+    height: 72pt;
     margin: auto;
+    border: 1pt solid #9ca3af;
     border-radius: 50%;
     object-fit: cover;
-    color: #ffffff;
-    font-size: 30pt;
+    font-size: 22pt;
     font-weight: 700;
-    line-height: 84pt;
+    line-height: 70pt;
+    white-space: nowrap;
   }
   .final-score {
     padding: 0 10pt;
-    font-size: 50pt;
+    font-size: 42pt;
     font-weight: 800;
+    line-height: 72pt;
     white-space: nowrap;
   }
   .outcome {
@@ -119,28 +158,41 @@ const STYLE_SHEET = html`<style>
   }
   .outcome strong {
     display: inline-block;
-    padding: 3pt 14pt;
+    padding: 4pt 14pt;
     border-radius: 14pt;
     background: #047857;
     color: #ffffff;
     font-size: 12pt;
   }
+  .ending {
+    display: inline-block;
+    margin-left: 6pt;
+    font-size: 12pt;
+    font-weight: 700;
+  }
 </style>`;
 
-export function buildReportPage(languageTag: string, title: string, body: Html): string {
+export function buildReportDocument(title: string, pages: Html[], text: ExportText): string {
+  const renderPage = (content: Html, index: number): Html =>
+    html`<section class="page">
+      <header>
+        <h1>${title}</h1>
+        <div class="unbroken">
+          <span class="muted">${text.formatPageNumber(index + 1, pages.length)}</span>
+          <span class="brand">Scorelark</span>
+        </div>
+      </header>
+      ${content}
+    </section>`;
   return html`<!doctype html>
-    <html lang="${languageTag}">
+    <html lang="${text.languageTag}">
       <head>
         <meta charset="utf-8" />
         <title>${title}</title>
         ${STYLE_SHEET}
       </head>
       <body>
-        <header>
-          <h1>${title}</h1>
-          <span class="brand">Scorelark</span>
-        </header>
-        ${body}
+        ${pages.map(renderPage)}
       </body>
     </html>`.markup;
 }

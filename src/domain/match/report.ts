@@ -1,12 +1,16 @@
+import { listEffectiveEntries, type Entry } from './entries';
 import type { ScoreEvent } from './event';
 import { hasGames } from './games';
 import type { Match } from './match';
-import { formatScore, listGameScores } from './outcome';
+import { formatScore, getResultScore, hasResultScore, listGameScores } from './outcome';
+import type { Rules } from './rules';
 import type { SideCounts } from './team';
 
 export interface TimelineEntry {
   event: ScoreEvent;
   isUndone: boolean;
+  /** True if a correction removed it or gave it to the other team. */
+  isCorrected: boolean;
 }
 
 export interface PeriodTotals {
@@ -21,10 +25,13 @@ export interface LeadSample {
   lead: number;
 }
 
-/** What Match Summary and the exports show. Totals and samples exclude undone events. */
+/** What Match Summary and the exports show. Only `timeline` holds what was later taken back. */
 export interface MatchReport {
   match: Match;
   timeline: TimelineEntry[];
+  points: Entry[];
+  fouls: Entry[];
+  /** Empty for a walkover. */
   periods: PeriodTotals[];
   /** One sample for each change of score. */
   leadSamples: LeadSample[];
@@ -37,57 +44,107 @@ export function buildMatchReport(
   events: ScoreEvent[],
   expectedEventCount: number = events.length,
 ): MatchReport {
-  const undoneIds = new Set(
-    events.flatMap(event => (event.type === 'undo' ? event.undoneEventIds : [])),
-  );
-  const validEvents = events.filter(event => !undoneIds.has(event.id));
-  const points = validEvents.filter(event => event.type === 'point');
-  const fouls = validEvents.filter(event => event.type === 'foul');
-
-  const periodScores = hasGames(match.rules)
-    ? listGameScores(match)
-    : countByPeriod(points, match.period);
-  const periodFouls = countByPeriod(fouls, match.period);
-  const periods = periodFouls.map((counts, index) => ({
-    period: index + 1,
-    scores: periodScores[index] ?? { home: 0, away: 0 },
-    fouls: counts,
-  }));
-
+  const entries = listEffectiveEntries(match.rules, events);
+  const points = entries.filter(entry => entry.type === 'point');
+  const fouls = entries.filter(entry => entry.type === 'foul');
   return {
     match,
-    timeline: events.map(event => ({ event, isUndone: undoneIds.has(event.id) })),
-    // A game that opened automatically and was never played is not part of the record.
-    periods: periods.filter(
-      (totals, index) =>
-        index === 0 || index < periodScores.length || totals.fouls.home + totals.fouls.away > 0,
-    ),
-    leadSamples: points.map(event => ({
-      period: event.period,
-      lead: event.homeScore - event.awayScore,
-    })),
+    timeline: buildTimeline(events),
+    points,
+    fouls,
+    periods: hasResultScore(match) ? listPeriodTotals(match, points, fouls) : [],
+    leadSamples: hasResultScore(match) ? listLeadSamples(match.rules, points) : [],
     missingEventCount: expectedEventCount - events.length,
   };
 }
 
-function isRoutine(event: ScoreEvent): boolean {
+function buildTimeline(events: ScoreEvent[]): TimelineEntry[] {
+  const undoneIds = new Set(
+    events.flatMap(event => (event.type === 'undo' ? event.undoneEventIds : [])),
+  );
+  const correctedIds = new Set(
+    events.flatMap(event =>
+      event.type === 'correction' && !undoneIds.has(event.id) ? event.correctedEventId : [],
+    ),
+  );
+  return events.map(event => ({
+    event,
+    isUndone: undoneIds.has(event.id),
+    isCorrected: correctedIds.has(event.id),
+  }));
+}
+
+function countByPeriod(entries: Entry[], periodCount: number): SideCounts[] {
+  const totals = Array.from({ length: periodCount }, () => ({ home: 0, away: 0 }));
+  for (const { side, amount, period } of entries) {
+    const counts = totals[period - 1];
+    if (counts) {
+      counts[side] += amount;
+    }
+  }
+  return totals;
+}
+
+function listPeriodTotals(match: Match, points: Entry[], fouls: Entry[]): PeriodTotals[] {
+  const periodScores = hasGames(match.rules)
+    ? listGameScores(match)
+    : countByPeriod(points, match.period);
+  const periods = countByPeriod(fouls, match.period).map((counts, index) => ({
+    period: index + 1,
+    scores: periodScores[index] ?? { home: 0, away: 0 },
+    fouls: counts,
+  }));
+  // A game that opened automatically and was never played is not part of the record.
+  return periods.filter(
+    (totals, index) =>
+      index === 0 || index < periodScores.length || totals.fouls.home + totals.fouls.away > 0,
+  );
+}
+
+function listLeadSamples(rules: Rules, points: Entry[]): LeadSample[] {
+  let lead = 0;
+  return points.flatMap(({ side, amount, period, eventId }, index) => {
+    const startsGame = hasGames(rules) && period !== points[index - 1]?.period;
+    lead = (startsGame ? 0 : lead) + (side === 'home' ? amount : -amount);
+    // A handover's correction adds to both sides at once, so only its outcome is a lead.
+    return points[index + 1]?.eventId === eventId ? [] : { period, lead };
+  });
+}
+
+function isClockStartOrStop(event: ScoreEvent): boolean {
   return event.type === 'clock' && (event.clockAction === 'start' || event.clockAction === 'pause');
 }
 
 /** Omits the clock's starts and stops, and any undo of them, which would swamp the rest. */
 export function listNotableEntries({ timeline }: MatchReport): TimelineEntry[] {
-  const routineIds = new Set(timeline.flatMap(({ event }) => (isRoutine(event) ? event.id : [])));
+  const omittedIds = new Set(
+    timeline.flatMap(({ event }) => (isClockStartOrStop(event) ? event.id : [])),
+  );
   return timeline.filter(({ event }) => {
     const eventIds = event.type === 'undo' ? event.undoneEventIds : [event.id];
-    return eventIds.some(id => !routineIds.has(id));
+    return eventIds.some(id => !omittedIds.has(id));
   });
 }
 
-/** Returns the score after a point that still counts, and null for any other entry. */
+/** Returns why the entry no longer counts, if it does not. */
+export function getCancellation(entry: TimelineEntry): 'undone' | 'corrected' | null {
+  if (entry.isUndone) {
+    return 'undone';
+  }
+  return entry.isCorrected ? 'corrected' : null;
+}
+
+/** Returns the board's score after an entry that changed it and was not undone, else null. */
 export function formatRunningScore({ event, isUndone }: TimelineEntry): string | null {
-  return event.type === 'point' && !isUndone
+  const type = event.type === 'correction' ? event.entryType : event.type;
+  return type === 'point' && !isUndone
     ? formatScore({ home: event.homeScore, away: event.awayScore })
     : null;
+}
+
+/** Returns what stands between the two teams: the result's score, or a dash for a walkover. */
+export function formatResultScore(match: Match): string {
+  return hasResultScore(match) ? formatScore(getResultScore(match)) : '–';
 }
 
 export function sumPeriods(periods: PeriodTotals[], field: 'scores' | 'fouls'): SideCounts {
@@ -95,21 +152,4 @@ export function sumPeriods(periods: PeriodTotals[], field: 'scores' | 'fouls'): 
     home: periods.reduce((sum, totals) => sum + totals[field].home, 0),
     away: periods.reduce((sum, totals) => sum + totals[field].away, 0),
   };
-}
-
-/** A -1 in a period where the team has nothing yet corrects the latest period where it has. */
-function countByPeriod(events: ScoreEvent[], periodCount: number): SideCounts[] {
-  const totals = Array.from({ length: periodCount }, () => ({ home: 0, away: 0 }));
-  for (const { team, delta, period } of events) {
-    if (team === null) {
-      continue;
-    }
-    const counts = totals.findLast(
-      (candidate, index) => index < period && candidate[team] + delta >= 0,
-    );
-    if (counts) {
-      counts[team] += delta;
-    }
-  }
-  return totals;
 }

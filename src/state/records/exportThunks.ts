@@ -3,9 +3,9 @@ import { shareDocument, type ExportFailure, type ExportFormat } from '@data/expo
 import type { ExportText } from '@data/export/exportText';
 import { getMatchFileStem, getResultsFileStem } from '@data/export/fileNames';
 import { buildMatchHtml } from '@data/export/matchHtml';
+import { loadResults, type ResultsFilter } from '@data/export/resultsFilter';
 import { buildResultsHtml } from '@data/export/resultsHtml';
 import type { MatchReport } from '@domain/match/report';
-import type { SportKey } from '@domain/match/rules';
 import type { Team } from '@domain/match/team';
 import { createImageDataUri } from '@domain/photo/imageFormat';
 
@@ -13,10 +13,16 @@ import type { AppThunk } from '../store';
 
 export type ExportThunk = AppThunk<Promise<ExportFailure | null>>;
 
+export interface ExportRequest {
+  format: ExportFormat;
+  text: ExportText;
+  /** Once it is aborted, the share sheet does not open. */
+  signal: AbortSignal;
+}
+
 export function exportMatch(
   report: MatchReport,
-  format: ExportFormat,
-  text: ExportText,
+  { format, text, signal }: ExportRequest,
 ): ExportThunk {
   return async (_dispatch, _getState, { services, storage }) => {
     const { match } = report;
@@ -31,23 +37,22 @@ export function exportMatch(
       return buildMatchHtml(report, photos, text);
     }
 
-    const content = format === 'csv' ? buildMatchCsv(report) : await buildHtml();
-    return shareDocument(services, { format, fileStem: getMatchFileStem(match), content });
+    const content = format === 'csv' ? buildMatchCsv(report, services.system) : await buildHtml();
+    return shareDocument(services, { format, fileStem: getMatchFileStem(match), content }, signal);
   };
 }
 
-/** Exports the finished matches of `sport`, or of every sport if it is null. */
 export function exportResults(
-  sport: SportKey | null,
-  format: ExportFormat,
-  text: ExportText,
+  filter: ResultsFilter,
+  { format, text, signal }: ExportRequest,
 ): ExportThunk {
   return (_dispatch, _getState, { services, storage, clock }) => {
-    const matches = storage.matches
-      .loadMatches(storage.matches.listEntries(sport))
-      .filter(match => match.state === 'finished');
-    const content = format === 'csv' ? buildResultsCsv(matches) : buildResultsHtml(matches, text);
-    const fileStem = getResultsFileStem(clock.getNowMs(), sport);
-    return shareDocument(services, { format, fileStem, content });
+    const matches = loadResults(storage.matches, filter);
+    const content =
+      format === 'csv'
+        ? buildResultsCsv(matches, services.system)
+        : buildResultsHtml(matches, filter, text);
+    const fileStem = getResultsFileStem(filter, clock.getNowMs(), text);
+    return shareDocument(services, { format, fileStem, content }, signal);
   };
 }

@@ -1,52 +1,77 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { hasSeveralGames } from '@domain/match/games';
 import type { Match } from '@domain/match/match';
-import { formatGameScores, formatScore, getResultScore } from '@domain/match/outcome';
+import { formatResultScore } from '@domain/match/report';
 import type { Side } from '@domain/match/team';
 
+import { listResultDetails } from '../i18n/reportText';
 import { SPACING } from '../theme/metrics';
 import { useCardStyles } from './Card';
 import { Icon, SPORT_ICONS } from './Icon';
 import { layoutStyles } from './layoutStyles';
-import { TeamAvatar } from './TeamAvatar';
-import { Touchable } from './Touchable';
+import { MatchAvatar } from './TeamAvatar';
+import { Touchable, type TouchableProps } from './Touchable';
 import { Typography } from './Typography';
 
-interface MatchCardProps {
+const MAX_FONT_SCALE = 1.4;
+/** From this window width, a word of up to 11 letters fits beside its avatar. */
+const MIN_INLINE_WIDTH = 390;
+const LONG_WORD = /[^\s-]{12}/;
+const STACKED_SCORE_WIDTH = 140;
+
+interface MatchCardProps extends Omit<TouchableProps, 'role' | 'label' | 'style' | 'children'> {
   match: Match;
   dateText: string;
-  onPress(): void;
-  testID?: string;
 }
 
 const styles = StyleSheet.create({
   card: { gap: 2, paddingVertical: 10, paddingHorizontal: SPACING.sm },
-  teams: { gap: 6 },
-  home: { flex: 1, textAlign: 'right', fontSize: 15 },
-  away: { flex: 1, textAlign: 'left', fontSize: 15 },
-  score: { minWidth: 64, textAlign: 'center' },
-  footer: { justifyContent: 'center', gap: SPACING.xs, paddingHorizontal: 32 },
+  teams: { flexDirection: 'row', gap: 6 },
+  team: { flex: 1, alignItems: 'center', columnGap: 6, rowGap: 2 },
+  name: { fontSize: 15 },
+  footer: { justifyContent: 'center', gap: SPACING.xs },
 });
 
-export function MatchCard({ match, dateText, onPress, testID }: MatchCardProps): ReactElement {
+const inlineStyles = StyleSheet.create({
+  home: { flexDirection: 'row-reverse' },
+  away: { flexDirection: 'row' },
+  homeName: { flex: 1, textAlign: 'right' },
+  awayName: { flex: 1, textAlign: 'left' },
+  score: { minWidth: 56, alignSelf: 'center' },
+});
+
+/** Each name has half the card, under its avatar. The score overlaps both halves. */
+const stackedStyles = StyleSheet.create({
+  home: { paddingTop: 2 },
+  away: { paddingTop: 2 },
+  homeName: { alignSelf: 'stretch', textAlign: 'center' },
+  awayName: { alignSelf: 'stretch', textAlign: 'center' },
+  score: { width: STACKED_SCORE_WIDTH, marginHorizontal: -STACKED_SCORE_WIDTH / 2 },
+});
+
+export function MatchCard({ match, dateText, ...touchableProps }: MatchCardProps): ReactElement {
   const { t } = useTranslation();
   const cardStyles = useCardStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomInline =
+    width / Math.min(fontScale, MAX_FONT_SCALE) >= MIN_INLINE_WIDTH &&
+    !LONG_WORD.test(`${match.home.name} ${match.away.name}`);
+  const layout = hasRoomInline ? inlineStyles : stackedStyles;
 
-  const gamesText = hasSeveralGames(match.rules) ? formatGameScores(match) : '';
-
-  function renderName(side: Side): ReactElement {
+  function renderTeam(side: Side): ReactElement {
     return (
-      <Typography
-        variant={match.winner === side ? 'label' : 'body'}
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
-        style={styles[side]}
-      >
-        {match[side].name}
-      </Typography>
+      <View style={[styles.team, layout[side]]}>
+        <MatchAvatar match={match} side={side} size={28} />
+        <Typography
+          variant={match.winner === side ? 'label' : 'body'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={[styles.name, layout[`${side}Name`]]}
+        >
+          {match[side].name}
+        </Typography>
+      </View>
     );
   }
 
@@ -54,19 +79,30 @@ export function MatchCard({ match, dateText, onPress, testID }: MatchCardProps):
     <Touchable
       role="button"
       label={null}
-      testID={testID}
       style={[cardStyles.card, styles.card]}
-      onPress={onPress}
+      {...touchableProps}
     >
-      <View style={[layoutStyles.row, styles.teams]}>
-        {renderName('home')}
-        <TeamAvatar team={match.home} size={28} />
-        <Typography variant="digits" maxFontSizeMultiplier={1.4} style={styles.score}>
-          {formatScore(getResultScore(match))}
+      <View style={styles.teams}>
+        {renderTeam('home')}
+        <Typography
+          variant="digits"
+          maxFontSizeMultiplier={1.2}
+          style={[layoutStyles.centredText, layout.score]}
+        >
+          {formatResultScore(match)}
         </Typography>
-        <TeamAvatar team={match.away} size={28} />
-        {renderName('away')}
+        {renderTeam('away')}
       </View>
+      {listResultDetails(t, match).map(line => (
+        <Typography
+          key={line}
+          variant="caption"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={layoutStyles.centredText}
+        >
+          {line}
+        </Typography>
+      ))}
       <View style={[layoutStyles.row, styles.footer]}>
         <Icon name={SPORT_ICONS[match.sport]} size={15} tone="muted" />
         <Typography
@@ -77,16 +113,6 @@ export function MatchCard({ match, dateText, onPress, testID }: MatchCardProps):
           {`${t(`sports.${match.sport}`)} · ${dateText}`}
         </Typography>
       </View>
-      {gamesText !== '' && (
-        <Typography
-          variant="caption"
-          tone="muted"
-          maxFontSizeMultiplier={1.4}
-          style={[styles.footer, layoutStyles.centredText]}
-        >
-          {gamesText}
-        </Typography>
-      )}
       {match.state !== 'finished' && (
         <Typography variant="overline" tone="accentText" style={layoutStyles.centredText}>
           {t('history.unfinished')}

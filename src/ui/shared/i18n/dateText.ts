@@ -1,5 +1,7 @@
 import type { i18n } from 'i18next';
 
+import { isSameLocalDay } from '@data/export/localTime';
+
 const DATE_STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
   day: { day: 'numeric', month: 'long' },
@@ -21,18 +23,14 @@ export function formatDate(
   return formatter.format(new Date(isoTime));
 }
 
-export function isSameDay(left: Date, right: Date): boolean {
-  return left.toDateString() === right.toDateString();
-}
-
 /** Returns "Today", "Yesterday" or the date, with its year unless that is the current one. */
 export function formatRelativeDay(translator: i18n, isoTime: string, nowMs: number): string {
   const date = new Date(isoTime);
   const today = new Date(nowMs);
-  if (isSameDay(date, today)) {
+  if (isSameLocalDay(isoTime, nowMs)) {
     return translator.t('common.today');
   }
-  if (isSameDay(date, new Date(today.getFullYear(), today.getMonth(), today.getDate() - 1))) {
+  if (isSameLocalDay(isoTime, new Date(nowMs).setDate(today.getDate() - 1))) {
     return translator.t('common.yesterday');
   }
   return formatDate(

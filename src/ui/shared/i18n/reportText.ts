@@ -1,22 +1,42 @@
-import type { TFunction } from 'i18next';
+import type { i18n, TFunction } from 'i18next';
 
+import type { ResultsFilter } from '@data/export/resultsFilter';
 import { hasGames } from '@domain/match/games';
-import type { TableColumn } from '@domain/match/reportTables';
+import type { Match } from '@domain/match/match';
+import { formatGameScores, getResultUnit, hasResultScore } from '@domain/match/outcome';
+import type { ColumnHeading } from '@domain/match/reportTables';
 import type { Rules } from '@domain/match/rules';
 
-import { formatShortPeriod } from './matchText';
+import { formatDate } from './dateText';
+import { describeEnding, describeResult, formatResult, formatShortPeriod } from './matchText';
 
 export function formatScoresTitle(t: TFunction, rules: Rules): string {
   return t(`report.scoresBy.${hasGames(rules) ? rules.gameName : 'period'}`);
 }
 
-export function formatColumnHeading(
-  t: TFunction,
-  rules: Rules,
-  heading: TableColumn['heading'],
-): string {
-  if (typeof heading === 'number') {
-    return formatShortPeriod(t, rules, heading);
+export function formatColumnHeading(t: TFunction, rules: Rules, heading: ColumnHeading): string {
+  if (typeof heading === 'object') {
+    const periods = [...new Set([heading.firstPeriod, heading.lastPeriod])];
+    return periods.map(period => formatShortPeriod(t, rules, period)).join('–');
   }
   return t(heading === 'gamesWon' ? `report.gamesWon.${rules.gameName}` : `report.${heading}`);
+}
+
+/** Lists the lines that explain a result's score: the games, and how the match ended. */
+export function listResultDetails(t: TFunction, match: Match): string[] {
+  const countsGames = hasResultScore(match) && getResultUnit(match) !== 'points';
+  const lines =
+    countsGames && match.ending !== null
+      ? [formatResult(t, match)]
+      : [countsGames ? formatGameScores(match) : '', describeEnding(t, match) ?? ''];
+  // After a forfeit, the score does not say who won.
+  if (match.ending === 'retired' || match.ending === 'walkover') {
+    lines.push(describeResult(t, match));
+  }
+  return lines.filter(line => line !== '');
+}
+
+export function describeResultsFilter(translator: i18n, { sport, day }: ResultsFilter): string {
+  const sportText = translator.t(sport === null ? 'export.allSports' : `sports.${sport}`);
+  return day === null ? sportText : `${sportText} · ${formatDate(translator, 'dayWithYear', day)}`;
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -17,8 +17,20 @@ const styles = StyleSheet.create({
 
 export function SportFilter({ selected, onSelect }: SportFilterProps): ReactElement {
   const { t } = useTranslation();
+  const scrollViewRef = useRef<ScrollView>(null);
+  // Any other chip is selected by a tap, so it is already in view.
+  useEffect(() => {
+    if (selected === null) {
+      scrollViewRef.current?.scrollTo({ x: 0 });
+    }
+  }, [selected]);
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.filter}>
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.filter}
+    >
       <ChoiceChips
         label={t('setup.sport')}
         options={[null, ...SPORT_KEYS]}

@@ -2,32 +2,37 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatLocalDay } from '@data/export/localTime';
+import type { ResultsFilter } from '@data/export/resultsFilter';
 import type { Match } from '@domain/match/match';
-import { exportResults } from '@state/records/exportThunks';
-import { DeleteMatchSheet, ExportButtons } from '@ui/features/summary';
+import { DeleteMatchSheet } from '@ui/features/summary';
 import { Button } from '@ui/shared/components/Button';
 import { IconButton } from '@ui/shared/components/IconButton';
 import { Notice } from '@ui/shared/components/Notice';
 import { Screen } from '@ui/shared/components/Screen';
-import { Sheet, SheetBody } from '@ui/shared/components/Sheet';
-import { Typography } from '@ui/shared/components/Typography';
 import { useAppNavigation } from '@ui/shared/navigation/routes';
 
+import { DayHeading } from '../components/DayHeading';
+import { ExportResultsSheet } from '../components/ExportResultsSheet';
 import { HistoryRow } from '../components/HistoryRow';
 import { SportFilter } from '../components/SportFilter';
-import { useHistory } from '../hooks/useHistory';
-
-/** Fills a phone's screen in one layout pass instead of four. */
-const LIST_OVERRIDES = { initialDrawBatchSize: 8 };
+import { useHistory, type HistoryItem } from '../hooks/useHistory';
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { sport, entries, hasAnyMatch, hasFinishedMatch, setSport, loadOlderEntries } =
-    useHistory();
+  const { sport, items, hasAnyMatch, hasFinishedMatch, setSport, loadOlderItems } = useHistory();
   const [matchToDelete, setMatchToDelete] = useState<Match | null>(null);
-  const [isExportOpen, setIsExportOpen] = useState(false);
+  const [exportFilter, setExportFilter] = useState<ResultsFilter | null>(null);
   const closeDeletion = (): void => setMatchToDelete(null);
+
+  function renderItem({ item }: { item: HistoryItem }): ReactElement {
+    return item.type === 'day' ? (
+      <DayHeading day={item} onExport={() => setExportFilter({ sport, day: item.isoTime })} />
+    ) : (
+      <HistoryRow matchId={item.matchId} onDelete={setMatchToDelete} />
+    );
+  }
 
   return (
     <Screen
@@ -38,7 +43,7 @@ export function HistoryScreen(): ReactElement {
           icon="export-variant"
           label={t('export.results')}
           disabled={!hasFinishedMatch}
-          onPress={() => setIsExportOpen(true)}
+          onPress={() => setExportFilter({ sport, day: null })}
         />
       }
       onBack={navigation.goBack}
@@ -58,7 +63,7 @@ export function HistoryScreen(): ReactElement {
           />
         </Notice>
       )}
-      {hasAnyMatch && entries.length === 0 && (
+      {hasAnyMatch && items.length === 0 && (
         <Notice
           icon="filter-outline"
           title={t('history.emptyFilterTitle')}
@@ -67,23 +72,16 @@ export function HistoryScreen(): ReactElement {
           <Button isCompact label={t('history.showAll')} onPress={() => setSport(null)} />
         </Notice>
       )}
-      {entries.length > 0 && (
+      {items.length > 0 && (
         <FlashList
           key={sport}
-
-          data={entries}
+          data={items}
           onEndReachedThreshold={2}
-          onEndReached={loadOlderEntries}
-          overrideProps={LIST_OVERRIDES}
+          onEndReached={loadOlderItems}
           showsVerticalScrollIndicator={false}
-          keyExtractor={entry => entry.id}
-          renderItem={({ item, index }) => (
-            <HistoryRow
-              matchId={item.id}
-              previousCreatedAt={entries[index - 1]?.createdAt}
-              onDelete={setMatchToDelete}
-            />
-          )}
+          getItemType={item => item.type}
+          keyExtractor={item => (item.type === 'day' ? formatLocalDay(item.isoTime) : item.matchId)}
+          renderItem={renderItem}
         />
       )}
       {matchToDelete && (
@@ -93,17 +91,8 @@ export function HistoryScreen(): ReactElement {
           onDeleted={closeDeletion}
         />
       )}
-      {isExportOpen && (
-        <Sheet title={t('export.results')} onClose={() => setIsExportOpen(false)}>
-          <SheetBody>
-            <Typography tone="muted">
-              {sport
-                ? t('export.sportResults', { sport: t(`sports.${sport}`) })
-                : t('export.allResults')}
-            </Typography>
-            <ExportButtons createExport={(format, text) => exportResults(sport, format, text)} />
-          </SheetBody>
-        </Sheet>
+      {exportFilter && (
+        <ExportResultsSheet filter={exportFilter} onClose={() => setExportFilter(null)} />
       )}
     </Screen>
   );

@@ -9,7 +9,8 @@ import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { MatchCard } from '@ui/shared/components/MatchCard';
 import { Notice } from '@ui/shared/components/Notice';
 import { Typography } from '@ui/shared/components/Typography';
-import { useAppContext, useMatchQuery } from '@ui/shared/hooks/store';
+import { useMatchQuery } from '@ui/shared/hooks/store';
+import { useToday } from '@ui/shared/hooks/useToday';
 import { formatDate, formatRelativeDay } from '@ui/shared/i18n/dateText';
 import { useAppNavigation } from '@ui/shared/navigation/routes';
 import { useOpenMatch } from '@ui/shared/navigation/useOpenMatch';
@@ -25,7 +26,7 @@ export function RecentMatches({ excludedId }: { excludedId: string | null }): Re
   const { t, i18n } = useTranslation();
   const navigation = useAppNavigation();
   const openMatch = useOpenMatch();
-  const nowMs = useAppContext().clock.getNowMs();
+  const todayMs = useToday();
   const matches = useMatchQuery(loadCandidates)
     .filter(match => match.id !== excludedId)
     .slice(0, RECENT_MATCH_COUNT);
@@ -46,7 +47,7 @@ export function RecentMatches({ excludedId }: { excludedId: string | null }): Re
           key={match.id}
           testID="recent-match"
           match={match}
-          dateText={`${formatRelativeDay(i18n, match.createdAt, nowMs)}, ${formatDate(i18n, 'time', match.createdAt)}`}
+          dateText={`${formatRelativeDay(i18n, match.createdAt, todayMs)}, ${formatDate(i18n, 'time', match.createdAt)}`}
           onPress={() => openMatch(match)}
         />
       ))}

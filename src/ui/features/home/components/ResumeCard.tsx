@@ -1,8 +1,10 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { hasClock } from '@domain/match/clock';
+import { countGamesWon } from '@domain/match/games';
 import { getScores, type Match } from '@domain/match/match';
 import { formatScore } from '@domain/match/outcome';
 import { Button } from '@ui/shared/components/Button';
@@ -15,20 +17,28 @@ import { useOpenMatch } from '@ui/shared/navigation/useOpenMatch';
 
 const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 } });
 
+function describeStage(t: TFunction, match: Match): string {
+  if (match.penalties) {
+    return t('result.penalties', { score: formatScore(match.penalties) });
+  }
+  const period = formatPeriod(t, match.rules, match.period);
+  return match.games.length > 0
+    ? t('home.openGame', { period, score: formatScore(getScores(match)) })
+    : period;
+}
+
 export function ResumeCard({ match }: { match: Match }): ReactElement {
   const { t } = useTranslation();
   const cardStyles = useCardStyles();
   const openMatch = useOpenMatch();
   const clockText = useClockText(match);
-  const details = [
-    t('result.inProgress'),
-    formatPeriod(t, match.rules, match.period),
-    hasClock(match.rules) && clockText,
-  ];
+  const isClockShown = hasClock(match.rules) && match.penalties === null;
+  const details = [t('result.inProgress'), describeStage(t, match), isClockShown && clockText];
+  const score = match.games.length > 0 ? countGamesWon(match) : getScores(match);
   return (
     <Card style={[layoutStyles.wrappingRow, cardStyles.highlighted]}>
       <View style={styles.text}>
-        <Typography variant="label">{`${isolateName(match.home.name)} ${formatScore(getScores(match))} ${isolateName(match.away.name)}`}</Typography>
+        <Typography variant="label">{`${isolateName(match.home.name)} ${formatScore(score)} ${isolateName(match.away.name)}`}</Typography>
         <Typography variant="caption" tone="muted">
           {details.filter(Boolean).join(' · ')}
         </Typography>

@@ -1,10 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ExportFailure, ExportFormat } from '@data/export/exportFiles';
-import type { ExportText } from '@data/export/exportText';
-import type { ExportThunk } from '@state/records/exportThunks';
+import type { ExportRequest, ExportThunk } from '@state/records/exportThunks';
 import { BusyText } from '@ui/shared/components/BusyText';
 import { Button } from '@ui/shared/components/Button';
 import { ErrorText } from '@ui/shared/components/ErrorText';
@@ -18,7 +17,7 @@ const BUTTONS = [
 ] as const;
 
 interface ExportButtonsProps {
-  createExport(format: ExportFormat, text: ExportText): ExportThunk;
+  createExport(request: ExportRequest): ExportThunk;
 }
 
 const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: 8 } });
@@ -28,13 +27,18 @@ export function ExportButtons({ createExport }: ExportButtonsProps): ReactElemen
   const dispatch = useAppDispatch();
   const [isExporting, setIsExporting] = useState(false);
   const [failure, setFailure] = useState<ExportFailure | null>(null);
+  const abortControllerRef = useRef<AbortController>(null);
+  // A slow export must not open the share sheet over the screen that the user has moved on to.
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
 
   function startExport(format: ExportFormat): void {
+    abortControllerRef.current = new AbortController();
+    const { signal } = abortControllerRef.current;
     setIsExporting(true);
     setFailure(null);
     // Building a large file blocks the thread, so the progress text is drawn first.
     requestAnimationFrame(async () => {
-      setFailure(await dispatch(createExport(format, createExportText(i18n))));
+      setFailure(await dispatch(createExport({ format, text: createExportText(i18n), signal })));
       setIsExporting(false);
     });
   }

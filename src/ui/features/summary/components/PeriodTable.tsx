@@ -35,7 +35,8 @@ const useStyles = createThemedStyles(palette => ({
 }));
 
 function getColumnWidth({ heading }: TableColumn): number {
-  return typeof heading === 'number' ? PERIOD_COLUMN_WIDTH : RESULT_COLUMN_WIDTH;
+  const isOnePeriod = typeof heading === 'object' && heading.firstPeriod === heading.lastPeriod;
+  return isOnePeriod ? PERIOD_COLUMN_WIDTH : RESULT_COLUMN_WIDTH;
 }
 
 export function PeriodTable({ match, columns, sides = SIDES }: PeriodTableProps): ReactElement {
@@ -56,7 +57,7 @@ export function PeriodTable({ match, columns, sides = SIDES }: PeriodTableProps)
         <View style={[styles.cells, { flexBasis: cellsWidth * scale }]}>
           {columns.map(column => (
             <View
-              key={column.heading}
+              key={formatHeading(column)}
               style={[styles.cell, { flexBasis: getColumnWidth(column) * scale }]}
             >
               {renderCell(column)}
@@ -103,7 +104,7 @@ export function PeriodTable({ match, columns, sides = SIDES }: PeriodTableProps)
         {renderRow(null, column => (
           <Typography
             variant="caption"
-            tone={typeof column.heading === 'number' ? 'muted' : 'accentText'}
+            tone={typeof column.heading === 'object' ? 'muted' : 'accentText'}
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             style={styles.heading}
           >

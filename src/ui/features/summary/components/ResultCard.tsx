@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Match } from '@domain/match/match';
-import { formatScore, getResultScore } from '@domain/match/outcome';
+import { getEnding } from '@domain/match/outcome';
+import { formatResultScore } from '@domain/match/report';
 import { SIDES } from '@domain/match/team';
 import { Card } from '@ui/shared/components/Card';
-import { Icon } from '@ui/shared/components/Icon';
+import { Icon, type IconName } from '@ui/shared/components/Icon';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
-import { TeamAvatar } from '@ui/shared/components/TeamAvatar';
+import { MatchAvatar } from '@ui/shared/components/TeamAvatar';
 import { Typography } from '@ui/shared/components/Typography';
 import { formatDate } from '@ui/shared/i18n/dateText';
-import { describeResult } from '@ui/shared/i18n/matchText';
+import { describeResult, formatResult } from '@ui/shared/i18n/matchText';
 import { RADIUS, SPACING } from '@ui/shared/theme/metrics';
 import { createThemedStyles } from '@ui/shared/theme/themedStyles';
 
@@ -33,10 +34,17 @@ const useStyles = createThemedStyles(palette => ({
   },
 }));
 
+function getResultIcon({ winner }: Match): IconName {
+  if (winner === null) {
+    return 'cancel';
+  }
+  return winner === 'draw' ? 'equal' : 'trophy';
+}
+
 export function ResultCard({ match }: { match: Match }): ReactElement {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
-  const scoreText = formatScore(getResultScore(match));
+  const scoreText = formatResultScore(match);
   // Keeps the score within about 40% of the width.
   const fontSize = Math.min(
     MAX_SCORE_FONT_SIZE,
@@ -50,7 +58,7 @@ export function ResultCard({ match }: { match: Match }): ReactElement {
       </Typography>
       <View style={styles.teams}>
         <View style={styles.avatar}>
-          <TeamAvatar team={match.home} size={56} />
+          <MatchAvatar match={match} side="home" size={56} />
         </View>
         <Typography
           testID="final-score"
@@ -61,7 +69,7 @@ export function ResultCard({ match }: { match: Match }): ReactElement {
           {scoreText}
         </Typography>
         <View style={styles.avatar}>
-          <TeamAvatar team={match.away} size={56} />
+          <MatchAvatar match={match} side="away" size={56} />
         </View>
       </View>
       <View style={styles.names}>
@@ -77,11 +85,16 @@ export function ResultCard({ match }: { match: Match }): ReactElement {
         ))}
       </View>
       <View style={[layoutStyles.row, styles.result]}>
-        <Icon name={match.winner === 'draw' ? 'equal' : 'trophy'} size={16} tone="onAccent" />
+        <Icon name={getResultIcon(match)} size={16} tone="onAccent" />
         <Typography variant="control" tone="onAccent" style={layoutStyles.shrink}>
           {describeResult(t, match)}
         </Typography>
       </View>
+      {getEnding(match) !== null && (
+        <Typography testID="ending" variant="label" style={layoutStyles.centredText}>
+          {formatResult(t, match)}
+        </Typography>
+      )}
     </Card>
   );
 }

@@ -13,13 +13,17 @@ import { SPACING } from '@ui/shared/theme/metrics';
 import { LeadChart } from './LeadChart';
 import { PeriodTable } from './PeriodTable';
 import { ResultCard } from './ResultCard';
-import { SummaryActions } from './SummaryActions';
 import { SummaryCard } from './SummaryCard';
+
+interface SummaryOverviewProps {
+  report: MatchReport;
+  actions: ReactElement;
+}
 
 const styles = StyleSheet.create({ overview: { gap: SPACING.md, paddingBottom: SPACING.xs } });
 
 /** Everything above the timeline's rows. */
-export function SummaryOverview({ report }: { report: MatchReport }): ReactElement {
+export function SummaryOverview({ report, actions }: SummaryOverviewProps): ReactElement {
   const { t } = useTranslation();
   const { match, periods, leadSamples, missingEventCount } = report;
   const wasPlayed = periods.length > 0;
@@ -27,7 +31,7 @@ export function SummaryOverview({ report }: { report: MatchReport }): ReactEleme
   return (
     <View style={styles.overview}>
       <ResultCard match={match} />
-      <SummaryActions match={match} />
+      {actions}
       {missingEventCount > 0 && (
         <ErrorText message={t('summary.missingEvents', { count: missingEventCount })} />
       )}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { hasClock } from '@domain/match/clock';
 import { formatEventReading } from '@domain/match/clockText';
 import type { Match } from '@domain/match/match';
-import { formatRunningScore, type TimelineEntry } from '@domain/match/report';
+import { formatRunningScore, getCancellation, type TimelineEntry } from '@domain/match/report';
 import { Icon } from '@ui/shared/components/Icon';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { Touchable } from '@ui/shared/components/Touchable';
@@ -13,6 +13,8 @@ import { Typography } from '@ui/shared/components/Typography';
 import { describeEvent, formatShortPeriod } from '@ui/shared/i18n/matchText';
 import { MIN_TARGET_SIZE, SPACING } from '@ui/shared/theme/metrics';
 import { createThemedStyles } from '@ui/shared/theme/themedStyles';
+
+import { TeamDot } from './TeamDot';
 
 interface TimelineRowProps {
   match: Match;
@@ -28,33 +30,40 @@ const useStyles = createThemedStyles(palette => ({
     borderBottomColor: palette.outline,
   },
   timeWithClock: { minWidth: 66 },
-  dot: { width: 10, height: 10, borderRadius: 5 },
-  undone: { textDecorationLine: 'line-through' },
+  cancelled: { textDecorationLine: 'line-through' },
   score: { fontSize: 21 },
 }));
 
 export function TimelineRow({ match, entry, onPress }: TimelineRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { event, isUndone } = entry;
+  const { event } = entry;
   const { rules } = match;
   const periodText = formatShortPeriod(t, rules, event.period);
   const runningScore = formatRunningScore(entry);
+  const cancellation = getCancellation(entry);
+  const isCorrection = event.type === 'correction' || event.type === 'boardCorrection';
+  const isProminent = cancellation === null && (isCorrection || runningScore !== null);
   const cells = (
     <>
       <Typography variant="caption" tone="muted" style={hasClock(rules) && styles.timeWithClock}>
         {hasClock(rules) ? `${periodText} ${formatEventReading(rules, event)}` : periodText}
       </Typography>
-      <View style={[styles.dot, event.team && { backgroundColor: match[event.team].colour }]} />
+      {isCorrection ? (
+        <Icon name="wrench" size={12} tone="accentText" />
+      ) : (
+        <TeamDot match={match} side={event.team} />
+      )}
       <Typography
-        tone={runningScore === null ? 'muted' : 'text'}
-        style={[layoutStyles.fill, isUndone && styles.undone]}
+        variant={isCorrection ? 'control' : 'body'}
+        tone={isProminent ? 'text' : 'muted'}
+        style={[layoutStyles.fill, cancellation && styles.cancelled]}
       >
         {describeEvent(t, match, event)}
       </Typography>
-      {isUndone ? (
+      {cancellation ? (
         <Typography variant="caption" tone="muted">
-          {t('report.undone')}
+          {t(`report.${cancellation}`)}
         </Typography>
       ) : (
         <Typography variant="digits" style={styles.score}>

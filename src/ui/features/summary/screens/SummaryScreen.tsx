@@ -2,14 +2,19 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { exportMatch } from '@state/records/exportThunks';
+import { selectUnfinishedMatch } from '@state/scoring/scoringSlice';
 import { IconButton } from '@ui/shared/components/IconButton';
 import { Notice } from '@ui/shared/components/Notice';
 import { Screen } from '@ui/shared/components/Screen';
+import { useAppSelector } from '@ui/shared/hooks/store';
 import { useAppNavigation, type ScreenProps } from '@ui/shared/navigation/routes';
 import { useEnterRole } from '@ui/shared/navigation/useEnterRole';
 
 import { DeleteMatchSheet } from '../components/DeleteMatchSheet';
+import { EditTeamsSheet } from '../components/EditTeamsSheet';
 import { ExportButtons } from '../components/ExportButtons';
+import { ReopenMatchSheet } from '../components/ReopenMatchSheet';
+import { SummaryActions } from '../components/SummaryActions';
 import { SummaryOverview } from '../components/SummaryOverview';
 import { Timeline } from '../components/Timeline';
 import { useMatchReport } from '../hooks/useMatchReport';
@@ -19,10 +24,13 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactElement {
   const navigation = useAppNavigation();
   const enterRole = useEnterRole();
   const report = useMatchReport(route.params.matchId);
-  const [deletion, setDeletion] = useState<'asking' | 'done' | null>(null);
+  const liveMatch = useAppSelector(selectUnfinishedMatch);
+  const [openSheet, setOpenSheet] = useState<'delete' | 'editTeams' | 'reopen' | null>(null);
+  const [isDeleted, setIsDeleted] = useState(false);
+  const closeSheet = (): void => setOpenSheet(null);
 
   function leaveDeletedMatch(): void {
-    setDeletion('done');
+    setIsDeleted(true);
     // The final board of a deleted match has nothing to show.
     if (navigation.getState().routes[0]?.name === 'Home') {
       navigation.goBack();
@@ -34,7 +42,7 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactElement {
   if (!report) {
     return (
       <Screen title={t('summary.title')} onBack={navigation.goBack}>
-        {deletion === null && (
+        {!isDeleted && (
           <Notice
             isError
             icon="alert-circle-outline"
@@ -46,6 +54,14 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactElement {
     );
   }
 
+  const { match } = report;
+  const actions = (
+    <SummaryActions
+      match={match}
+      onEditTeams={() => setOpenSheet('editTeams')}
+      onConfirmReopen={() => setOpenSheet('reopen')}
+    />
+  );
   return (
     <Screen
       hasOwnList
@@ -55,19 +71,20 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactElement {
           icon="trash-can-outline"
           tone="danger"
           label={t('common.delete')}
-          onPress={() => setDeletion('asking')}
+          onPress={() => setOpenSheet('delete')}
         />
       }
-      footer={<ExportButtons createExport={(format, text) => exportMatch(report, format, text)} />}
+      footer={<ExportButtons createExport={request => exportMatch(report, request)} />}
       onBack={navigation.goBack}
     >
-      <Timeline report={report} header={<SummaryOverview report={report} />} />
-      {deletion === 'asking' && (
-        <DeleteMatchSheet
-          match={report.match}
-          onCancel={() => setDeletion(null)}
-          onDeleted={leaveDeletedMatch}
-        />
+      <Timeline report={report} header={<SummaryOverview report={report} actions={actions} />} />
+      {/* Outside the list, which would take a form's first tap to dismiss the keyboard. */}
+      {openSheet === 'editTeams' && <EditTeamsSheet match={match} onClose={closeSheet} />}
+      {openSheet === 'reopen' && liveMatch && (
+        <ReopenMatchSheet match={match} liveMatch={liveMatch} onCancel={closeSheet} />
+      )}
+      {openSheet === 'delete' && (
+        <DeleteMatchSheet match={match} onCancel={closeSheet} onDeleted={leaveDeletedMatch} />
       )}
     </Screen>
   );

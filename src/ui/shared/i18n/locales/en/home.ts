@@ -7,6 +7,7 @@ export const homeText = {
     beController: 'Be the controller',
     beControllerHint: 'Run the board from the sideline',
     pairedWith: 'Paired with {{name}}',
+    openGame: '{{period}}: {{score}}',
     resume: 'Resume',
     recentMatches: 'Recent matches',
     noOtherMatches: 'Your first match is under way',

@@ -7,6 +7,7 @@ export const homeText = {
     beController: 'Servir de télécommande',
     beControllerHint: 'Pilotez le tableau depuis la touche',
     pairedWith: 'Associé à {{name}}',
+    openGame: '{{period}} : {{score}}',
     resume: 'Reprendre',
     recentMatches: 'Matchs récents',
     noOtherMatches: 'Votre premier match est en cours',
