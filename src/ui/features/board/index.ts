@@ -1,9 +1,12 @@
 export { BoardMirror } from './components/BoardMirror';
 export { BoardText } from './components/BoardText';
 export { DisplayBoard } from './components/DisplayBoard';
-export { useBoardMetrics } from './hooks/useBoardMetrics';
-export { BoardScreen } from './screens/BoardScreen';
 export { TeamScore } from './components/TeamScore';
 export { TimeUpFlash } from './components/TimeUpFlash';
+export { useBoardClock } from './hooks/useBoardClock';
+export { useBoardMetrics } from './hooks/useBoardMetrics';
+export { useMeasuredSize } from './hooks/useMeasuredSize';
 export { useScoreAnnouncement } from './hooks/useScoreAnnouncement';
-export { describeTeamStatus, getFlagText, getTeamStatus } from './teamStatus';
+export { useTimeUpText } from './hooks/useTimeUpText';
+export { BoardScreen } from './screens/BoardScreen';
+export { describeTeam, describeTeamStatus, getFlagText, getTeamStatus } from './teamStatus';

@@ -2,7 +2,8 @@ import type { TFunction } from 'i18next';
 
 import { areFoulsShown, hasReachedFoulLimit } from '@domain/match/fouls';
 import { countGamesWon, getGamesToWin, getPointStake, hasSeveralGames } from '@domain/match/games';
-import { getFouls, type Match } from '@domain/match/match';
+import { getFouls, getScores, type Match } from '@domain/match/match';
+import { getResultScore, hasResultScore } from '@domain/match/outcome';
 import type { Rules, SportKey } from '@domain/match/rules';
 import type { Side } from '@domain/match/team';
 
@@ -18,7 +19,17 @@ export interface TeamStatus {
   fouls: number | null;
   isAtFoulLimit: boolean;
   isServing: boolean;
-  flag: 'winner' | ReturnType<typeof getPointStake>;
+  timeouts: number;
+  /** Null unless there is a shoot-out. */
+  penalties: number | null;
+  flag: 'winner' | 'retired' | ReturnType<typeof getPointStake>;
+}
+
+function getFlag(match: Match, side: Side): TeamStatus['flag'] {
+  if (match.winner === side) {
+    return 'winner';
+  }
+  return match.ending === 'retired' ? 'retired' : getPointStake(match, side);
 }
 
 export function getTeamStatus(match: Match, side: Side): TeamStatus {
@@ -31,23 +42,41 @@ export function getTeamStatus(match: Match, side: Side): TeamStatus {
     gamesToWin: getGamesToWin(rules),
     fouls: areFoulsShown(match) ? getFouls(match)[side] : null,
     isAtFoulLimit: hasReachedFoulLimit(match, side),
-    isServing: match.server === side,
-    flag: match.winner === side ? 'winner' : getPointStake(match, side),
+    isServing: match.server === side && match.state !== 'finished',
+    timeouts: match.timeouts[side],
+    penalties: match.penalties?.[side] ?? null,
+    flag: getFlag(match, side),
   };
 }
 
 export function getFlagText(t: TFunction, { flag, gameName }: TeamStatus): string | null {
+  if (flag === 'retired') {
+    return t('endings.retired');
+  }
   return flag && t(flag === 'gamePoint' ? `board.gamePoint.${gameName}` : `board.${flag}`);
 }
 
 /** Returns the badges as phrases for screen readers. */
 export function describeTeamStatus(t: TFunction, status: TeamStatus): string[] {
-  const { gamesWon, fouls } = status;
+  const { gamesWon, fouls, timeouts, penalties } = status;
   return [
     gamesWon !== null && t(`board.gamesWon.${status.gameName}`, { count: gamesWon }),
+    penalties !== null && t('board.penalties', { count: penalties }),
     status.isServing && t('board.serving'),
     fouls !== null && t('board.fouls', { fouls }),
     status.isAtFoulLimit && t('board.foulLimitReached'),
+    timeouts > 0 && t('board.timeouts', { count: timeouts }),
     getFlagText(t, status),
   ].filter(phrase => typeof phrase === 'string');
+}
+
+/** Returns all that a team's half shows, for screen readers. */
+export function describeTeam(t: TFunction, match: Match, side: Side): string {
+  const scores = match.state === 'finished' ? getResultScore(match) : getScores(match);
+  return [
+    match[side].name,
+    t(`sides.${side}`),
+    ...(hasResultScore(match) ? [scores[side]] : []),
+    ...describeTeamStatus(t, getTeamStatus(match, side)),
+  ].join(', ');
 }

@@ -1,6 +1,12 @@
 import { getReadingMs } from '@domain/match/clock';
-import { formatReading, getNextTickDelayMs } from '@domain/match/clockText';
-import type { Match } from '@domain/match/match';
+import {
+  formatCountdown,
+  formatReading,
+  getCountdownTickDelayMs,
+  getNextTickDelayMs,
+} from '@domain/match/clockText';
+import { getCountdownRemainingMs } from '@domain/match/countdown';
+import type { Countdown, Match } from '@domain/match/match';
 
 import { useAppContext } from './store';
 import { useRenderAfter } from './timing';
@@ -16,4 +22,12 @@ export function useClockText(match: Match, clockOffsetMs: number = 0): string {
   const isTicking = match.clockRunning && (direction === 'up' || readingMs > 0);
   useRenderAfter(isTicking ? getNextTickDelayMs(readingMs, direction) : null);
   return formatReading(readingMs, direction);
+}
+
+/** Like `useClockText`, for a time-out or a break. A null `countdown` reads 0:00. */
+export function useCountdownText(countdown: Countdown | null, clockOffsetMs: number = 0): string {
+  const nowMs = useAppContext().clock.getNowMs() - clockOffsetMs;
+  const remainingMs = countdown === null ? 0 : getCountdownRemainingMs(countdown, nowMs);
+  useRenderAfter(remainingMs > 0 ? getCountdownTickDelayMs(remainingMs) : null);
+  return formatCountdown(remainingMs);
 }

@@ -14,17 +14,16 @@ const HINTS = [
   { key: 'tap', icon: 'gesture-tap' },
   { key: 'swipe', icon: 'gesture-swipe-down' },
   { key: 'hold', icon: 'gesture-tap-hold' },
-  { key: 'clock', icon: 'timer-outline' },
 ] as const;
 
 const styles = StyleSheet.create({ hint: { alignItems: 'center', paddingVertical: 2 } });
 
-export function GestureHints({ hasClock }: { hasClock: boolean }): ReactElement {
+export function GestureHints(): ReactElement {
   const { t } = useTranslation();
   const { scale } = useBoardMetrics();
   return (
     <BoardCard testID="gesture-hints" scale={scale}>
-      {HINTS.filter(({ key }) => hasClock || key !== 'clock').map(({ key, icon }) => (
+      {HINTS.map(({ key, icon }) => (
         <View key={key} style={styles.hint}>
           <Icon name={icon} size={20 * scale} colour={BOARD_COLOURS.highlight} />
           <BoardText variant="caption" size={12.5 * scale} style={layoutStyles.centredText}>

@@ -8,10 +8,11 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { getScores, type Match } from '@domain/match/match';
-import { getResultScore } from '@domain/match/outcome';
+import { getResultScore, hasResultScore } from '@domain/match/outcome';
 import type { Side, SideCounts } from '@domain/match/team';
 import { getTeamColours, getTextColourOn } from '@domain/match/teamColours';
 import { selectRejectionCounts } from '@state/scoring/scoringSlice';
+import { Icon } from '@ui/shared/components/Icon';
 import { useAppSelector } from '@ui/shared/hooks/store';
 import { useOnChange } from '@ui/shared/hooks/useOnChange';
 
@@ -26,7 +27,9 @@ interface TeamScoreProps {
   showsLastGame?: boolean;
 }
 
-const styles = StyleSheet.create({ area: { flex: 1, alignSelf: 'stretch' } });
+const styles = StyleSheet.create({
+  area: { flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+});
 
 /** Fills its area with the score. Pulses when the score rises, and shakes when a change is refused. */
 export function TeamScore({
@@ -83,16 +86,22 @@ interface ScoreValueProps {
 
 /** Subscribes apart from `TeamScore`, so that a point does not render the animated view. */
 function ScoreValue({ side, area, showsLastGame, onIncrease }: ScoreValueProps): ReactElement {
-  const digits = useBoardSelector(match => {
+  const { hasScore, hasWon, ...digits } = useBoardSelector(match => {
     const scores = getShownScores(match, showsLastGame);
     const digitCount = String(Math.max(scores.home, scores.away)).length;
     return {
+      hasScore: hasResultScore(match),
+      hasWon: match.winner === side,
       value: scores[side],
       digitCount: match.state === 'finished' ? digitCount : Math.max(2, digitCount),
       colour: getTextColourOn(getTeamColours(match)[side]),
     };
   });
   useOnChange(digits.value, previousValue => digits.value > previousValue && onIncrease?.());
+  if (!hasScore) {
+    const size = 0.7 * Math.min(area.width, area.height);
+    return <Icon name={hasWon ? 'trophy' : 'minus'} size={size} colour={digits.colour} />;
+  }
   const testID = showsLastGame ? `last-game-${side}` : `score-${side}`;
   return <LargeDigits {...digits} testID={testID} area={area} />;
 }

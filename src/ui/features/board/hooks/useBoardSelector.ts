@@ -18,9 +18,10 @@ export const BoardSourceContext = createContext<BoardSource>({
   selectClockOffsetMs: () => 0,
 });
 
-/** Subscribes to part of the board's match. The caller renders only if the result differs shallowly. */
+/** Subscribes to part of the board's match. The caller renders again only if that part changes. */
 export function useBoardSelector<Result>(
   select: (match: Match, clockOffsetMs: number) => Result,
+  isEqual: (first: Result, second: Result) => boolean = shallowEqual,
 ): Result {
   const source = useContext(BoardSourceContext);
   return useAppSelector(state => {
@@ -29,5 +30,5 @@ export function useBoardSelector<Result>(
       throw new Error('useBoardSelector requires an ancestor that unmounts it when match is null');
     }
     return select(match, source.selectClockOffsetMs(state));
-  }, shallowEqual);
+  }, isEqual);
 }

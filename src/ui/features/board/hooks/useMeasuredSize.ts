@@ -13,7 +13,9 @@ export function useMeasuredSize(): [Size | null, (event: LayoutChangeEvent) => v
     const { width, height } = event.nativeEvent.layout;
     // A hidden screen reports zero, and Android rejects a font size of zero.
     if (width > 0 && height > 0) {
-      setSize({ width, height });
+      setSize(previous =>
+        previous?.width === width && previous.height === height ? previous : { width, height },
+      );
     }
   }, []);
   return [size, handleLayout];

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasClock } from '@domain/match/clock';
 import { getSmallestPointStep } from '@domain/match/games';
 import type { MatchSnapshot } from '@domain/match/snapshot';
 import { selectSnapshot } from '@state/scoring/scoringSlice';
@@ -71,9 +70,7 @@ function TapBoard({ snapshot }: { snapshot: MatchSnapshot }): ReactElement {
         actions={finalActions}
         onClockPress={scoring.toggleClock}
       >
-        {!isFinished && isBeforeFirstPoint(snapshot) && (
-          <GestureHints hasClock={hasClock(match.rules)} />
-        )}
+        {!isFinished && isBeforeFirstPoint(snapshot) && <GestureHints />}
         <GameEndCard
           key={match.id}
           match={match}
