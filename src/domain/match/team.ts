@@ -9,7 +9,7 @@ export type Side = z.infer<typeof sideSchema>;
 /** One number for each team, such as a score or a foul count. */
 export type SideCounts = Record<Side, number>;
 
-/** White text has at least 4.5:1 contrast on each of these. */
+/** The colours on offer. A stored team can have any other, so pick text with `getTextColourOn`. */
 export const TEAM_COLOURS = {
   blue: '#1D4ED8',
   orange: '#C2410C',
@@ -17,8 +17,10 @@ export const TEAM_COLOURS = {
   teal: '#0F766E',
   purple: '#7E22CE',
   green: '#15803D',
-  gold: '#A16207',
+  yellow: '#FACC15',
   slate: '#475569',
+  white: '#F8FAFC',
+  black: '#27272A',
 } as const;
 
 export const MAX_PHOTO_BYTES = 1024 * 1024;
