@@ -6,7 +6,11 @@ import { EditTeamsForm } from '@ui/features/setup';
 import { Sheet } from '@ui/shared/components/Sheet';
 
 import { useActiveMatch } from '../hooks/useMatchSelector';
-import { useScoringActions, type SheetRoute } from '../hooks/useScoringActions';
+import {
+  ScoringActionsContext,
+  useScoringActions,
+  type SheetRoute,
+} from '../hooks/useScoringActions';
 import { EndMatchPrompt } from './EndMatchPrompt';
 import { MatchMenu } from './MatchMenu';
 import { SetClockForm } from './SetClockForm';
@@ -55,11 +59,11 @@ function useSheetPage(sheet: SheetRoute): SheetPage {
 }
 
 export function ScoringSheet({ sheet }: { sheet: SheetRoute }): ReactElement {
-  const { closeSheet } = useScoringActions();
+  const actions = useScoringActions();
   const { title, content, isForm } = useSheetPage(sheet);
   return (
-    <Sheet title={title} isForm={isForm} onClose={closeSheet}>
-      {content}
+    <Sheet title={title} isForm={isForm} onClose={actions.closeSheet}>
+      <ScoringActionsContext value={actions}>{content}</ScoringActionsContext>
     </Sheet>
   );
 }
