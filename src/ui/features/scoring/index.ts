@@ -8,3 +8,8 @@ export { useActiveMatch, useMatchSelector } from './hooks/useMatchSelector';
 export { ScoringSheetHost as ScoringSheet, useScoring, type Scoring } from './hooks/useScoring';
 export { useScoringActions } from './hooks/useScoringActions';
 export { useUndo } from './hooks/useUndo';
+export { OfferBar } from './components/OfferBar';
+export { useCountdownControls } from './hooks/useCountdownControls';
+export { useTeam } from './hooks/useTeam';
+export { useTeamControls } from './hooks/useTeamControls';
+export { getShortTeamName } from './shortTeamName';

@@ -6,21 +6,13 @@ import type { MatchAction } from '@domain/match/action';
 import type { Match } from '@domain/match/match';
 import { getPeriodEnding } from '@domain/match/periods';
 import type { RootState } from '@state/rootReducer';
-import {
-  matchActionRequested,
-  matchStartRequested,
-  selectSnapshot,
-} from '@state/scoring/scoringSlice';
-import { useAppSelector } from '@ui/shared/hooks/store';
+import { matchActionRequested, rematchRequested } from '@state/scoring/scoringSlice';
 import { useBackButton } from '@ui/shared/hooks/useBackButton';
 import { useAppNavigation, type AppNavigation } from '@ui/shared/navigation/routes';
 
 import { selectRequiredSnapshot } from '../hooks/useMatchSelector';
-import {
-  ScoringActionsContext,
-  type ScoringActions,
-  type SheetRoute,
-} from '../hooks/useScoringActions';
+import { type ScoringActions, type SheetRoute } from '../hooks/useScoringActions';
+import { ScoringScope } from './ScoringScope';
 import { ScoringSheet } from './ScoringSheet';
 
 export function createScoringActions(
@@ -47,14 +39,14 @@ export function createScoringActions(
       if (ending === 'nextPeriod' || ending === 'endGame') {
         applyAndCloseSheet({ type: 'endPeriod' });
       } else {
-        setSheet({ name: 'endMatch' });
+        setSheet({ name: ending === 'playOnOrDraw' ? 'levelGame' : 'endMatch' });
       }
     },
     openSheet: setSheet,
     openMenu: () => setSheet({ name: 'menu' }),
     openTeamSheet: side => setSheet({ name: 'team', side }),
     closeSheet: () => setSheet(null),
-    startRematch: () => store.dispatch(matchStartRequested(getMatch())),
+    startRematch: () => store.dispatch(rematchRequested(getMatch())),
     openNextMatch() {
       const { id, mode } = getMatch();
       navigation.navigate('Setup', { mode, previousMatchId: id });
@@ -67,7 +59,6 @@ export function createScoringActions(
 export function ScoringProvider({ children }: { children: ReactNode }): ReactElement | null {
   const store = useStore<RootState>();
   const navigation = useAppNavigation();
-  const hasMatch = useAppSelector(state => selectSnapshot(state) !== null);
   const [sheet, setSheet] = useState<SheetRoute | null>(null);
   const actions = useMemo(
     () => createScoringActions(store, navigation, setSheet),
@@ -75,10 +66,10 @@ export function ScoringProvider({ children }: { children: ReactNode }): ReactEle
   );
   useBackButton(actions.openMenu);
 
-  return hasMatch ? (
-    <ScoringActionsContext value={actions}>
+  return (
+    <ScoringScope actions={actions}>
       {children}
       {sheet && <ScoringSheet sheet={sheet} />}
-    </ScoringActionsContext>
-  ) : null;
+    </ScoringScope>
+  );
 }

@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getPeriodEnding } from '@domain/match/periods';
-import { EditTeamsForm } from '@ui/features/setup';
+import { EditRulesForm, EditTeamsForm } from '@ui/features/setup';
 import { Sheet } from '@ui/shared/components/Sheet';
+import { describeUndoAction, isolateName } from '@ui/shared/i18n/matchText';
 
 import { useActiveMatch } from '../hooks/useMatchSelector';
-import {
-  ScoringActionsContext,
-  useScoringActions,
-  type SheetRoute,
-} from '../hooks/useScoringActions';
-import { EndMatchPrompt } from './EndMatchPrompt';
+import { useScoringActions, type SheetRoute } from '../hooks/useScoringActions';
+import { CorrectionPrompt } from './CorrectionPrompt';
+import { EndMatchPrompt, isOvertimeOffered } from './EndMatchPrompt';
+import { ForfeitPrompt } from './ForfeitPrompt';
+import { LevelGamePrompt } from './LevelGamePrompt';
+import { LiveTimeline } from './LiveTimeline';
 import { MatchMenu } from './MatchMenu';
+import { ScoringScope } from './ScoringScope';
 import { SetClockForm } from './SetClockForm';
 import { TeamActions } from './TeamActions';
 
@@ -32,11 +33,7 @@ function useSheetPage(sheet: SheetRoute): SheetPage {
     case 'menu':
       return { title: t('actions.menu'), content: <MatchMenu /> };
     case 'setClock':
-      return {
-        title: t('actions.setClock'),
-        content: <SetClockForm />,
-        isForm: true,
-      };
+      return { title: t('actions.setClock'), content: <SetClockForm />, isForm: true };
     case 'editTeams':
       return {
         title: t('actions.editTeams'),
@@ -48,12 +45,38 @@ function useSheetPage(sheet: SheetRoute): SheetPage {
         ),
         isForm: true,
       };
+    case 'editRules':
+      return {
+        title: t('actions.editRules'),
+        content: (
+          <EditRulesForm
+            match={match}
+            onSave={rules => applyAndCloseSheet({ type: 'editRules', rules })}
+          />
+        ),
+        isForm: true,
+      };
+    case 'timeline':
+      return { title: t('actions.timeline'), content: <LiveTimeline /> };
+    case 'correction': {
+      const { eventId, side, type, amount } = sheet.entry;
+      const actionText = describeUndoAction(t, { action: type, delta: amount });
+      return {
+        title: `${isolateName(match[side].name)} ${actionText}`,
+        content: <CorrectionPrompt eventId={eventId} />,
+      };
+    }
     case 'endMatch':
       return {
-        title: t(
-          getPeriodEnding(match) === 'overtimeOrDraw' ? 'ending.levelTitle' : 'ending.title',
-        ),
+        title: t(isOvertimeOffered(match) ? 'ending.levelTitle' : 'ending.title'),
         content: <EndMatchPrompt />,
+      };
+    case 'levelGame':
+      return { title: t('ending.levelTitle'), content: <LevelGamePrompt /> };
+    case 'forfeit':
+      return {
+        title: t('ending.winnerTitle', { ending: t(`endings.${sheet.ending}`) }),
+        content: <ForfeitPrompt ending={sheet.ending} />,
       };
   }
 }
@@ -63,7 +86,8 @@ export function ScoringSheet({ sheet }: { sheet: SheetRoute }): ReactElement {
   const { title, content, isForm } = useSheetPage(sheet);
   return (
     <Sheet title={title} isForm={isForm} onClose={actions.closeSheet}>
-      <ScoringActionsContext value={actions}>{content}</ScoringActionsContext>
+      {/* The content is drawn at the app's root, outside the screen's scope. */}
+      <ScoringScope actions={actions}>{content}</ScoringScope>
     </Sheet>
   );
 }

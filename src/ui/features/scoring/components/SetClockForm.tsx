@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getReadingRangeMs } from '@domain/match/clock';
-import { formatDuration, parseReadingMs } from '@domain/match/clockText';
+import { formatDuration } from '@domain/match/clockText';
 import type { Match } from '@domain/match/match';
 import { Button } from '@ui/shared/components/Button';
 import { ErrorText } from '@ui/shared/components/ErrorText';
@@ -13,6 +13,7 @@ import { TextField } from '@ui/shared/components/TextField';
 import { Typography } from '@ui/shared/components/Typography';
 import { useClockText } from '@ui/shared/hooks/useClockText';
 
+import { parseClockInput, type ClockInput, type ClockInputError } from '../clockInput';
 import { useActiveMatch } from '../hooks/useMatchSelector';
 import { useScoringActions } from '../hooks/useScoringActions';
 
@@ -41,21 +42,25 @@ export function SetClockForm(): ReactElement {
   const match = useActiveMatch();
   const { applyAction, applyAndCloseSheet, closeSheet } = useScoringActions();
   const [texts, setTexts] = useState({ minutes: '', seconds: '' });
-  const [error, setError] = useState<string | null>(null);
+  const [error, setError] = useState<ClockInputError | null>(null);
+  const { min, max } = getReadingRangeMs(match);
+  const range = { min: formatDuration(min / 1000), max: formatDuration(max / 1000) };
 
   function submitReading(): void {
-    const readingMs = parseReadingMs(texts.minutes, texts.seconds);
-    const { min, max } = getReadingRangeMs(match);
-    if (texts.minutes === '' && texts.seconds === '') {
+    const result = parseClockInput(match, texts);
+    if (texts.minutes.trim() === '' && texts.seconds.trim() === '') {
       // Nudges apply at once, so there is nothing left to save.
       closeSheet();
-    } else if (readingMs !== null && readingMs >= min && readingMs <= max) {
-      applyAndCloseSheet({ type: 'setClock', readingMs });
+    } else if ('error' in result) {
+      setError(result.error);
     } else {
-      setError(
-        t('setClock.error', { min: formatDuration(min / 1000), max: formatDuration(max / 1000) }),
-      );
+      applyAndCloseSheet({ type: 'setClock', readingMs: result.readingMs });
     }
+  }
+
+  function changeText(unit: keyof ClockInput, text: string): void {
+    setTexts({ ...texts, [unit]: text });
+    setError(null);
   }
 
   return (
@@ -86,7 +91,7 @@ export function SetClockForm(): ReactElement {
               value={texts[unit]}
               hasError={error !== null}
               style={styles.input}
-              onChangeText={text => setTexts({ ...texts, [unit]: text })}
+              onChangeText={text => changeText(unit, text)}
               onSubmitEditing={submitReading}
             />
           </View>
@@ -99,7 +104,7 @@ export function SetClockForm(): ReactElement {
           onPress={submitReading}
         />
       </View>
-      <ErrorText message={error} />
+      <ErrorText message={error && t(`setClock.errors.${error}`, range)} />
     </SheetBody>
   );
 }

@@ -1,64 +1,81 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { hasGames } from '@domain/match/games';
-import { getFouls } from '@domain/match/match';
+import { getPointSteps } from '@domain/match/penalties';
 import type { Side } from '@domain/match/team';
 import { Button } from '@ui/shared/components/Button';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { SheetBody } from '@ui/shared/components/Sheet';
-import { getEndPeriodLabel } from '@ui/shared/i18n/matchText';
+import { Touchable } from '@ui/shared/components/Touchable';
+import { Typography } from '@ui/shared/components/Typography';
+import { formatDelta, getEndPeriodLabel } from '@ui/shared/i18n/matchText';
+import { RADIUS, SPACING } from '@ui/shared/theme/metrics';
+import { createThemedStyles } from '@ui/shared/theme/themedStyles';
 
 import { useActiveMatch } from '../hooks/useMatchSelector';
 import { useScoringActions } from '../hooks/useScoringActions';
+import { useTeamControls } from '../hooks/useTeamControls';
 import { PointButton } from './PointButton';
 
-const styles = StyleSheet.create({ pointButton: { minHeight: 72 } });
+const useStyles = createThemedStyles(palette => ({
+  points: { height: 72, flexDirection: 'row', gap: SPACING.sm },
+  subtractButton: {
+    width: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.raised,
+  },
+}));
 
+/** A team's hold sheet. Its title names the team, so the labels do not. */
 export function TeamActions({ side }: { side: Side }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const match = useActiveMatch();
-  const { applyAndCloseSheet, endPeriod } = useScoringActions();
-  const { pointSteps } = match.rules;
+  const { endPeriod } = useScoringActions();
+  const { subtractPoint, addFoul, removeFoul, timeout } = useTeamControls(side);
   return (
     <SheetBody>
-      {pointSteps.length > 1 && (
-        <View style={layoutStyles.row}>
-          {pointSteps.map(delta => (
-            <PointButton
-              key={delta}
-              team={match[side]}
-              delta={delta}
-              fontSize={38}
-              style={styles.pointButton}
-              onPress={() => applyAndCloseSheet({ type: 'point', side, delta })}
-            />
-          ))}
-        </View>
-      )}
+      <View style={styles.points}>
+        <Touchable {...subtractPoint} role="button" style={styles.subtractButton}>
+          <Typography variant="digits" allowFontScaling={false}>
+            {formatDelta(-1)}
+          </Typography>
+        </Touchable>
+        {getPointSteps(match).map(delta => (
+          <PointButton key={delta} side={side} delta={delta} fontSize={38} />
+        ))}
+      </View>
       <View style={layoutStyles.wrappingRow}>
         <Button
-          testID={`foul-subtract-${side}`}
+          {...removeFoul}
           icon="minus"
           label={t('actions.removeFoul')}
-          disabled={getFouls(match)[side] === 0}
           style={layoutStyles.grow}
-          onPress={() => applyAndCloseSheet({ type: 'foul', side, delta: -1 })}
         />
-        <Button
-          testID={`foul-add-${side}`}
-          icon="plus"
-          label={t('actions.addFoul')}
-          style={layoutStyles.grow}
-          onPress={() => applyAndCloseSheet({ type: 'foul', side, delta: 1 })}
-        />
+        <Button {...addFoul} icon="plus" label={t('actions.addFoul')} style={layoutStyles.grow} />
       </View>
-      <Button
-        icon="skip-next-outline"
-        label={hasGames(match.rules) ? getEndPeriodLabel(t, match) : t('actions.endPeriod')}
-        onPress={endPeriod}
-      />
+      {match.penalties === null && (
+        <View style={layoutStyles.wrappingRow}>
+          {timeout && (
+            <Button
+              {...timeout}
+              icon="timer-sand"
+              label={t('countdowns.timeout')}
+              style={layoutStyles.grow}
+            />
+          )}
+          <Button
+            icon="skip-next-outline"
+            label={hasGames(match.rules) ? getEndPeriodLabel(t, match) : t('actions.endPeriod')}
+            style={layoutStyles.grow}
+            onPress={endPeriod}
+          />
+        </View>
+      )}
     </SheetBody>
   );
 }

@@ -12,9 +12,10 @@ interface UndoCaptionProps {
 
 const styles = StyleSheet.create({
   caption: { flexDirection: 'row', maxWidth: '100%' },
-  // A long name is shortened, and the action after it never is.
   teamName: { flexShrink: 1 },
   action: { flexShrink: 0, maxWidth: '100%' },
+  // Leaves enough of the name to tell the teams apart.
+  actionAfterName: { maxWidth: '60%' },
 });
 
 export function UndoCaption({ target, textStyle }: UndoCaptionProps): ReactElement {
@@ -26,7 +27,10 @@ export function UndoCaption({ target, textStyle }: UndoCaptionProps): ReactEleme
           {target.teamName}
         </Typography>
       )}
-      <Typography {...textProps} style={[styles.action, textStyle]}>
+      <Typography
+        {...textProps}
+        style={[styles.action, target.teamName !== null && styles.actionAfterName, textStyle]}
+      >
         {target.teamName === null ? target.actionText : `\u00A0${target.actionText}`}
       </Typography>
     </View>

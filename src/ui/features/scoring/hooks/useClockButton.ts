@@ -14,6 +14,8 @@ export interface ClockButton {
   kind: 'start' | 'pause' | 'next';
   label: string;
   icon: IconName;
+  /** A Pause that comes just after 0.0 must not take the next step. */
+  touchProps: { meaningChangedAt: number | null };
   onPress(): void;
 }
 
@@ -34,17 +36,25 @@ export function useClockButton(): ClockButton {
   const { t } = useTranslation();
   const { applyAction, endPeriod } = useScoringActions();
   const isRunning = useMatchSelector(match => match.clockRunning);
+  const timeUpAt = useMatchSelector(match => match.timeUpAt);
   const nextStepLabel = useMatchSelector(match =>
     getClockToggle(match) === null ? getNextStepLabel(t, match) : null,
   );
   if (nextStepLabel !== null) {
-    return { kind: 'next', label: nextStepLabel, icon: 'skip-next', onPress: endPeriod };
+    return {
+      kind: 'next',
+      label: nextStepLabel,
+      icon: 'skip-next',
+      touchProps: { meaningChangedAt: timeUpAt },
+      onPress: endPeriod,
+    };
   }
   const kind = isRunning ? 'pause' : 'start';
   return {
     kind,
     label: t(`actions.${kind}`),
     icon: isRunning ? 'pause' : 'play',
+    touchProps: { meaningChangedAt: null },
     onPress: () => applyAction({ type: isRunning ? 'pauseClock' : 'startClock' }),
   };
 }

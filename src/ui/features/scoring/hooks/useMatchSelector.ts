@@ -6,7 +6,7 @@ import type { RootState } from '@state/rootReducer';
 import { selectSnapshot } from '@state/scoring/scoringSlice';
 import { useAppSelector } from '@ui/shared/hooks/store';
 
-/** For descendants of ScoringProvider, which unmounts them when there is no active match. */
+/** For descendants of ScoringScope, which unmounts them when there is no active match. */
 export function selectRequiredSnapshot(state: RootState): MatchSnapshot {
   const snapshot = selectSnapshot(state);
   if (snapshot === null) {

@@ -1,10 +1,16 @@
 import { createContext, useContext } from 'react';
 
 import type { MatchAction } from '@domain/match/action';
+import type { Entry } from '@domain/match/entries';
 import type { Side } from '@domain/match/team';
 
+export type ForfeitEnding = Extract<MatchAction, { type: 'forfeitMatch' }>['ending'];
+
 export type SheetRoute =
-  { name: 'menu' | 'setClock' | 'editTeams' | 'endMatch' } | { name: 'team'; side: Side };
+  | { name: 'menu' | 'setClock' | 'editTeams' | 'editRules' | 'timeline' | 'endMatch' | 'levelGame' }
+  | { name: 'team'; side: Side }
+  | { name: 'correction'; entry: Entry }
+  | { name: 'forfeit'; ending: ForfeitEnding };
 
 export interface ScoringActions {
   applyAction(action: MatchAction): void;

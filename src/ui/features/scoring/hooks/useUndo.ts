@@ -1,10 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { getNextUndoStep, getUndoExpiry } from '@domain/match/transitions/undo';
-import { matchActionRequested, selectSnapshot } from '@state/scoring/scoringSlice';
+import { matchActionRequested } from '@state/scoring/scoringSlice';
 import { useAppContext, useAppDispatch, useAppSelector } from '@ui/shared/hooks/store';
 import { useRenderAfter } from '@ui/shared/hooks/timing';
 import { describeUndoAction } from '@ui/shared/i18n/matchText';
+
+import type { ControlProps } from '../controlProps';
+import { getShortTeamName } from '../shortTeamName';
+import { selectRequiredSnapshot } from './useMatchSelector';
 
 /** Names what Undo would reverse, such as "Falcons" and "+3". */
 export interface UndoTarget {
@@ -14,34 +18,29 @@ export interface UndoTarget {
 
 interface Undo {
   target: UndoTarget | null;
-  buttonProps: {
-    testID: string;
-    label: string;
-    disabled: boolean;
-    isRepeatable?: boolean;
-    onPress(): void;
-  };
+  buttonProps: ControlProps;
 }
 
 export function useUndo(): Undo {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const snapshot = useAppSelector(selectSnapshot);
+  const snapshot = useAppSelector(selectRequiredSnapshot);
+  const { match } = snapshot;
   const nowMs = useAppContext().clock.getNowMs();
-  const step = snapshot && getNextUndoStep(snapshot, nowMs);
+  const step = getNextUndoStep(snapshot, nowMs);
   const expiresAt = step && getUndoExpiry(step);
   useRenderAfter(expiresAt === null ? null : expiresAt - nowMs);
 
-  const hasTeam = step?.action === 'point' || step?.action === 'foul';
+  const side = step?.team ?? null;
   const target = step && {
-    teamName: hasTeam && step.team ? snapshot.match[step.team].name : null,
+    teamName: side && getShortTeamName(match, side),
     actionText: describeUndoAction(t, step),
   };
   return {
     target,
     buttonProps: {
       testID: 'undo',
-      label: [t('actions.undoLast'), target?.teamName, target?.actionText]
+      label: [t('actions.undoLast'), side && match[side].name, target?.actionText]
         .filter(Boolean)
         .join(' '),
       isRepeatable: true,

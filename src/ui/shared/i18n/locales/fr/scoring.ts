@@ -22,6 +22,14 @@ export const scoringText = {
     undoLast: 'Annuler',
     swapSides: 'Changer de côté',
     editTeams: 'Modifier les équipes',
+    editRules: 'Modifier les règles',
+    timeline: 'Déroulé',
+    flip: 'Inverser',
+    flipHint: 'Inverse les équipes sur ce téléphone seulement',
+    showOnDisplay: 'Afficher sur un écran',
+    endCountdown: 'Arrêter le décompte',
+    shortenCountdown: 'Raccourcir le décompte',
+    lengthenCountdown: 'Allonger le décompte',
     summary: 'Résumé',
     nextMatch: 'Match suivant',
     rematch: 'Revanche',
@@ -34,13 +42,40 @@ export const scoringText = {
     playOnOrDraw: 'Prolonger ou finir',
     overtime: 'Jouer la prolongation',
     draw: 'Finir sur un nul',
+    playOn: 'Prolonger',
+    playOnMessage_one: '{{score}}. Si vous prolongez, le prochain point l’emporte.',
+    playOnMessage_other:
+      '{{score}}. Si vous prolongez, il faut {{count}} points de plus pour gagner.',
+    penaltiesLevel: 'Égalité aux tirs au but. Le match pourra finir dès qu’une équipe mènera.',
+    winnerTitle: '{{ending}} : qui gagne ?',
+    loser: {
+      retired: 'Abandon : {{team}}',
+      walkover: 'Forfait : {{team}}',
+    },
   },
   setClock: {
     minutes: 'Minutes',
     seconds: 'Secondes',
     addSecond: '+1 s',
     subtractSecond: '−1 s',
-    error:
-      'Saisissez un temps entre {{min}} et {{max}}. Les secondes acceptent les dixièmes, comme 0,5.',
+    errors: {
+      invalidMinutes: 'Saisissez un nombre entier de minutes.',
+      invalidSeconds: 'Saisissez un nombre de secondes, comme 30 ou 0,5.',
+      tooManySeconds: 'Saisissez de 0 à 59 secondes.',
+      outOfRange: 'Saisissez un temps entre {{min}} et {{max}}.',
+      beforePeriod: 'Cette période commence à {{min}}. Saisissez au moins ce temps.',
+      aboveMaximum: 'C’est trop long pour un match. Vérifiez les minutes.',
+    },
+  },
+  offers: {
+    whoServes: 'Qui sert ?',
+  },
+  correction: {
+    hint: 'Touchez un point ou une faute pour corriger.',
+    remove: 'Supprimer',
+    transfer: 'Attribuer à l’autre équipe',
+  },
+  controller: {
+    timeoutsTaken: '{{timeouts}} pris',
   },
 };

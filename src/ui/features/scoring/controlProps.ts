@@ -1,0 +1,8 @@
+/** What a control does and how it is named. Each screen draws it in its own way. */
+export interface ControlProps {
+  testID: string;
+  label: string;
+  disabled?: boolean;
+  isRepeatable?: boolean;
+  onPress(): void;
+}
