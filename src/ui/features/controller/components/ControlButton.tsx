@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Icon, type IconName } from '@ui/shared/components/Icon';
+import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { Touchable, type TouchableProps } from '@ui/shared/components/Touchable';
 import { Typography, type Tone } from '@ui/shared/components/Typography';
 import { RADIUS } from '@ui/shared/theme/metrics';
@@ -8,30 +9,27 @@ import { createThemedStyles } from '@ui/shared/theme/themedStyles';
 
 interface ControlButtonProps extends Omit<TouchableProps, 'role'> {
   icon?: IconName;
-  /** The text under the icon. Defaults to the label. */
+  /** The visible text. Defaults to the label. */
   caption?: string;
-  tone?: Extract<Tone, 'text' | 'danger' | 'onAccent'>;
+  fontSize?: number;
+  tone?: Tone;
 }
 
 const useStyles = createThemedStyles(palette => ({
   button: {
-    flexGrow: 1,
-    flexBasis: 0,
-    minHeight: 52,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 3,
-    borderRadius: RADIUS.card,
+    paddingHorizontal: 2,
+    borderRadius: RADIUS.control,
     backgroundColor: palette.raised,
   },
-  accent: { backgroundColor: palette.accent },
-  caption: { fontSize: 12, lineHeight: 14, textAlign: 'center' },
 }));
 
 /** Shows an icon above a caption, or its `children`. Its text size is fixed: the screen is full. */
 export function ControlButton({
   icon,
   caption,
+  fontSize = 11,
   tone = 'text',
   style,
   children,
@@ -39,19 +37,15 @@ export function ControlButton({
 }: ControlButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable
-      role="button"
-      style={[styles.button, tone === 'onAccent' && styles.accent, style]}
-      {...touchableProps}
-    >
+    <Touchable role="button" style={[styles.button, style]} {...touchableProps}>
       {icon && <Icon name={icon} size={20} tone={tone} />}
       {children ?? (
         <Typography
-          variant="caption"
+          variant="label"
           tone={tone}
-          numberOfLines={2}
+          numberOfLines={icon ? 1 : 2}
           allowFontScaling={false}
-          style={styles.caption}
+          style={[layoutStyles.centredText, { fontSize }]}
         >
           {caption ?? touchableProps.label}
         </Typography>

@@ -2,70 +2,46 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DoubleTapGuard, UndoCaption, useUndo, type Scoring } from '@ui/features/scoring';
-import { Icon } from '@ui/shared/components/Icon';
-import { Typography } from '@ui/shared/components/Typography';
+import { isInPlay } from '@domain/match/match';
+import { useMatchSelector, useScoringActions } from '@ui/features/scoring';
+import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { getEndPeriodLabel } from '@ui/shared/i18n/matchText';
 
+import { useControllerMetrics } from '../hooks/useControllerMetrics';
 import { ControlButton } from './ControlButton';
+import { UndoButton } from './UndoButton';
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6 },
-  group: { flex: 1.75, flexDirection: 'row', gap: 6 },
-  undoTitle: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  row: { flexDirection: 'row' },
+  // Not a flex share: Yoga adds each button's minimum width to its share.
+  button: { width: '27%' },
 });
 
-export function MatchActions({ scoring }: { scoring: Scoring }): ReactElement {
+export function MatchActions(): ReactElement {
   const { t } = useTranslation();
-  const { match } = scoring;
+  const { gap, rowHeight, labelSize } = useControllerMetrics();
+  const { endPeriod, openSheet } = useScoringActions();
+  const endPeriodLabel = useMatchSelector(match => getEndPeriodLabel(t, match));
+  const canEndPeriod = useMatchSelector(isInPlay);
   return (
-    <View style={styles.row}>
-      <UndoButton />
-      {match.state === 'finished' ? (
-        <DoubleTapGuard style={styles.group}>
-          <ControlButton
-            icon="chart-box-outline"
-            label={t('actions.summary')}
-            onPress={scoring.openSummary}
-          />
-          <ControlButton
-            tone="onAccent"
-            icon="replay"
-            label={t('actions.rematch')}
-            onPress={scoring.startRematch}
-          />
-        </DoubleTapGuard>
-      ) : (
-        <View style={styles.group}>
-          <ControlButton
-            icon="skip-next-outline"
-            label={getEndPeriodLabel(t, match)}
-            onPress={scoring.endPeriod}
-          />
-          <ControlButton
-            tone="danger"
-            icon="flag-checkered"
-            label={t('actions.endMatch')}
-            onPress={() => scoring.openSheet('endMatch')}
-          />
-        </View>
-      )}
+    <View style={[styles.row, { gap, height: rowHeight }]}>
+      <UndoButton style={layoutStyles.fill} />
+      <ControlButton
+        testID="end-period"
+        label={endPeriodLabel}
+        fontSize={labelSize - 1}
+        disabled={!canEndPeriod}
+        style={styles.button}
+        onPress={endPeriod}
+      />
+      <ControlButton
+        testID="end-match"
+        tone="danger"
+        label={t('actions.endMatch')}
+        fontSize={labelSize - 1}
+        style={styles.button}
+        onPress={() => openSheet({ name: 'endMatch' })}
+      />
     </View>
-  );
-}
-
-function UndoButton(): ReactElement {
-  const { t } = useTranslation();
-  const { buttonProps, target } = useUndo();
-  return (
-    <ControlButton {...buttonProps}>
-      <View style={styles.undoTitle}>
-        <Icon name="undo" size={20} />
-        <Typography variant="caption" numberOfLines={1} allowFontScaling={false}>
-          {t('actions.undoLast')}
-        </Typography>
-      </View>
-      {target && <UndoCaption target={target} />}
-    </ControlButton>
   );
 }

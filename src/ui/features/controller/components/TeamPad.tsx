@@ -1,35 +1,21 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { MatchAction } from '@domain/match/action';
-import type { Team } from '@domain/match/team';
-import { PointButton } from '@ui/features/scoring';
-import { Typography } from '@ui/shared/components/Typography';
+import { getPointSteps } from '@domain/match/penalties';
+import type { Side } from '@domain/match/team';
+import { PointButton, useMatchSelector, useTeamControls } from '@ui/features/scoring';
+import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { formatDelta } from '@ui/shared/i18n/matchText';
+import { MIN_TARGET_SIZE } from '@ui/shared/theme/metrics';
 
+import { useControllerMetrics } from '../hooks/useControllerMetrics';
 import { ControlButton } from './ControlButton';
-
-interface TeamPadProps {
-  team: Team;
-  pointSteps: number[];
-  isCompact: boolean;
-  isDisabled: boolean;
-  onAction(action: MatchAction): void;
-}
-
-const FOUL_BUTTONS = [
-  { delta: -1, id: 'subtract', icon: 'minus', labelKey: 'actions.removeFoul' },
-  { delta: 1, id: 'add', icon: 'plus', labelKey: 'actions.addFoul' },
-] as const;
-
-const GAP = 6;
+import { FixedText } from './FixedText';
 
 const styles = StyleSheet.create({
-  pad: { flex: 1, gap: GAP },
-  pointRow: { flex: 1, flexDirection: 'row', gap: GAP },
-  corrections: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
-  fullRow: { flexBasis: '100%' },
+  row: { flexDirection: 'row' },
+  narrowButton: { width: '34%' },
 });
 
 /** Splits the steps into at most two rows. With an odd count, the smallest has a row to itself. */
@@ -40,60 +26,77 @@ function splitIntoRows(pointSteps: number[]): number[][] {
   );
 }
 
-function TeamPadView({
-  team,
-  pointSteps,
-  isCompact,
-  isDisabled,
-  onAction,
-}: TeamPadProps): ReactElement {
-  const { t } = useTranslation();
-  const { side } = team;
-  const teamLabel = `${t(`sides.${side}`)}, ${team.name}`;
+export function TeamPad({ side }: { side: Side }): ReactElement {
+  const { gap, rowHeight } = useControllerMetrics();
+  const rows = splitIntoRows(useMatchSelector(getPointSteps));
+  const largestFontSize = rowHeight * (rows.length === 1 ? 1.4 : 0.9);
   return (
-    <View style={styles.pad}>
-      {splitIntoRows(pointSteps).map(row => (
-        <View key={row[0]} style={styles.pointRow}>
+    <View style={[layoutStyles.fill, { gap }]}>
+      {rows.map(row => (
+        <View key={row[0]} style={[layoutStyles.fill, styles.row, { gap }]}>
           {row.map(delta => (
             <PointButton
               key={delta}
-              team={team}
+              side={side}
               delta={delta}
-              fontSize={row.length === 1 ? 64 : 40}
-              disabled={isDisabled}
-              onPress={() => onAction({ type: 'point', side, delta })}
+              fontSize={largestFontSize * (row.length === 1 ? 1 : 0.8)}
             />
           ))}
         </View>
       ))}
-      <View style={styles.corrections}>
-        <ControlButton
-          isRepeatable
-          testID={`subtract-${side}`}
-          label={`${formatDelta(-1)} ${teamLabel}`}
-          disabled={isDisabled}
-          style={!isCompact && styles.fullRow}
-          onPress={() => onAction({ type: 'point', side, delta: -1 })}
-        >
-          <Typography variant="digits" allowFontScaling={false}>
-            {formatDelta(-1)}
-          </Typography>
-        </ControlButton>
-        {FOUL_BUTTONS.map(({ delta, id, icon, labelKey }) => (
-          <ControlButton
-            isRepeatable
-            key={id}
-            testID={`foul-${id}-${side}`}
-            label={`${t(labelKey)} ${teamLabel}`}
-            icon={icon}
-            caption={t('actions.foul')}
-            disabled={isDisabled}
-            onPress={() => onAction({ type: 'foul', side, delta })}
-          />
-        ))}
-      </View>
+      <SecondaryControls side={side} />
     </View>
   );
 }
 
-export const TeamPad = memo(TeamPadView);
+function SecondaryControls({ side }: { side: Side }): ReactElement {
+  const { t } = useTranslation();
+  const { gap, rowHeight, labelSize } = useControllerMetrics();
+  const { subtractPoint, addFoul, removeFoul, timeout } = useTeamControls(side);
+  const hasFoulLimit = useMatchSelector(match => match.rules.foulLimit !== null);
+  const timeouts = useMatchSelector(match => match.timeouts[side]);
+  const smallLabelSize = labelSize - 2;
+
+  const foulRow = (
+    <View
+      key="fouls"
+      style={[styles.row, { gap, height: hasFoulLimit ? rowHeight : MIN_TARGET_SIZE }]}
+    >
+      <ControlButton
+        {...removeFoul}
+        caption={`${t('actions.foul')} −`}
+        fontSize={smallLabelSize}
+        tone={hasFoulLimit ? 'text' : 'muted'}
+        style={hasFoulLimit ? styles.narrowButton : layoutStyles.fill}
+      />
+      <ControlButton
+        {...addFoul}
+        caption={`${t('actions.foul')} +`}
+        fontSize={hasFoulLimit ? labelSize + 1 : smallLabelSize}
+        tone={hasFoulLimit ? 'text' : 'muted'}
+        style={layoutStyles.fill}
+      />
+    </View>
+  );
+  const correctionRow = (
+    <View key="corrections" style={[styles.row, { gap, height: rowHeight }]}>
+      <ControlButton {...subtractPoint} style={timeout ? styles.narrowButton : layoutStyles.fill}>
+        <FixedText size={1.7 * labelSize}>{formatDelta(-1)}</FixedText>
+      </ControlButton>
+      {timeout && (
+        <ControlButton {...timeout} style={layoutStyles.fill}>
+          <FixedText variant="label" size={labelSize}>
+            {t('countdowns.timeout')}
+          </FixedText>
+          {timeouts > 0 && (
+            <FixedText variant="caption" tone="muted" size={labelSize - 3}>
+              {t('controller.timeoutsTaken', { timeouts })}
+            </FixedText>
+          )}
+        </ControlButton>
+      )}
+    </View>
+  );
+  // The row that the sport uses more lies nearer to the point buttons.
+  return <>{hasFoulLimit ? [foulRow, correctionRow] : [correctionRow, foulRow]}</>;
+}

@@ -1,101 +1,119 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { getSideOrder, type Match } from '@domain/match/match';
-import { selectActiveMatch } from '@state/scoring/scoringSlice';
-import { BoardMirror } from '@ui/features/board';
-import { LinkStatusButton } from '@ui/features/pairing';
-import { ScoringSheet, useScoring } from '@ui/features/scoring';
-import { IconButton } from '@ui/shared/components/IconButton';
-import { useAppSelector } from '@ui/shared/hooks/store';
-import { MAX_CONTENT_WIDTH, SPACING } from '@ui/shared/theme/metrics';
-import { createThemedStyles } from '@ui/shared/theme/themedStyles';
+import { OfferBar, ScoringProvider, useMatchSelector } from '@ui/features/scoring';
+import { layoutStyles } from '@ui/shared/components/layoutStyles';
+import { MAX_CONTENT_WIDTH } from '@ui/shared/theme/metrics';
+import { usePalette } from '@ui/shared/theme/themedStyles';
 
+import { FinalActions } from '../components/FinalActions';
+import { FinalResult } from '../components/FinalResult';
 import { MatchActions } from '../components/MatchActions';
+import { Mirror } from '../components/Mirror';
 import { PeriodCard } from '../components/PeriodCard';
 import { TeamPad } from '../components/TeamPad';
+import { TopBar } from '../components/TopBar';
+import { useControllerMetrics } from '../hooks/useControllerMetrics';
+import { useControllerSides } from '../hooks/useControllerSides';
 
-/** Below this height, a team's three correction buttons share one row. */
-const MIN_HEIGHT_FOR_TWO_ROWS = 720;
-
-const useStyles = createThemedStyles(palette => ({
-  page: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: palette.page },
-  content: { flex: 1, width: '100%', gap: SPACING.sm, padding: SPACING.sm },
-  portraitContent: { maxWidth: MAX_CONTENT_WIDTH, maxHeight: 1040 },
+const styles = StyleSheet.create({
+  page: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  content: { flex: 1, width: '100%' },
+  portraitContent: { maxWidth: MAX_CONTENT_WIDTH, maxHeight: 1100 },
   landscapeContent: { maxWidth: 1200, maxHeight: 720, flexDirection: 'row' },
-  centreColumn: { flex: 1.7, gap: SPACING.sm },
-  topBar: { flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm },
-  mirror: { flex: 1 },
-  pads: { flex: 2, flexDirection: 'row', gap: SPACING.sm },
-}));
+  centreColumn: { width: '50%', minWidth: 296 },
+  // Each basis is the height that the part needs on the smallest phone.
+  overview: { flexGrow: 1, flexShrink: 1, flexBasis: 118 },
+  pads: { flexGrow: 2.6, flexBasis: 196, flexDirection: 'row' },
+  finalMirror: { height: '24%' },
+});
 
-export function ControllerScreen(): ReactElement | null {
-  const match = useAppSelector(selectActiveMatch);
-  return match && <Controller match={match} />;
+export function ControllerScreen(): ReactElement {
+  return (
+    <ScoringProvider>
+      <Controller />
+    </ScoringProvider>
+  );
 }
 
-function Controller({ match }: { match: Match }): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { width, height } = useWindowDimensions();
-  const scoring = useScoring(match);
-  const { applyAction } = scoring;
+/** Each part subscribes to what it shows, so a point renders none of the layout. */
+function Controller(): ReactElement {
+  const palette = usePalette();
+  const { isLandscape, gap } = useControllerMetrics();
+  const isFinished = useMatchSelector(match => match.state === 'finished');
+  return (
+    <SafeAreaView testID="controller" style={[styles.page, { backgroundColor: palette.page }]}>
+      <View
+        style={[
+          styles.content,
+          isLandscape ? styles.landscapeContent : styles.portraitContent,
+          { gap, padding: gap },
+        ]}
+      >
+        {isFinished ? <FinalLayout /> : <LiveLayout />}
+      </View>
+    </SafeAreaView>
+  );
+}
 
-  const [firstPad, secondPad] = getSideOrder(match).map(side => (
-    <TeamPad
-      key={side}
-      team={match[side]}
-      pointSteps={match.rules.pointSteps}
-      isCompact={height < MIN_HEIGHT_FOR_TWO_ROWS}
-      isDisabled={match.state === 'finished'}
-      onAction={applyAction}
-    />
-  ));
-
+function LiveLayout(): ReactElement {
+  const { isLandscape, gap } = useControllerMetrics();
+  const sides = useControllerSides();
+  const [leftPad, rightPad] = sides.map(side => <TeamPad key={side} side={side} />);
   const overview = (
     <>
-      <View style={styles.topBar}>
-        <LinkStatusButton />
-        <IconButton
-          testID="menu"
-          icon="cog-outline"
-          label={t('actions.menu')}
-          onPress={() => scoring.openSheet('menu')}
-        />
+      <TopBar />
+      {/* Offers take their space from the mirror, so they neither move nor replace a button. */}
+      <View style={[styles.overview, { gap }]}>
+        <Mirror />
+        <OfferBar sides={sides} />
       </View>
-      <BoardMirror
-        match={match}
-        style={styles.mirror}
-        onSwapSides={() => applyAction({ type: 'swapSides' })}
-      />
-      <PeriodCard scoring={scoring} />
+      <PeriodCard />
     </>
   );
+  return isLandscape ? (
+    <>
+      {leftPad}
+      <View style={[styles.centreColumn, { gap }]}>
+        {overview}
+        <MatchActions />
+      </View>
+      {rightPad}
+    </>
+  ) : (
+    <>
+      {overview}
+      <View style={[styles.pads, { gap }]}>
+        {leftPad}
+        {rightPad}
+      </View>
+      <MatchActions />
+    </>
+  );
+}
 
-  return (
-    <SafeAreaView style={styles.page}>
-      {width > height ? (
-        <View style={[styles.content, styles.landscapeContent]}>
-          {firstPad}
-          <View style={styles.centreColumn}>
-            {overview}
-            <MatchActions scoring={scoring} />
-          </View>
-          {secondPad}
-        </View>
-      ) : (
-        <View style={[styles.content, styles.portraitContent]}>
-          {overview}
-          <View style={styles.pads}>
-            {firstPad}
-            {secondPad}
-          </View>
-          <MatchActions scoring={scoring} />
-        </View>
-      )}
-      <ScoringSheet scoring={scoring} />
-    </SafeAreaView>
+function FinalLayout(): ReactElement {
+  const { isLandscape, gap } = useControllerMetrics();
+  return isLandscape ? (
+    <>
+      <View style={[styles.centreColumn, { gap }]}>
+        <TopBar />
+        <Mirror />
+      </View>
+      <View style={[layoutStyles.fill, { gap }]}>
+        <FinalResult />
+        <FinalActions />
+      </View>
+    </>
+  ) : (
+    <>
+      <TopBar />
+      <View style={styles.finalMirror}>
+        <Mirror />
+      </View>
+      <FinalResult />
+      <FinalActions />
+    </>
   );
 }

@@ -7,7 +7,9 @@ import type { Side } from '@domain/match/team';
 export type ForfeitEnding = Extract<MatchAction, { type: 'forfeitMatch' }>['ending'];
 
 export type SheetRoute =
-  | { name: 'menu' | 'setClock' | 'editTeams' | 'editRules' | 'timeline' | 'endMatch' | 'levelGame' }
+  | {
+      name: 'menu' | 'setClock' | 'editTeams' | 'timeline' | 'endMatch' | 'levelGame';
+    }
   | { name: 'team'; side: Side }
   | { name: 'correction'; entry: Entry }
   | { name: 'forfeit'; ending: ForfeitEnding };

@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import type { Side } from '@domain/match/team';
+import { shortenName } from '@domain/text/distinctNames';
+import { describeTeam, TeamScore } from '@ui/features/board';
+import { useMatchSelector, useTeam } from '@ui/features/scoring';
+import { layoutStyles } from '@ui/shared/components/layoutStyles';
+import { TeamAvatar } from '@ui/shared/components/TeamAvatar';
+import { RADIUS } from '@ui/shared/theme/metrics';
+
+import { FixedText } from './FixedText';
+import { FoulsBadge, SecondaryScore, ServeMarker, StatusBadge } from './MirrorBadges';
+
+/** A shorter tile has no footer, and shows the fouls beside the score. */
+const MIN_HEIGHT_FOR_FOOTER = 92;
+/** The size at which `scale` is 1. */
+const REFERENCE_SIZE = { width: 150, height: 120 };
+/** In em. It only decides when to abbreviate: a name that still overflows is cut in its middle. */
+const AVERAGE_LETTER_WIDTH = 0.41;
+
+interface MirrorTileProps {
+  side: Side;
+  size?: { width: number; height: number };
+  isOnRight: boolean;
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, paddingHorizontal: 6, borderRadius: RADIUS.card },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },
+  reversed: { flexDirection: 'row-reverse' },
+});
+
+export function MirrorTile({
+  side,
+  size = REFERENCE_SIZE,
+  isOnRight,
+}: MirrorTileProps): ReactElement {
+  const { name, opponentName, fillStyle, textColour } = useTeam(side);
+  const team = useMatchSelector(match => match[side]);
+  const scale = Math.max(
+    1,
+    Math.min(size.width / REFERENCE_SIZE.width, size.height / REFERENCE_SIZE.height),
+  );
+  const hasFooter = size.height >= MIN_HEIGHT_FOR_FOOTER;
+  const photoSize = hasFooter && team.photoUri !== null ? 22 * scale : 0;
+  const nameSize = (hasFooter ? 17 : 15) * scale;
+  const maxNameLength = Math.floor(
+    (size.width - photoSize - 16) / (nameSize * AVERAGE_LETTER_WIDTH),
+  );
+  const badgeProps = { side, scale, colour: textColour };
+  const spacing = hasFooter ? 5 * scale : 2;
+  return (
+    <LabelledTile
+      side={side}
+      style={[
+        styles.tile,
+        fillStyle,
+        { gap: spacing, paddingTop: spacing, paddingBottom: 5 * scale },
+      ]}
+    >
+      <View style={styles.line}>
+        {photoSize > 0 && (
+          <TeamAvatar team={team} opponentName={opponentName} size={photoSize} isOnTeamColour />
+        )}
+        <FixedText
+          size={nameSize}
+          colour={textColour}
+          ellipsizeMode="middle"
+          style={layoutStyles.shrink}
+        >
+          {shortenName(name, opponentName, maxNameLength)}
+        </FixedText>
+      </View>
+      <View style={[layoutStyles.fill, styles.line, isOnRight && styles.reversed]}>
+        {!hasFooter && <FoulsBadge {...badgeProps} />}
+        <ServeMarker {...badgeProps} />
+        <TeamScore side={side} hasPulse={false} />
+        <SecondaryScore {...badgeProps} />
+      </View>
+      {hasFooter && (
+        <View style={styles.line}>
+          <StatusBadge {...badgeProps} />
+          <FoulsBadge {...badgeProps} />
+        </View>
+      )}
+    </LabelledTile>
+  );
+}
+
+/** Subscribes apart from its children, so that a point renders none of them for the label's sake. */
+function LabelledTile({ side, ...viewProps }: ViewProps & { side: Side }): ReactElement {
+  const { t } = useTranslation();
+  const label = useMatchSelector(match => describeTeam(t, match, side));
+  return (
+    <View
+      accessible
+      role="group"
+      aria-live="polite"
+      aria-label={label}
+      testID={`mirror-${side}`}
+      {...viewProps}
+    />
+  );
+}
