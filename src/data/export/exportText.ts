@@ -32,8 +32,7 @@ export interface ExportText {
   formatPageNumber(page: number, pageCount: number): string;
   describeRules(rules: Rules): string;
   describeResult(match: Match): string;
-  /** The score together with how the match ended. */
-  formatResult(match: Match): string;
+  explainResult(match: Match): string | null;
   listResultDetails(match: Match): string[];
   describeEvent(match: Match, event: ScoreEvent): string;
   describeMissingEvents(count: number): string;

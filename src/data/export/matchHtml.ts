@@ -1,7 +1,6 @@
 import { hasClock } from '@domain/match/clock';
 import { formatEventReading } from '@domain/match/clockText';
 import type { Match } from '@domain/match/match';
-import { getEnding } from '@domain/match/outcome';
 import {
   formatResultScore,
   formatRunningScore,
@@ -41,6 +40,7 @@ export function buildMatchHtml(report: MatchReport, photos: TeamPhotos, text: Ex
 
 function renderOverview(report: MatchReport, photos: TeamPhotos, text: ExportText): Html {
   const { match, periods, missingEventCount } = report;
+  const explanation = text.explainResult(match);
   const tables = [
     renderPeriodTable(text.formatScoresTitle(match.rules), match, listScoreColumns(report), text),
     renderPeriodTable(text.getLabel('fouls'), match, listFoulColumns(report), text),
@@ -53,7 +53,7 @@ function renderOverview(report: MatchReport, photos: TeamPhotos, text: ExportTex
     </div>
     <p class="outcome">
       <strong>${text.describeResult(match)}</strong>
-      ${getEnding(match) !== null && html`<span class="ending">${text.formatResult(match)}</span>`}
+      ${explanation !== null && html`<span class="ending">${explanation}</span>`}
     </p>
     <p class="outcome muted">${text.describeRules(match.rules)}</p>
     ${missingEventCount > 0 && html`<p class="outcome warning">${text.describeMissingEvents(missingEventCount)}</p>`}

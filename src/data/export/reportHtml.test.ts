@@ -26,7 +26,7 @@ describe('the PDF of a match', () => {
   it.each([
     ['retired', 'Winner: Otters 21–15, 3–5 retired'],
     ['walkover', 'Home – O Otters Away Winner: Otters Walkover'],
-    ['abandoned', 'Abandoned 1–0 abandoned'],
+    ['abandoned', '1–0 O Otters Away Abandoned'],
     ['penalties', 'Winner: Falcons 1–1 (4–3 pens)'],
     ['earlyInSets', '1–1 in sets, ended early'],
     ['earlyInPoints', '5–3 in points, ended early'],

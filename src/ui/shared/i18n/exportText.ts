@@ -3,10 +3,11 @@ import type { i18n } from 'i18next';
 import type { ExportText } from '@data/export/exportText';
 
 import { formatDate } from './dateText';
-import { describeEvent, describeResult, formatResult, formatShortPeriod } from './matchText';
+import { describeEvent, describeResult, formatShortPeriod } from './matchText';
 import {
   listResultDetails,
   describeResultsFilter,
+  explainResult,
   formatColumnHeading,
   formatScoresTitle,
 } from './reportText';
@@ -25,7 +26,7 @@ export function createExportText(translator: i18n): ExportText {
     formatPageNumber: (page, pageCount) => t('report.page', { page, pageCount }),
     describeRules: rules => describeRules(t, rules),
     describeResult: match => describeResult(t, match),
-    formatResult: match => formatResult(t, match),
+    explainResult: match => explainResult(t, match),
     listResultDetails: match => listResultDetails(t, match),
     describeEvent: (match, event) => describeEvent(t, match, event),
     describeMissingEvents: count => t('summary.missingEvents', { count }),

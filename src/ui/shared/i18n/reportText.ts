@@ -1,9 +1,9 @@
 import type { i18n, TFunction } from 'i18next';
 
 import type { ResultsFilter } from '@data/export/resultsFilter';
-import { hasGames } from '@domain/match/games';
+import { hasGames, hasSeveralGames } from '@domain/match/games';
 import type { Match } from '@domain/match/match';
-import { formatGameScores, getResultUnit, hasResultScore } from '@domain/match/outcome';
+import { formatGameScores, getEnding, getResultUnit, hasResultScore } from '@domain/match/outcome';
 import type { ColumnHeading } from '@domain/match/reportTables';
 import type { Rules } from '@domain/match/rules';
 
@@ -20,6 +20,13 @@ export function formatColumnHeading(t: TFunction, rules: Rules, heading: ColumnH
     return periods.map(period => formatShortPeriod(t, rules, period)).join('–');
   }
   return t(heading === 'gamesWon' ? `report.gamesWon.${rules.gameName}` : `report.${heading}`);
+}
+
+/** Returns the result in full, or null if the score and `describeResult` already say it all. */
+export function explainResult(t: TFunction, match: Match): string | null {
+  const ending = getEnding(match);
+  const isExplained = ending === null || (ending === 'abandoned' && !hasSeveralGames(match.rules));
+  return isExplained ? null : formatResult(t, match);
 }
 
 /** Lists the lines that explain a result's score: the games, and how the match ended. */

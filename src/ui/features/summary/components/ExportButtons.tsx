@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ExportFailure, ExportFormat } from '@data/export/exportFiles';
 import type { ExportRequest, ExportThunk } from '@state/records/exportThunks';
@@ -16,6 +16,9 @@ const BUTTONS = [
   { format: 'pdf', icon: 'file-pdf-box', variant: 'primary' },
 ] as const;
 
+/** Both buttons fit one row of the narrowest phone, with their labels on two lines if need be. */
+const MIN_BUTTON_WIDTH = 130;
+
 interface ExportButtonsProps {
   createExport(request: ExportRequest): ExportThunk;
 }
@@ -25,6 +28,7 @@ const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: 8 }
 export function ExportButtons({ createExport }: ExportButtonsProps): ReactElement {
   const { t, i18n } = useTranslation();
   const dispatch = useAppDispatch();
+  const flexBasis = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
   const [isExporting, setIsExporting] = useState(false);
   const [failure, setFailure] = useState<ExportFailure | null>(null);
   const abortControllerRef = useRef<AbortController>(null);
@@ -55,7 +59,7 @@ export function ExportButtons({ createExport }: ExportButtonsProps): ReactElemen
             icon={icon}
             label={t(`export.${format}`)}
             disabled={isExporting}
-            style={styles.button}
+            style={[styles.button, { flexBasis }]}
             onPress={() => startExport(format)}
           />
         ))}

@@ -94,7 +94,7 @@ export function LeadChart({
       >
         <Path d={periodLines} stroke={palette.muted} strokeOpacity={0.5} {...STROKE_PROPS} />
         {SIDES.map(renderArea)}
-        <Path d={`M0 ${BASELINE}H${WIDTH}`} stroke={palette.muted} {...STROKE_PROPS} />
+        <Path d={`M0 ${BASELINE}H${WIDTH}`} stroke={palette.muted} strokeWidth={2 * STROKE_WIDTH} />
       </Svg>
       {renderLegend('away')}
     </SummaryCard>

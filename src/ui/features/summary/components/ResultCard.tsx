@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Match } from '@domain/match/match';
-import { getEnding } from '@domain/match/outcome';
 import { formatResultScore } from '@domain/match/report';
 import { SIDES } from '@domain/match/team';
 import { Card } from '@ui/shared/components/Card';
@@ -12,11 +11,13 @@ import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { MatchAvatar } from '@ui/shared/components/TeamAvatar';
 import { Typography } from '@ui/shared/components/Typography';
 import { formatDate } from '@ui/shared/i18n/dateText';
-import { describeResult, formatResult } from '@ui/shared/i18n/matchText';
+import { describeResult } from '@ui/shared/i18n/matchText';
+import { explainResult } from '@ui/shared/i18n/reportText';
 import { RADIUS, SPACING } from '@ui/shared/theme/metrics';
 import { createThemedStyles } from '@ui/shared/theme/themedStyles';
 
 const MAX_SCORE_FONT_SIZE = 64;
+const MAX_NAME_FONT_SIZE = 17;
 
 const useStyles = createThemedStyles(palette => ({
   teams: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
@@ -32,6 +33,7 @@ const useStyles = createThemedStyles(palette => ({
     borderRadius: RADIUS.card,
     backgroundColor: palette.accent,
   },
+  noResult: { backgroundColor: palette.raised },
 }));
 
 function getResultIcon({ winner }: Match): IconName {
@@ -45,11 +47,12 @@ export function ResultCard({ match }: { match: Match }): ReactElement {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const scoreText = formatResultScore(match);
-  // Keeps the score within about 40% of the width.
-  const fontSize = Math.min(
-    MAX_SCORE_FONT_SIZE,
-    (0.8 * useWindowDimensions().width) / scoreText.length,
-  );
+  const explanation = explainResult(t, match);
+  const { width } = useWindowDimensions();
+  // Keeps the score between the avatars, and a word of 15 letters within half the card.
+  const fontSize = Math.min(MAX_SCORE_FONT_SIZE, (0.72 * width) / scoreText.length);
+  const nameFontSize = Math.min(MAX_NAME_FONT_SIZE, width / 21);
+  const resultTone = match.winner === null ? 'text' : 'onAccent';
 
   return (
     <Card>
@@ -78,21 +81,21 @@ export function ResultCard({ match }: { match: Match }): ReactElement {
             key={side}
             variant="label"
             maxFontSizeMultiplier={1.4}
-            style={styles.teamName}
+            style={[styles.teamName, { fontSize: nameFontSize }]}
           >
             {match[side].name}
           </Typography>
         ))}
       </View>
-      <View style={[layoutStyles.row, styles.result]}>
-        <Icon name={getResultIcon(match)} size={16} tone="onAccent" />
-        <Typography variant="control" tone="onAccent" style={layoutStyles.shrink}>
+      <View style={[layoutStyles.row, styles.result, match.winner === null && styles.noResult]}>
+        <Icon name={getResultIcon(match)} size={16} tone={resultTone} />
+        <Typography variant="control" tone={resultTone} style={layoutStyles.shrink}>
           {describeResult(t, match)}
         </Typography>
       </View>
-      {getEnding(match) !== null && (
+      {explanation !== null && (
         <Typography testID="ending" variant="label" style={layoutStyles.centredText}>
-          {formatResult(t, match)}
+          {explanation}
         </Typography>
       )}
     </Card>

@@ -1,30 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getScoringRole } from '@domain/app/role';
 import type { Match } from '@domain/match/match';
 import { rematchRequested, selectActiveMatch } from '@state/scoring/scoringSlice';
-import { Button, type ButtonProps } from '@ui/shared/components/Button';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { useAppDispatch, useAppSelector } from '@ui/shared/hooks/store';
 import { useEnterRole } from '@ui/shared/navigation/useEnterRole';
 
 import { useReopenMatch } from '../hooks/useReopenMatch';
+import { ActionTile } from './ActionTile';
 
 interface SummaryActionsProps {
   match: Match;
   onEditTeams(): void;
   /** Called instead of reopening while another match is in progress. */
   onConfirmReopen(): void;
-}
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1, minWidth: '48%', paddingHorizontal: 6 },
-});
-
-function ActionButton(props: ButtonProps): ReactElement {
-  return <Button isCompact style={styles.button} {...props} />;
 }
 
 export function SummaryActions({
@@ -47,20 +39,20 @@ export function SummaryActions({
 
   return (
     <View style={layoutStyles.wrappingRow}>
-      <ActionButton icon="pencil-outline" label={t('actions.editTeams')} onPress={onEditTeams} />
-      <ActionButton
+      <ActionTile icon="pencil-outline" label={t('actions.editTeams')} onPress={onEditTeams} />
+      <ActionTile
         icon="lock-open-outline"
         label={t('summary.reopen')}
         onPress={isAnotherMatchLive ? onConfirmReopen : reopenMatch}
       />
       {activeMatch?.id === match.id && (
-        <ActionButton
+        <ActionTile
           icon="scoreboard-outline"
           label={t('summary.finalBoard')}
           onPress={openScoringScreen}
         />
       )}
-      <ActionButton icon="replay" label={t('actions.rematch')} onPress={startRematch} />
+      <ActionTile icon="replay" label={t('actions.rematch')} onPress={startRematch} />
     </View>
   );
 }

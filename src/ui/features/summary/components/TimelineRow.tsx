@@ -29,7 +29,7 @@ const useStyles = createThemedStyles(palette => ({
     borderBottomWidth: 1,
     borderBottomColor: palette.outline,
   },
-  timeWithClock: { minWidth: 66 },
+  timeWithClock: { minWidth: 36 },
   cancelled: { textDecorationLine: 'line-through' },
   score: { fontSize: 21 },
 }));
@@ -47,7 +47,7 @@ export function TimelineRow({ match, entry, onPress }: TimelineRowProps): ReactE
   const cells = (
     <>
       <Typography variant="caption" tone="muted" style={hasClock(rules) && styles.timeWithClock}>
-        {hasClock(rules) ? `${periodText} ${formatEventReading(rules, event)}` : periodText}
+        {hasClock(rules) ? `${periodText}\n${formatEventReading(rules, event)}` : periodText}
       </Typography>
       {isCorrection ? (
         <Icon name="wrench" size={12} tone="accentText" />

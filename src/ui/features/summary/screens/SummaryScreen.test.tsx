@@ -31,7 +31,6 @@ async function openSummaryDuringMatch() {
 it.each([
   ['retired', 'Winner: Otters', '21–15, 3–5 retired'],
   ['walkover', 'Winner: Otters', 'Walkover'],
-  ['abandoned', 'Abandoned', '1–0 abandoned'],
   ['penalties', 'Winner: Falcons', '1–1 (4–3 pens)'],
   ['earlyInSets', 'Draw', '1–1 in sets, ended early'],
   ['earlyInPoints', 'Winner: Falcons', '5–3 in points, ended early'],
@@ -39,6 +38,12 @@ it.each([
   await openSummaryOf(ENDINGS[ending]());
   expect(screen.getByText(expectedResult)).toBeOnTheScreen();
   expect(screen.getByTestId('ending')).toHaveTextContent(expectedEnding);
+});
+
+it('names no winner of an abandoned match', async () => {
+  await openSummaryOf(ENDINGS.abandoned());
+  expect(screen.getByText('Abandoned')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Winner/)).toBeNull();
 });
 
 it('shows no score for a walkover', async () => {
