@@ -12,7 +12,7 @@ const ROW_BORDER_WIDTH = 1;
  * What is left for table rows under the headings. A4 is 762 points high within its margins, and
  * WebKit prints a CSS point 1/15 larger than that, which leaves 714.
  */
-const ROWS_HEIGHT = 610;
+const ROWS_HEIGHT = 630;
 
 export interface TableRow {
   content: Html;

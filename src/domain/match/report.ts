@@ -134,10 +134,11 @@ export function getCancellation(entry: TimelineEntry): 'undone' | 'corrected' | 
   return entry.isCorrected ? 'corrected' : null;
 }
 
-/** Returns the board's score after an entry that changed it and was not undone, else null. */
-export function formatRunningScore({ event, isUndone }: TimelineEntry): string | null {
+/** Returns the board's score after an entry that changed it and still counts, else null. */
+export function formatRunningScore(entry: TimelineEntry): string | null {
+  const { event } = entry;
   const type = event.type === 'correction' ? event.entryType : event.type;
-  return type === 'point' && !isUndone
+  return type === 'point' && getCancellation(entry) === null
     ? formatScore({ home: event.homeScore, away: event.awayScore })
     : null;
 }
