@@ -1,4 +1,3 @@
-export { BoardMirror } from './components/BoardMirror';
 export { BoardText } from './components/BoardText';
 export { DisplayBoard } from './components/DisplayBoard';
 export { TeamScore } from './components/TeamScore';

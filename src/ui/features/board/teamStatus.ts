@@ -1,20 +1,17 @@
 import type { TFunction } from 'i18next';
 
 import { areFoulsShown, hasReachedFoulLimit } from '@domain/match/fouls';
-import { countGamesWon, getGamesToWin, getPointStake, hasSeveralGames } from '@domain/match/games';
+import { countGamesWon, getPointStake, hasSeveralGames } from '@domain/match/games';
 import { getFouls, getScores, type Match } from '@domain/match/match';
 import { getResultScore, hasResultScore } from '@domain/match/outcome';
-import type { Rules, SportKey } from '@domain/match/rules';
+import type { Rules } from '@domain/match/rules';
 import type { Side } from '@domain/match/team';
 
-/** What a team's badges show. Every field is a primitive, so most points redraw none of it. */
+/** What a team's badges show. */
 export interface TeamStatus {
-  side: Side;
-  sport: SportKey;
   gameName: Rules['gameName'];
   /** Null unless the match has several games. */
   gamesWon: number | null;
-  gamesToWin: number;
   /** Null while fouls are hidden. */
   fouls: number | null;
   isAtFoulLimit: boolean;
@@ -33,13 +30,10 @@ function getFlag(match: Match, side: Side): TeamStatus['flag'] {
 }
 
 export function getTeamStatus(match: Match, side: Side): TeamStatus {
-  const { rules, sport } = match;
+  const { rules } = match;
   return {
-    side,
-    sport,
     gameName: rules.gameName,
     gamesWon: hasSeveralGames(rules) ? countGamesWon(match)[side] : null,
-    gamesToWin: getGamesToWin(rules),
     fouls: areFoulsShown(match) ? getFouls(match)[side] : null,
     isAtFoulLimit: hasReachedFoulLimit(match, side),
     isServing: match.server === side && match.state !== 'finished',

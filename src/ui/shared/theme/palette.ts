@@ -64,6 +64,8 @@ export const BOARD_COLOURS = {
   control: '#334155',
   text: '#FFFFFF',
   muted: '#CBD5E1',
+  /** The digits of a clock that is not running. */
+  stopped: '#94A3B8',
   /** Darkens any team colour. */
   tint: 'rgba(0, 0, 0, 0.32)',
   highlight: '#FDE047',

@@ -1,82 +1,93 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets, type EdgeInsets } from 'react-native-safe-area-context';
+import { useMemo, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { hasClock } from '@domain/match/clock';
+import { hasSeveralGames } from '@domain/match/games';
 import { getSideOrder } from '@domain/match/match';
 import type { Side } from '@domain/match/team';
+import { HiddenSystemBars } from '@ui/shared/navigation/HiddenSystemBars';
 import { BOARD_COLOURS } from '@ui/shared/theme/palette';
 
-import { useBoardMetrics } from '../hooks/useBoardMetrics';
+import { computeBoardLayout } from '../boardLayout';
+import { BoardLayoutContext } from '../hooks/useBoardLayout';
+import { useBoardSelector } from '../hooks/useBoardSelector';
+import { useIsLastGameShown } from '../hooks/useIsLastGameShown';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { useScoreAnnouncement } from '../hooks/useScoreAnnouncement';
-import { LandscapePanels, PortraitBand, type BoardPanelProps } from './BoardPanels';
-import { TeamHalf, type HalfRenderer } from './TeamHalf';
+import { useTextWidths } from '../hooks/useTextWidths';
+import { computeNameSize, listNameParts } from '../nameSize';
+import { listReadouts } from '../readouts';
+import { BandPanel, ColumnPanel, NotchPanels, Toolbar, type PanelProps } from './BoardPanels';
+import { TeamHalf, type HalfViewProps, type InnerEdge } from './TeamHalf';
+import { computeHeaderLayout } from './TeamHeader';
 import { TimeUpFlash } from './TimeUpFlash';
 
-interface BoardProps extends BoardPanelProps {
-  renderHalf?: HalfRenderer;
-  /** Narrow cards, placed where single-digit scores leave room. */
+interface BoardProps extends PanelProps {
+  /** Replaces the root view of each half, to make it interactive. */
+  HalfView?: ComponentType<HalfViewProps>;
+  /** Drawn over the halves. It must not take touches. */
   children?: ReactNode;
 }
 
 const styles = StyleSheet.create({
-  board: { flex: 1, backgroundColor: BOARD_COLOURS.panel },
-  landscapeBoard: { flexDirection: 'row', gap: 4 },
-  cardLayer: { ...StyleSheet.absoluteFill, justifyContent: 'center', pointerEvents: 'box-none' },
-  landscapeCardLayer: { alignItems: 'center' },
-  portraitCardLayer: { top: '58%', right: 6, alignItems: 'flex-end' },
+  board: { flex: 1, overflow: 'hidden', backgroundColor: BOARD_COLOURS.panel },
+  teams: { flex: 1, justifyContent: 'space-between' },
+  sideBySide: { flexDirection: 'row' },
 });
 
-/** Draws tap mode and the linked display. */
-export function Board({ renderHalf, children, ...panelProps }: BoardProps): ReactElement {
-  const { match } = panelProps;
-  const { isLandscape, scale } = useBoardMetrics();
+/** Draws tap mode and the linked display. Each part subscribes to what it shows. */
+export function Board({ HalfView, children, ...panelProps }: BoardProps): ReactElement {
+  const { tapControls } = panelProps;
+  const isTapMode = tapControls !== undefined;
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
-  const [topPanel, handleTopLayout] = useMeasuredSize();
-  const [bottomPanel, handleBottomLayout] = useMeasuredSize();
-  const [firstSide, secondSide] = getSideOrder(match);
-  useScoreAnnouncement(match);
+  const windowSize = useWindowDimensions();
+  const [measuredSize, handleLayout] = useMeasuredSize();
+  const size = measuredSize ?? windowSize;
+  const content = useBoardSelector(match => ({
+    hasTimer: hasClock(match.rules) || match.countdown !== null,
+    hasSecondReadout: listReadouts(match).length > 2,
+    isGameResult: match.state === 'finished' && hasSeveralGames(match.rules),
+  }));
+  const layout = useMemo(
+    () => computeBoardLayout({ size, insets, isTapMode, ...content }),
+    [size, insets, isTapMode, content],
+  );
+  const { arrangement } = layout;
+  const isStacked = arrangement === 'band';
 
-  function renderTeam(side: Side, innerEdge: keyof EdgeInsets): ReactElement {
-    return (
-      <TeamHalf
-        key={side}
-        match={match}
-        side={side}
-        scale={scale}
-        isMirrored={innerEdge === 'left'}
-        insets={{ ...insets, [innerEdge]: 0 }}
-        topPanel={isLandscape ? topPanel : null}
-        bottomPanel={isLandscape ? bottomPanel : null}
-        renderHalf={renderHalf}
-      />
-    );
+  const [firstSide, secondSide] = useBoardSelector(getSideOrder);
+  const showsLastGame = useIsLastGameShown();
+  const names = useBoardSelector(({ home, away }) => [home.name, away.name]);
+  const { getWidthEm, probe } = useTextWidths(listNameParts(names));
+  const nameSize = computeNameSize(names, getWidthEm, computeHeaderLayout(layout).nameArea);
+
+  function renderHalf(side: Side, innerEdge: InnerEdge): ReactElement {
+    return <TeamHalf key={side} {...{ side, innerEdge, nameSize, showsLastGame, HalfView }} />;
   }
 
   return (
-    <View style={[styles.board, isLandscape && styles.landscapeBoard]}>
-      {isFocused && <StatusBar hidden />}
-      {renderTeam(firstSide, isLandscape ? 'right' : 'bottom')}
-      {!isLandscape && <PortraitBand {...panelProps} />}
-      {renderTeam(secondSide, isLandscape ? 'left' : 'top')}
-      {isLandscape && (
-        <LandscapePanels
-          {...panelProps}
-          onTopLayout={handleTopLayout}
-          onBottomLayout={handleBottomLayout}
-        />
-      )}
-      <View
-        style={[
-          styles.cardLayer,
-          isLandscape ? styles.landscapeCardLayer : styles.portraitCardLayer,
-        ]}
-      >
-        {children}
+    <BoardLayoutContext value={layout}>
+      <View style={styles.board} onLayout={handleLayout}>
+        <HiddenSystemBars />
+        <View style={[styles.teams, !isStacked && styles.sideBySide]}>
+          {renderHalf(firstSide, isStacked ? 'bottom' : 'right')}
+          {arrangement === 'band' && <BandPanel {...panelProps} />}
+          {arrangement === 'column' && <ColumnPanel {...panelProps} />}
+          {renderHalf(secondSide, isStacked ? 'top' : 'left')}
+          {arrangement === 'notches' && <NotchPanels {...panelProps} />}
+          {children}
+        </View>
+        {tapControls && !isStacked && <Toolbar {...tapControls} />}
+        {probe}
+        <ScoreAnnouncer />
+        <TimeUpFlash />
       </View>
-      <TimeUpFlash />
-    </View>
+    </BoardLayoutContext>
   );
+}
+
+function ScoreAnnouncer(): null {
+  useScoreAnnouncement(useBoardSelector(match => match));
+  return null;
 }

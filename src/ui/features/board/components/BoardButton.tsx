@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Icon, type IconName } from '@ui/shared/components/Icon';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { Touchable, type TouchableProps } from '@ui/shared/components/Touchable';
-import { MIN_TARGET_SIZE } from '@ui/shared/theme/metrics';
 import { BOARD_COLOURS } from '@ui/shared/theme/palette';
 
-import { useBoardMetrics } from '../hooks/useBoardMetrics';
+import { useBoardLayout } from '../hooks/useBoardLayout';
 import { BoardText } from './BoardText';
 
 interface BoardButtonProps extends Omit<TouchableProps, 'role'> {
+  /** Shown in place of the label. */
+  icon?: IconName;
   isPrimary?: boolean;
 }
 
@@ -22,36 +24,35 @@ const styles = StyleSheet.create({
   primary: { backgroundColor: BOARD_COLOURS.connected },
 });
 
-/** Shows its `children`, or its label if it has none. */
 export function BoardButton({
+  icon,
   isPrimary = false,
   style,
   children,
   ...touchableProps
 }: BoardButtonProps): ReactElement {
-  const { scale } = useBoardMetrics();
-  const minSize = MIN_TARGET_SIZE * Math.max(1, scale);
-  const size = {
-    minWidth: minSize,
-    minHeight: minSize,
-    paddingHorizontal: (children ? 5 : 10) * scale,
-    borderRadius: 14 * scale,
+  const { controlSize } = useBoardLayout();
+  const colour = isPrimary ? BOARD_COLOURS.onHighlight : BOARD_COLOURS.text;
+  const shape = {
+    minWidth: controlSize,
+    height: controlSize,
+    paddingHorizontal: 0.1 * controlSize,
+    borderRadius: 0.28 * controlSize,
   };
   return (
     <Touchable
       role="button"
-      style={[styles.button, isPrimary && styles.primary, size, style]}
+      style={[styles.button, isPrimary && styles.primary, shape, style]}
       {...touchableProps}
     >
-      {children ?? (
-        <BoardText
-          size={Math.max(16, 18 * scale)}
-          colour={isPrimary ? BOARD_COLOURS.onHighlight : BOARD_COLOURS.text}
-          style={layoutStyles.centredText}
-        >
+      {icon ? (
+        <Icon name={icon} size={0.52 * controlSize} colour={colour} />
+      ) : (
+        <BoardText size={0.39 * controlSize} colour={colour} style={layoutStyles.centredText}>
           {touchableProps.label}
         </BoardText>
       )}
+      {children}
     </Touchable>
   );
 }

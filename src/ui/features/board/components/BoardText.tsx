@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Typography, type TypographyProps } from '@ui/shared/components/Typography';
 import { BOARD_COLOURS } from '@ui/shared/theme/palette';
 
-const MIN_FONT_SIZE = 11;
+export const MIN_FONT_SIZE = 11;
 
 interface BoardTextProps extends Omit<TypographyProps, 'tone'> {
   size: number;

@@ -9,9 +9,15 @@ import {
 import { PhotoResolverContext } from '@ui/shared/components/TeamAvatar';
 import { useAppSelector } from '@ui/shared/hooks/store';
 
-import { useBoardMetrics } from '../hooks/useBoardMetrics';
+import { BoardSourceContext, type BoardSource } from '../hooks/useBoardSelector';
 import { Board } from './Board';
-import { GameEndCard } from './GameEndCard';
+import { DisplayClock } from './ClockReadout';
+import { DisplayCountdown } from './CountdownReadout';
+
+const DISPLAY_SOURCE: BoardSource = {
+  selectMatch: selectDisplayMatch,
+  selectClockOffsetMs: selectDisplayClockOffsetMs,
+};
 
 /** The board of a linked display. It fills its parent, and `statusControl` is its only control. */
 export function DisplayBoard({
@@ -19,25 +25,23 @@ export function DisplayBoard({
 }: {
   statusControl: ReactElement;
 }): ReactElement | null {
-  const { scale } = useBoardMetrics();
-  const match = useAppSelector(selectDisplayMatch);
-  // A stopped clock does not depend on the offset, so new estimates must not redraw it.
-  const clockOffsetMs = useAppSelector(state =>
-    match?.clockRunning ? selectDisplayClockOffsetMs(state) : 0,
-  );
+  const matchId = useAppSelector(state => selectDisplayMatch(state)?.id);
   // The controller's `photoUri` is only a key into the verified photos, and is never opened.
   const photos = useAppSelector(selectDisplayPhotos);
   const resolvePhoto = useCallback(
     (photoUri: string) => photos[getPhotoHash(photoUri)] ?? null,
     [photos],
   );
-  return (
-    match && (
+  return matchId === undefined ? null : (
+    <BoardSourceContext value={DISPLAY_SOURCE}>
       <PhotoResolverContext value={resolvePhoto}>
-        <Board match={match} clockOffsetMs={clockOffsetMs} leading={statusControl}>
-          <GameEndCard key={match.id} match={match} scale={scale} />
-        </Board>
+        <Board
+          key={matchId}
+          clock={<DisplayClock />}
+          countdown={<DisplayCountdown />}
+          statusControl={statusControl}
+        />
       </PhotoResolverContext>
-    )
+    </BoardSourceContext>
   );
 }

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon } from '@ui/shared/components/Icon';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { BOARD_COLOURS } from '@ui/shared/theme/palette';
 
-import { useBoardMetrics } from '../hooks/useBoardMetrics';
-import { BoardCard } from './BoardCard';
+import { CONTROL_MARGIN, type BoardLayout } from '../boardLayout';
+import { useBoardLayout } from '../hooks/useBoardLayout';
+import { BoardButton } from './BoardButton';
 import { BoardText } from './BoardText';
 
 const HINTS = [
@@ -16,21 +17,71 @@ const HINTS = [
   { key: 'hold', icon: 'gesture-tap-hold' },
 ] as const;
 
-const styles = StyleSheet.create({ hint: { alignItems: 'center', paddingVertical: 2 } });
+const styles = StyleSheet.create({
+  layer: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  card: { backgroundColor: BOARD_COLOURS.panel },
+  hint: { flexDirection: 'row', alignItems: 'center' },
+});
 
+/** Places the card where two scores of 0 leave room. */
+function getPlacement({ arrangement, half, insets }: BoardLayout): ViewStyle | null {
+  switch (arrangement) {
+    case 'notches':
+      return null;
+    case 'column':
+      return { justifyContent: 'flex-end' };
+    case 'band':
+      return {
+        top: 'auto',
+        right: insets.right + CONTROL_MARGIN,
+        bottom: insets.bottom,
+        height: half.height - half.header.height,
+        alignItems: 'flex-end',
+      };
+  }
+}
+
+/** Takes no touches: a tap on the card scores for the team below it. */
 export function GestureHints(): ReactElement {
   const { t } = useTranslation();
-  const { scale } = useBoardMetrics();
+  const layout = useBoardLayout();
+  const size = 0.29 * layout.controlSize;
+  const cardStyle = {
+    maxWidth: (layout.arrangement === 'band' ? 8.6 : 14) * size,
+    padding: size / 2,
+    gap: size / 3,
+    borderRadius: size,
+  };
   return (
-    <BoardCard testID="gesture-hints" scale={scale}>
-      {HINTS.map(({ key, icon }) => (
-        <View key={key} style={styles.hint}>
-          <Icon name={icon} size={20 * scale} colour={BOARD_COLOURS.highlight} />
-          <BoardText variant="caption" size={12.5 * scale} style={layoutStyles.centredText}>
-            {t(`board.hints.${key}`)}
-          </BoardText>
-        </View>
-      ))}
-    </BoardCard>
+    <View style={[styles.layer, getPlacement(layout)]}>
+      <View testID="gesture-hints" style={[styles.card, cardStyle]}>
+        {HINTS.map(({ key, icon }) => (
+          <View key={key} style={[styles.hint, { gap: size / 3 }]}>
+            <Icon name={icon} size={1.5 * size} colour={BOARD_COLOURS.highlight} />
+            <BoardText variant="caption" size={size} style={layoutStyles.shrink}>
+              {t(`board.hints.${key}`)}
+            </BoardText>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+/** Stands beside the menu, because nothing transient may take a touch in a team's half. */
+export function DismissHintsButton({ onPress }: { onPress(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { controlSize } = useBoardLayout();
+  return (
+    <BoardButton icon="close" label={t('board.hints.dismiss')} onPress={onPress}>
+      <BoardText size={0.28 * controlSize} colour={BOARD_COLOURS.highlight}>
+        {t('board.hints.title')}
+      </BoardText>
+    </BoardButton>
   );
 }

@@ -27,10 +27,10 @@ interface LargeDigitsProps {
 
 const styles = StyleSheet.create({
   // The line box is taller than the digits. A smaller line height would clip them on iOS.
-  line: { position: 'absolute', left: -8, right: -8, textAlign: 'center' },
+  line: { position: 'absolute', left: 0, right: 0, textAlign: 'center' },
 });
 
-/** Draws `value` as large as fits in `area`, which is the size of its parent. */
+/** Draws `value` as large as fits in `area`, which is centred in its parent. */
 export function LargeDigits({
   testID,
   value,

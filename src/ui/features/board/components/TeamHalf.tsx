@@ -1,106 +1,88 @@
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
-import { getScores, type Match } from '@domain/match/match';
 import type { Side } from '@domain/match/team';
+import { getTeamColours } from '@domain/match/teamColours';
 
-import type { Size } from '../hooks/useMeasuredSize';
-import { describeTeamStatus, getTeamStatus } from '../teamStatus';
-import { getDigitCount, ScoreDigits } from './ScoreDigits';
-import { TeamBadges } from './TeamBadges';
+import { useBoardLayout } from '../hooks/useBoardLayout';
+import { useBoardSelector } from '../hooks/useBoardSelector';
+import { describeTeam } from '../teamStatus';
+import { TeamFooter } from './TeamFooter';
 import { TeamHeader } from './TeamHeader';
+import { TeamScore } from './TeamScore';
 
-export type HalfRenderer = (side: Side, viewProps: ViewProps) => ReactElement;
+/** The edge of a half that faces the other half. */
+export type InnerEdge = keyof EdgeInsets;
+
+export interface HalfViewProps extends ViewProps {
+  side: Side;
+}
 
 interface TeamHalfProps {
-  match: Match;
   side: Side;
-  scale: number;
-  /** True for the right-hand half of a side-by-side layout. */
-  isMirrored: boolean;
-  hasPulse?: boolean;
-  insets?: Partial<EdgeInsets>;
-  /** The board's centre panels, which overlap this half's inner corners. */
-  topPanel?: Size | null;
-  bottomPanel?: Size | null;
-  /** Replaces the half's root view, to make it interactive. */
-  renderHalf?: HalfRenderer;
+  innerEdge: InnerEdge;
+  nameSize: number;
+  showsLastGame: boolean;
+  HalfView?: ComponentType<HalfViewProps>;
 }
 
 const styles = StyleSheet.create({
-  half: { flex: 1, overflow: 'hidden' },
-  badgeRow: { justifyContent: 'flex-end' },
+  half: { overflow: 'hidden', alignItems: 'flex-start' },
+  mirroredHalf: { alignItems: 'flex-end' },
+  score: { flex: 1, alignSelf: 'center' },
 });
 
-const renderStaticHalf: HalfRenderer = (_side, viewProps) => <View {...viewProps} />;
-
 export function TeamHalf({
-  match,
   side,
-  scale,
-  isMirrored,
-  hasPulse = true,
-  insets = {},
-  topPanel = null,
-  bottomPanel = null,
-  renderHalf = renderStaticHalf,
+  innerEdge,
+  nameSize,
+  showsLastGame,
+  HalfView,
 }: TeamHalfProps): ReactElement {
+  const { half, insets } = useBoardLayout();
+  const colour = useBoardSelector(match => getTeamColours(match)[side]);
+  const isMirrored = innerEdge === 'left';
+  const { top, right, bottom, left }: EdgeInsets = { ...insets, [innerEdge]: 0 };
+  const halfStyle = {
+    width: left + half.width + right,
+    height: top + half.height + bottom,
+    paddingTop: top,
+    paddingRight: right,
+    paddingBottom: bottom,
+    paddingLeft: left,
+    backgroundColor: colour,
+  };
+  return (
+    <LabelledHalf
+      side={side}
+      HalfView={HalfView}
+      style={[styles.half, isMirrored && styles.mirroredHalf, halfStyle]}
+    >
+      <TeamHeader side={side} colour={colour} nameSize={nameSize} />
+      <View style={[styles.score, { width: half.scoreWidth, marginVertical: 0.02 * half.unit }]}>
+        <TeamScore side={side} showsLastGame={showsLastGame} />
+      </View>
+      <TeamFooter {...{ side, colour, isMirrored, showsLastGame }} />
+    </LabelledHalf>
+  );
+}
+
+/** Subscribes apart from `TeamHalf`, so that a new label does not render the half's content. */
+function LabelledHalf({
+  side,
+  HalfView,
+  ...contentProps
+}: HalfViewProps & Pick<TeamHalfProps, 'HalfView'>): ReactElement {
   const { t } = useTranslation();
-  const { top = 0, right = 0, bottom = 0, left = 0 } = insets;
-  const score = getScores(match)[side];
-  const status = getTeamStatus(match, side);
-  const paddingTop = top + 8 * scale;
-  const paddingBottom = bottom + 10 * scale;
-
-  /** Keeps a row beside `panel`, and makes it tall enough that the score clears the panel too. */
-  function getRowStyle(panel: Size | null, outerPadding: number): ViewStyle | null {
-    return (
-      panel && {
-        [isMirrored ? 'marginLeft' : 'marginRight']: panel.width / 2 - 10 * scale,
-        minHeight: panel.height - outerPadding - 8 * scale,
-      }
-    );
-  }
-
-  return renderHalf(side, {
+  const viewProps: ViewProps = {
     testID: `half-${side}`,
     accessible: true,
     role: 'group',
-    'aria-label': [
-      match[side].name,
-      t(`sides.${side}`),
-      score,
-      ...describeTeamStatus(t, status),
-    ].join(', '),
+    'aria-label': useBoardSelector(match => describeTeam(t, match, side)),
     'aria-live': 'polite',
-    style: [
-      styles.half,
-      {
-        backgroundColor: match[side].colour,
-        gap: 14 * scale,
-        paddingTop,
-        paddingRight: Math.max(right, 14 * scale),
-        paddingBottom,
-        paddingLeft: Math.max(left, 14 * scale),
-      },
-    ],
-    children: (
-      <>
-        <View style={getRowStyle(topPanel, paddingTop)}>
-          <TeamHeader {...match[side]} scale={scale} isMirrored={isMirrored} />
-        </View>
-        <ScoreDigits
-          side={side}
-          score={score}
-          hasPulse={hasPulse}
-          digitCount={getDigitCount(match)}
-        />
-        <View style={[styles.badgeRow, getRowStyle(bottomPanel, paddingBottom)]}>
-          <TeamBadges {...status} scale={scale} isMirrored={isMirrored} />
-        </View>
-      </>
-    ),
-  });
+    ...contentProps,
+  };
+  return HalfView ? <HalfView side={side} {...viewProps} /> : <View {...viewProps} />;
 }

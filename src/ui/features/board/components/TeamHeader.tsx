@@ -1,58 +1,103 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Team } from '@domain/match/team';
+import { getOpponent, type Side } from '@domain/match/team';
+import { getTextColourOn } from '@domain/match/teamColours';
+import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { TeamAvatar } from '@ui/shared/components/TeamAvatar';
 
-import { fitName } from '../fitName';
-import { useMeasuredSize } from '../hooks/useMeasuredSize';
-import { BoardText } from './BoardText';
+import type { BoardLayout } from '../boardLayout';
+import { LINE_HEIGHT } from '../fontMetrics';
+import { useBoardLayout } from '../hooks/useBoardLayout';
+import { useBoardSelector } from '../hooks/useBoardSelector';
+import type { Size } from '../hooks/useMeasuredSize';
+import { BoardText, MIN_FONT_SIZE } from './BoardText';
+import { ScaleToFit } from './ScaleToFit';
 
-const MIN_SCALE_FOR_TWO_LINES = 0.55;
+interface HeaderLayout {
+  /** True beside a notch, where the name needs the whole width and goes below the avatar. */
+  isStacked: boolean;
+  padding: number;
+  avatarSize: number;
+  sideLabelSize: number;
+  nameArea: Size;
+}
 
-interface TeamHeaderProps extends Team {
-  scale: number;
-  /** Aligns the header to the right edge. */
-  isMirrored: boolean;
+export function computeHeaderLayout({ arrangement, half }: BoardLayout): HeaderLayout {
+  const isStacked = arrangement === 'notches';
+  const padding = 0.02 * half.unit;
+  const width = half.header.width - 2 * padding;
+  const height = half.header.height - padding;
+  const avatarSize = (isStacked ? 0.44 : 0.72) * height;
+  const sideLabelSize = Math.max(MIN_FONT_SIZE, 0.034 * half.unit);
+  const nameArea = isStacked
+    ? { width, height: height - avatarSize }
+    : { width: width - avatarSize - padding, height: height - sideLabelSize * LINE_HEIGHT };
+  return { isStacked, padding, avatarSize, sideLabelSize, nameArea };
+}
+
+interface TeamHeaderProps {
+  side: Side;
+  colour: string;
+  nameSize: number;
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center' },
-  mirroredHeader: { flexDirection: 'row-reverse' },
-  text: { flex: 1 },
-  left: { textAlign: 'left' },
-  right: { textAlign: 'right' },
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  row: { flexDirection: 'row' },
 });
 
-function TeamHeaderView({ scale, isMirrored, ...team }: TeamHeaderProps): ReactElement {
+export function TeamHeader({ side, colour, nameSize }: TeamHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const [textArea, handleLayout] = useMeasuredSize();
-  const alignment = isMirrored ? styles.right : styles.left;
-  return (
-    <View
-      style={[
-        styles.header,
-        isMirrored && styles.mirroredHeader,
-        { height: 14 + 44 * scale, gap: 10 * scale },
-      ]}
+  const layout = useBoardLayout();
+  const team = useBoardSelector(match => match[side]);
+  const opponentName = useBoardSelector(match => match[getOpponent(side)].name);
+  const { isStacked, padding, avatarSize, sideLabelSize, nameArea } = computeHeaderLayout(layout);
+  const textColour = getTextColourOn(colour);
+  // Explicit, because the fallback fonts of other scripts have taller lines.
+  const lineHeight = Math.floor(Math.max(MIN_FONT_SIZE, nameSize) * LINE_HEIGHT);
+
+  const name = (
+    <BoardText
+      testID={`team-name-${side}`}
+      size={nameSize}
+      colour={textColour}
+      numberOfLines={Math.max(2, Math.floor(nameArea.height / lineHeight))}
+      style={[{ lineHeight, maxWidth: nameArea.width }, isStacked && layoutStyles.centredText]}
     >
-      <TeamAvatar isOnTeamColour team={team} size={48 * scale} />
-      <View style={styles.text} onLayout={handleLayout}>
-        <BoardText
-          size={fitName(team.name, textArea?.width ?? Infinity, 34 * scale)}
-          numberOfLines={scale < MIN_SCALE_FOR_TWO_LINES ? 1 : 2}
-          style={alignment}
-        >
-          {team.name}
-        </BoardText>
-        <BoardText variant="overline" size={12 * scale} style={alignment}>
-          {t(`sides.${team.side}`)}
-        </BoardText>
+      {team.name}
+    </BoardText>
+  );
+  const avatar = (
+    <TeamAvatar
+      isOnTeamColour
+      team={{ ...team, colour }}
+      opponentName={opponentName}
+      size={avatarSize}
+    />
+  );
+  const sideLabel = (
+    <BoardText variant="overline" size={sideLabelSize} colour={textColour}>
+      {t(`sides.${side}`)}
+    </BoardText>
+  );
+  const headerStyle = [styles.centred, layout.half.header, { paddingTop: padding }];
+  return isStacked ? (
+    <View style={headerStyle}>
+      <ScaleToFit gap={padding} style={{ width: nameArea.width }}>
+        {avatar}
+        {sideLabel}
+      </ScaleToFit>
+      <View style={[styles.centred, layoutStyles.fill]}>{name}</View>
+    </View>
+  ) : (
+    <View style={[headerStyle, styles.row, { gap: padding }]}>
+      {avatar}
+      <View>
+        {name}
+        {sideLabel}
       </View>
     </View>
   );
 }
-
-/** Takes the team's fields as props, because a linked display gets a new object with every point. */
-export const TeamHeader = memo(TeamHeaderView);

@@ -27,8 +27,19 @@ interface TeamScoreProps {
   showsLastGame?: boolean;
 }
 
+/** The view is this much wider on each side, so that rounding can never wrap a digit. */
+const OVERHANG = 8;
+/** Too small to see, but not zero, which Android rejects as a font size. */
+const UNMEASURED_AREA: Size = { width: 2, height: 2 };
+
 const styles = StyleSheet.create({
-  area: { flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  area: {
+    flex: 1,
+    alignSelf: 'stretch',
+    marginHorizontal: -OVERHANG,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });
 
 /** Fills its area with the score. Pulses when the score rises, and shakes when a change is refused. */
@@ -37,7 +48,8 @@ export function TeamScore({
   hasPulse = true,
   showsLastGame = false,
 }: TeamScoreProps): ReactElement {
-  const [area, handleLayout] = useMeasuredSize();
+  const [size, handleLayout] = useMeasuredSize();
+  const area = size ? { ...size, width: Math.max(1, size.width - 2 * OVERHANG) } : UNMEASURED_AREA;
   const rejectionCount = useAppSelector(state => selectRejectionCounts(state)[side]);
   const pulseScale = useSharedValue(1);
   const shakeOffset = useSharedValue(0);
@@ -58,14 +70,12 @@ export function TeamScore({
 
   return (
     <Animated.View style={[styles.area, animatedStyle]} onLayout={handleLayout}>
-      {area && (
-        <ScoreValue
-          side={side}
-          area={area}
-          showsLastGame={showsLastGame}
-          onIncrease={hasPulse ? startPulse : undefined}
-        />
-      )}
+      <ScoreValue
+        side={side}
+        area={area}
+        showsLastGame={showsLastGame}
+        onIncrease={hasPulse ? startPulse : undefined}
+      />
     </Animated.View>
   );
 }

@@ -1,84 +1,54 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getSmallestPointStep } from '@domain/match/games';
-import type { MatchSnapshot } from '@domain/match/snapshot';
-import { selectSnapshot } from '@state/scoring/scoringSlice';
-import { DoubleTapGuard, ScoringSheet, useScoring } from '@ui/features/scoring';
-import { Icon } from '@ui/shared/components/Icon';
-import { layoutStyles } from '@ui/shared/components/layoutStyles';
+import { selectActiveMatch } from '@state/scoring/scoringSlice';
+import { ScoringProvider, useScoringActions } from '@ui/features/scoring';
 import { useAppSelector } from '@ui/shared/hooks/store';
-import { BOARD_COLOURS } from '@ui/shared/theme/palette';
 
 import { Board } from '../components/Board';
 import { BoardButton } from '../components/BoardButton';
-import { BoardUndoButton } from '../components/BoardUndoButton';
-import { GameEndCard } from '../components/GameEndCard';
-import { GestureHalf } from '../components/GestureHalf';
-import { GestureHints } from '../components/GestureHints';
-import type { HalfRenderer } from '../components/TeamHalf';
-import { useBoardMetrics } from '../hooks/useBoardMetrics';
+import { DismissHintsButton, GestureHints } from '../components/GestureHints';
+import { Prompts, TapHalf, UndoButton } from '../components/TapControls';
+import { TapClock, TapCountdown } from '../components/TapTimers';
+import { useGestureHints } from '../hooks/useGestureHints';
 
 /** Tap mode: one device both shows and scores the match. */
-export function BoardScreen(): ReactElement | null {
-  const snapshot = useAppSelector(selectSnapshot);
-  return snapshot && <TapBoard snapshot={snapshot} />;
-}
-
-function isBeforeFirstPoint({ match }: MatchSnapshot): boolean {
-  return match.homeScore + match.awayScore + match.games.length === 0;
-}
-
-function TapBoard({ snapshot }: { snapshot: MatchSnapshot }): ReactElement {
-  const { t } = useTranslation();
-  const { match } = snapshot;
-  const { scale } = useBoardMetrics();
-  const scoring = useScoring(match);
-  const { applyAction, openSheet } = scoring;
-  const isFinished = match.state === 'finished';
-
-  const renderHalf: HalfRenderer = (side, viewProps) => (
-    <GestureHalf
-      {...viewProps}
-      isEnabled={!isFinished}
-      onTap={() => applyAction({ type: 'point', side, delta: getSmallestPointStep(match.rules) })}
-      onSwipeDown={() => applyAction({ type: 'point', side, delta: -1 })}
-      onLongPress={() => openSheet(side)}
-    />
-  );
-
-  const menuButton = (
-    <BoardButton testID="menu" label={t('actions.menu')} onPress={() => openSheet('menu')}>
-      <Icon name="cog-outline" size={24 * Math.max(1, scale)} colour={BOARD_COLOURS.text} />
-    </BoardButton>
-  );
-
-  const finalActions = isFinished && (
-    <DoubleTapGuard style={layoutStyles.row}>
-      <BoardButton label={t('actions.summary')} onPress={scoring.openSummary} />
-      <BoardButton isPrimary label={t('actions.rematch')} onPress={scoring.startRematch} />
-    </DoubleTapGuard>
-  );
-
+export function BoardScreen(): ReactElement {
+  const matchId = useAppSelector(state => selectActiveMatch(state)?.id);
   return (
-    <>
-      <Board
-        match={match}
-        renderHalf={renderHalf}
-        leading={<BoardUndoButton />}
-        trailing={menuButton}
-        actions={finalActions}
-        onClockPress={scoring.toggleClock}
-      >
-        {!isFinished && isBeforeFirstPoint(snapshot) && <GestureHints />}
-        <GameEndCard
-          key={match.id}
-          match={match}
-          scale={scale}
-          onSwapSides={() => applyAction({ type: 'swapSides' })}
+    <ScoringProvider>
+      <TapBoard key={matchId} />
+    </ScoringProvider>
+  );
+}
+
+function TapBoard(): ReactElement {
+  const { t } = useTranslation();
+  const { openMenu } = useScoringActions();
+  const hints = useGestureHints();
+  const tapControls = {
+    undoButton: <UndoButton />,
+    menuButtons: (
+      <>
+        {hints.areShown && <DismissHintsButton onPress={hints.dismiss} />}
+        <BoardButton
+          testID="menu"
+          icon="cog-outline"
+          label={t('actions.menu')}
+          onPress={openMenu}
         />
-      </Board>
-      <ScoringSheet scoring={scoring} />
-    </>
+      </>
+    ),
+    prompts: <Prompts />,
+  };
+  return (
+    <Board
+      HalfView={TapHalf}
+      clock={<TapClock />}
+      countdown={<TapCountdown />}
+      tapControls={tapControls}
+    >
+      {hints.areShown && <GestureHints />}
+    </Board>
   );
 }

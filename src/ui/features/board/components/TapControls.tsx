@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getPointSteps } from '@domain/match/penalties';
+import { OfferBar, UndoCaption, useScoringActions, useUndo } from '@ui/features/scoring';
+import { layoutStyles } from '@ui/shared/components/layoutStyles';
+import { FONT_FAMILIES } from '@ui/shared/theme/fonts';
+import { BOARD_COLOURS } from '@ui/shared/theme/palette';
+
+import { useBoardLayout } from '../hooks/useBoardLayout';
+import { useBoardSelector } from '../hooks/useBoardSelector';
+import { BoardButton } from './BoardButton';
+import { UNDO_WIDTH_FACTOR } from './BoardPanels';
+import { BoardText } from './BoardText';
+import { GestureHalf } from './GestureHalf';
+import type { HalfViewProps } from './TeamHalf';
+
+export function TapHalf({ side, ...viewProps }: HalfViewProps): ReactElement {
+  const { applyAction, openTeamSheet } = useScoringActions();
+  const { isFinished, pointStep } = useBoardSelector(match => ({
+    isFinished: match.state === 'finished',
+    pointStep: Math.min(...getPointSteps(match)),
+  }));
+  return (
+    <GestureHalf
+      {...viewProps}
+      isEnabled={!isFinished}
+      onTap={() => applyAction({ type: 'point', side, delta: pointStep })}
+      onSwipeDown={() => applyAction({ type: 'point', side, delta: -1 })}
+      onLongPress={() => openTeamSheet(side)}
+    />
+  );
+}
+
+export function UndoButton(): ReactElement {
+  const { controlSize } = useBoardLayout();
+  const { buttonProps, target } = useUndo();
+  const captionStyle = {
+    color: BOARD_COLOURS.text,
+    fontFamily: FONT_FAMILIES.condensed,
+    fontSize: 0.28 * controlSize,
+  };
+  return (
+    <BoardButton
+      {...buttonProps}
+      isRepeatable
+      icon="undo"
+      style={{ width: controlSize * UNDO_WIDTH_FACTOR }}
+    >
+      {target && <UndoCaption target={target} textStyle={captionStyle} />}
+    </BoardButton>
+  );
+}
+
+/** The offers that are due, or the final's buttons. */
+export function Prompts(): ReactElement {
+  const { t } = useTranslation();
+  const { controlSize } = useBoardLayout();
+  const { openNextMatch, startRematch, openSummary } = useScoringActions();
+  const isFinished = useBoardSelector(match => match.state === 'finished');
+  const sport = useBoardSelector(match => match.sport);
+  if (isFinished) {
+    const style = [layoutStyles.grow, { maxWidth: 4 * controlSize }];
+    return (
+      <>
+        <BoardButton label={t('actions.summary')} style={style} onPress={openSummary} />
+        <BoardButton label={t('actions.rematch')} style={style} onPress={startRematch} />
+        <BoardButton
+          isPrimary
+          label={t('actions.nextMatch')}
+          style={style}
+          onPress={openNextMatch}
+        />
+      </>
+    );
+  }
+  return (
+    <OfferBar isOnBoard>
+      <BoardText variant="overline" size={0.3 * controlSize} colour={BOARD_COLOURS.stopped}>
+        {t(`sports.${sport}`)}
+      </BoardText>
+    </OfferBar>
+  );
+}

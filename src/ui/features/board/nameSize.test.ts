@@ -1,0 +1,34 @@
+import { computeNameSize, listNameParts } from './nameSize';
+
+const AREA = { width: 200, height: 60 };
+const getWidthEm = text => text.length / 2;
+
+it('lists each name and its two most even lines for measuring', () => {
+  expect(listNameParts(['Riverside Juniors A', 'Otters'])).toEqual([
+    'Riverside Juniors A',
+    'Riverside',
+    'Juniors A',
+    'Otters',
+  ]);
+});
+
+it('fills the height with a short name', () => {
+  expect(computeNameSize(['Otters'], getWidthEm, AREA)).toBe(50);
+});
+
+it('uses two lines if that makes a name larger', () => {
+  expect(computeNameSize(['Riverside Juniors A'], getWidthEm, AREA)).toBe(25);
+});
+
+it('keeps a long word on one line while it stays legible', () => {
+  const size = computeNameSize(['Wolverhampton'], getWidthEm, { width: 140, height: 60 });
+  expect(size * getWidthEm('Wolverhampton')).toBeLessThanOrEqual(140);
+});
+
+it('splits a word that would be tiny on one line', () => {
+  expect(computeNameSize(['W'.repeat(24)], text => text.length, AREA)).toBe(14);
+});
+
+it('gives both names the size of the one that needs more room', () => {
+  expect(computeNameSize(['Otters', 'Riverside Juniors A'], getWidthEm, AREA)).toBe(25);
+});
