@@ -18,8 +18,15 @@ export function playScores(player, ...scores) {
   return player;
 }
 
-export function applyActions(player, ...types) {
-  types.forEach(type => player.applyAction({ type }));
+/** Applies each action or action type, or waits if the step is a number of milliseconds. */
+export function applyActions(player, ...steps) {
+  for (const step of steps) {
+    if (typeof step === 'number') {
+      player.advanceTime(step);
+    } else {
+      player.applyAction(typeof step === 'string' ? { type: step } : step);
+    }
+  }
   return player;
 }
 

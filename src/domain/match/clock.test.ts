@@ -1,5 +1,6 @@
 import { SAMPLE_START_MS } from '../../../dev/matchPlayer';
 import { applyActions, readClock, startMatch } from '../../../test/support/matches';
+import { isTimeUp } from './clock';
 import { formatReading, getNextTickDelayMs, parseReadingMs } from './clockText';
 
 function runClock(sport, durationMs) {
@@ -52,6 +53,14 @@ describe('counting up', () => {
     player.advanceTime(60_000);
     expect(player.events.filter(event => event.clockAction === 'timeUp')).toHaveLength(1);
     expect(readClock(player)).toBe('47:00');
+  });
+
+  it.each([
+    [2_699_000, false],
+    [2_760_000, true],
+  ])('set to %d ms, is in added time: %s', (readingMs, expected) => {
+    const { match } = applyActions(runClock('football', 5000), { type: 'setClock', readingMs });
+    expect(isTimeUp(match)).toBe(expected);
   });
 
   it.each([

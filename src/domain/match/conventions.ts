@@ -20,7 +20,7 @@ const SPORT_CONVENTIONS: Record<SportKey, Conventions> = {
     hasPenalties: false,
   },
   football: {
-    countdownSeconds: { warmUp: 300, break: 120, halfTime: 900 },
+    countdownSeconds: { warmUp: 300, break: 60, halfTime: 900 },
     timeoutScope: 'match',
     roundMidpoint: null,
     hasPenalties: true,
@@ -32,7 +32,7 @@ const SPORT_CONVENTIONS: Record<SportKey, Conventions> = {
     hasPenalties: false,
   },
   volleyball: {
-    countdownSeconds: { warmUp: 300, timeout: 30, break: 180 },
+    countdownSeconds: { warmUp: 360, timeout: 30, break: 180 },
     timeoutScope: 'period',
     roundMidpoint: Math.ceil,
     hasPenalties: false,

@@ -1,8 +1,9 @@
 import type { EventOfType, ScoreEvent } from './event';
+import { getFoulCountStart } from './fouls';
 import { hasGames } from './games';
 import { isInPlay } from './match';
+import type { MatchRecord } from './record';
 import type { Rules } from './rules';
-import type { MatchUpdate } from './snapshot';
 import { getOpponent, SIDES, type Side } from './team';
 
 /** Points or fouls that still count after every undo, -1 and correction. */
@@ -44,7 +45,7 @@ export function listEffectiveEntries(rules: Rules, events: ScoreEvent[]): Entry[
 }
 
 /** Returns the entries that can be removed or transferred. `events` must be the whole log. */
-export function listCorrectableEntries({ snapshot, events }: MatchUpdate): Entry[] {
+export function listCorrectableEntries({ snapshot, events }: MatchRecord): Entry[] {
   const { match, eventCount } = snapshot;
   // A missing event may have cancelled any of the others.
   if (!isInPlay(match) || events.length !== eventCount) {
@@ -108,6 +109,9 @@ function applyBoardCorrection(
       ...createEntry(event, 'point', side, boardScores[side] - sumAmounts(points)),
       earliestPeriod: Math.max(event.earliestPeriod, firstCountedPeriod),
     });
-    addEntry(entries, createEntry(event, 'foul', side, event.foulDeltas[side]));
+    addEntry(entries, {
+      ...createEntry(event, 'foul', side, event.foulDeltas[side]),
+      earliestPeriod: Math.max(event.earliestPeriod, getFoulCountStart(rules, event.period)),
+    });
   }
 }

@@ -20,3 +20,10 @@ export function areFoulsResetAtStartOf(rules: Rules, period: number): boolean {
     (rules.foulReset === 'regulationPeriods' && period <= rules.periods)
   );
 }
+
+/** Returns the earliest period whose fouls still count in `period`. */
+export function getFoulCountStart(rules: Rules, period: number): number {
+  return period === 1 || areFoulsResetAtStartOf(rules, period)
+    ? period
+    : getFoulCountStart(rules, period - 1);
+}

@@ -1,5 +1,5 @@
 import { applyActions, playScores, startMatch, TWO_SETS_ALL } from '../../../test/support/matches';
-import { getPointStake } from './games';
+import { getCurrentTarget, getPointStake } from './games';
 import { getResultScore } from './outcome';
 
 it.each([
@@ -134,4 +134,64 @@ it('plays the last set to the full target unless the sets are level', () => {
   expect(playScores(startMatch('volleyball', { periods: 2 }), [25, 0], [0, 15]).match.state).toBe(
     'live',
   );
+});
+
+describe('playing all three sets', () => {
+  const playTwoSets = () =>
+    playScores(startMatch('volleyball', { periods: 3, playsAllGames: true }), [25, 20], [25, 20]);
+
+  it('continues at 2–0, to the deciding target', () => {
+    const { match } = playTwoSets();
+    expect([match.state, match.period, getCurrentTarget(match)]).toEqual(['live', 3, 15]);
+  });
+
+  it('goes to the side with more sets, whoever wins the last', () => {
+    const { match } = playScores(playTwoSets(), [10, 15]);
+    expect([match.winner, getResultScore(match)]).toEqual(['home', { home: 2, away: 1 }]);
+  });
+
+  it('flags no match point while another set follows', () => {
+    expect(getPointStake(applyActions(playTwoSets(), 'undo').match, 'home')).toBe('gamePoint');
+  });
+});
+
+it('plays both of two sets to the full target', () => {
+  const player = startMatch('volleyball', { periods: 2, playsAllGames: true });
+  expect(getCurrentTarget(playScores(player, [25, 0]).match)).toBe(25);
+});
+
+describe('with caps of 27, and 17 in the decider', () => {
+  const startCappedMatch = () => startMatch('volleyball', { scoreCap: 27, decidingCap: 17 });
+
+  it('ends the match at 17–16', () => {
+    expect(playScores(startCappedMatch(), ...TWO_SETS_ALL, [17, 16]).match.winner).toBe('home');
+  });
+
+  it('ends an earlier set at 27–26', () => {
+    expect(playScores(startCappedMatch(), [27, 26]).match.games).toEqual([{ home: 27, away: 26 }]);
+  });
+});
+
+describe('3×3 basketball that is level at the horn', () => {
+  function playToHorn(levelScore, rules) {
+    const player = startMatch('basketball', { pointSteps: [1, 2], targetScore: 21, periods: 1, ...rules });
+    return applyActions(playScores(player, [levelScore, levelScore]), 'startClock', 600_000);
+  }
+
+  it('can end as a draw', () => {
+    expect(applyActions(playToHorn(15), 'endPeriod').match.winner).toBe('draw');
+  });
+
+  it.each([
+    [15, {}, 'A', 'away'],
+    [15, { winBy: 2 }, 'A', 'away'],
+    [15, { playOnPoints: 2 }, 'AH', null],
+    [15, { playOnPoints: 2 }, 'AHH', 'home'],
+    [20, { playOnPoints: 2 }, 'H', null],
+    [20, { playOnPoints: 2 }, 'HAA', 'away'],
+  ])('played on from %d all with %j, after %s has the winner %s', (score, rules, rallies, expectedWinner) => {
+    const player = applyActions(playToHorn(score, rules), 'playOn');
+    player.playRallies(rallies);
+    expect(player.match.winner).toBe(expectedWinner);
+  });
 });

@@ -1,9 +1,9 @@
 import { createSnapshot } from './createSnapshot';
 import { listEffectiveEntries, sumAmounts, type Entry } from './entries';
-import { areFoulsResetAtStartOf } from './fouls';
+import { getFoulCountStart } from './fouls';
 import { getFouls, type Match } from './match';
+import type { MatchRecord } from './record';
 import { chooseServer, deriveRallyWinners, deriveServer, listValidServeChoices } from './serve';
-import type { MatchUpdate } from './snapshot';
 import type { Side } from './team';
 import { appendEvent, patchMatch, patchSnapshot } from './transitions/transition';
 
@@ -13,10 +13,10 @@ import { appendEvent, patchMatch, patchSnapshot } from './transitions/transition
  * `nowMs` is in the time base of the board's timestamps.
  */
 export function reconcileWithBoard(
-  replica: MatchUpdate | null,
+  replica: MatchRecord | null,
   board: Match,
   nowMs: number,
-): MatchUpdate {
+): MatchRecord {
   const isSameMatch = replica?.snapshot.match.id === board.id;
   if (isSameMatch && replica.snapshot.match.rev >= board.rev) {
     return replica;
@@ -42,10 +42,7 @@ export function reconcileWithBoard(
 
 /** Returns the board's foul count minus the fouls that the log has since the count was reset. */
 function countMissingFouls(board: Match, entries: Entry[], side: Side): number {
-  let firstPeriod = board.period;
-  while (firstPeriod > 1 && !areFoulsResetAtStartOf(board.rules, firstPeriod)) {
-    firstPeriod -= 1;
-  }
+  const firstPeriod = getFoulCountStart(board.rules, board.period);
   const fouls = entries
     .filter(entry => entry.type === 'foul' && entry.side === side)
     .filter(({ period }) => period >= firstPeriod && period <= board.period);
@@ -53,7 +50,7 @@ function countMissingFouls(board: Match, entries: Entry[], side: Side): number {
 }
 
 /** Makes the rallies add up to the score, and the derived server equal the board's. */
-function restoreServeHistory(record: MatchUpdate): MatchUpdate {
+function restoreServeHistory(record: MatchRecord): MatchRecord {
   const { match } = record.snapshot;
   const entries = listEffectiveEntries(match.rules, record.events);
   let next = patchSnapshot(record, { rallyWinners: deriveRallyWinners(match, entries) });

@@ -1,7 +1,8 @@
 import { playScores, startMatch, TWO_SETS_ALL } from '../../../test/support/matches';
+import { GAME_FORMATS } from './templates';
 
-function startWithServer(sport, side) {
-  const player = startMatch(sport);
+function startWithServer(sport, side, rules = {}) {
+  const player = startMatch(sport, rules);
   player.applyAction({ type: 'setServer', side });
   return player;
 }
@@ -82,4 +83,23 @@ it.each([
   player.applyAction({ type: 'undo' });
   player.playRallies(rallies);
   expect(player.match.server).toBe('away');
+});
+
+describe('table tennis to 21', () => {
+  const format = GAME_FORMATS.tableTennis.find(({ targetScore }) => targetScore === 21);
+
+  it('changes every five points', () => {
+    const player = startWithServer('tableTennis', 'home', format);
+    expect(recordServers(player, 'HAHAHAHAHA')).toBe('HHHHHAAAAA');
+  });
+
+  it('changes every point from 20–20', () => {
+    const player = playScores(startWithServer('tableTennis', 'home', format), [19, 19]);
+    expect(recordServers(player, 'HAHAHA')).toBe('AAHAHA');
+  });
+});
+
+it('changes at deuce even if that cuts a turn short', () => {
+  const player = startWithServer('tableTennis', 'home', { targetScore: 15, servesPerTurn: 5 });
+  expect(recordServers(playScores(player, [13, 13]), 'HAHAHA')).toBe('AAHAHA');
 });

@@ -1,12 +1,7 @@
-import stringify from 'safe-stable-stringify';
-
-import { getElapsedMs, getPeriodLengthMs, hasClock, RESET_CLOCK, setElapsedMs } from '../clock';
 import { listCorrectableEntries, listEffectiveEntries, sumAmounts, type Entry } from '../entries';
 import type { EventOfType, ScoreEvent } from '../event';
 import { getFouls, getScores, MAX_FOULS, MAX_SCORE, type Match } from '../match';
-import { getRulesRefusal, replaceRules } from '../ruleEdits';
-import type { Rules } from '../rules';
-import { deriveRallyWinners, hasServe } from '../serve';
+import { deriveRallyWinners } from '../serve';
 import type { MatchUpdate } from '../snapshot';
 import { getOpponent, type SideCounts } from '../team';
 import { applyScoreEffects } from './points';
@@ -90,27 +85,4 @@ function isInFoulCount(match: Match, log: ScoreEvent[], { eventId, side }: Entry
   );
   const index = fouls.findIndex(entry => entry.eventId === eventId);
   return sumAmounts(fouls.slice(index)) <= getFouls(match)[side];
-}
-
-/** The time elapsed in the period is kept, so a count-down's reading moves with its length. */
-export function editRules(
-  update: MatchUpdate,
-  log: ScoreEvent[],
-  rules: Rules,
-  nowMs: number,
-): MatchUpdate | null {
-  const { match } = update.snapshot;
-  let edited = replaceRules(match, rules);
-  const isUnchanged = stringify(edited.rules) === stringify(replaceRules(match, match.rules).rules);
-  if (isUnchanged || getRulesRefusal(match, rules, nowMs) !== null) {
-    return null;
-  }
-  const { period } = match;
-  if (!hasClock(rules)) {
-    edited = { ...edited, ...RESET_CLOCK };
-  } else if (getPeriodLengthMs(edited.rules, period) !== getPeriodLengthMs(match.rules, period)) {
-    edited = { ...setElapsedMs(edited, getElapsedMs(match, nowMs), nowMs), playOnTarget: null };
-  }
-  const next = appendEvent(patchMatch(update, edited), { type: 'rules' }, nowMs);
-  return hasServe(rules) === hasServe(match.rules) ? next : rebuildRallyWinners(next, log);
 }

@@ -1,16 +1,8 @@
 import { applyActions, playScores, readClock, startMatch } from '../../../../test/support/matches';
+import { matchSnapshotSchema } from '../snapshot';
 
-/** Applies each action type, or waits if the step is a number of milliseconds. */
 function playSteps(...steps) {
-  const player = startMatch('basketball');
-  for (const step of steps) {
-    if (typeof step === 'number') {
-      player.advanceTime(step);
-    } else {
-      player.applyAction(typeof step === 'string' ? { type: step } : step);
-    }
-  }
-  return player;
+  return applyActions(startMatch('basketball'), ...steps);
 }
 
 const BASKET = { type: 'point', side: 'home', delta: 2 };
@@ -103,5 +95,57 @@ it.each([
 ])('%s', (_name, steps, expectedText, expectedRunning) => {
   const player = playSteps(...steps, 'undo');
   expect([readClock(player), player.match.clockRunning]).toEqual([expectedText, expectedRunning]);
-  expect(player.match.homeScore).toBe(0);
+});
+
+it.each([
+  ['while the clock runs', ['startClock', 10_000, BASKET, BASKET, 20_000]],
+  ['past an older pause', ['startClock', BASKET, BASKET, 'pauseClock', 5000]],
+  ['past time-up', [BASKET, BASKET, 'startClock', 600_000]],
+])('removes only the last basket %s', (_name, steps) => {
+  expect(playSteps(...steps, 'undo').match.homeScore).toBe(2);
+});
+
+it('stores only the fields that the action changed', () => {
+  expect(playSteps(BASKET, BASKET).snapshot.undoSteps.at(-1)).toEqual(
+    expect.objectContaining({ matchPatch: { homeScore: 2 }, statePatch: {}, clock: null }),
+  );
+});
+
+it('leaves a later swap of sides alone', () => {
+  expect(playSteps(BASKET, 'swapSides', 'undo').match).toMatchObject({
+    homeScore: 0,
+    sidesSwapped: true,
+  });
+});
+
+it('undoes a match-winning point that format 1 stored', () => {
+  const player = playScores(startMatch('badminton'), [21, 0], [21, 0]);
+  const { action, team, delta, at, eventIds } = player.snapshot.undoSteps.at(-1);
+  const counters = { homeScore: 20, awayScore: 0, homeFouls: 0, awayFouls: 0, period: 2 };
+  const step = { action, team, delta, at, eventIds, counters, rallyWinners: 'H'.repeat(20), clock: null };
+  player.snapshot = matchSnapshotSchema.parse({ ...player.snapshot, undoSteps: [step] });
+  expect(applyActions(player, 'undo').match).toMatchObject({
+    state: 'live',
+    winner: null,
+    games: [{ home: 21, away: 0 }],
+    homeScore: 20,
+    server: 'home',
+  });
+});
+
+describe('a received step', () => {
+  function undoWithPatch(matchPatch) {
+    const player = playSteps(BASKET);
+    const undoSteps = [{ ...player.snapshot.undoSteps[0], matchPatch }];
+    player.snapshot = matchSnapshotSchema.parse({ ...player.snapshot, undoSteps });
+    return applyActions(player, 'undo').match;
+  }
+
+  it('cannot turn the match into another one', () => {
+    expect(undoWithPatch({ id: 'other', homeScore: 0 })).toMatchObject({ id: 'match', homeScore: 0 });
+  });
+
+  it('is ignored if it contradicts the match', () => {
+    expect(undoWithPatch({ home: playSteps().match.away, homeScore: 0 }).homeScore).toBe(2);
+  });
 });

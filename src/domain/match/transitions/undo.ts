@@ -68,7 +68,8 @@ export function pushUndoStep(
 ): MatchUpdate {
   const { clockMs, clockRunning, clockStartedAt, timeUpAt } = previous.match;
   const { match } = update.snapshot;
-  const hasClockChanged = CLOCK_FIELDS.some(name => previous.match[name] !== match[name]);
+  // Other rules can give the same clock fields another meaning.
+  const hasClockChanged = previous.match.rules !== match.rules || CLOCK_FIELDS.some(name => previous.match[name] !== match[name]);
   const step: UndoStep = {
     action,
     team: update.events[0]?.team ?? null,
@@ -125,15 +126,15 @@ export function undoLastStep(update: MatchUpdate, nowMs: number): MatchUpdate | 
   return appendEvent(next, { type: 'undo', team: step.team, undoneEventIds: step.eventIds }, nowMs);
 }
 
-/** Drops a countdown that has run out, or that the undone step made due. */
+/** Drops a countdown that has run out, or a break that the undone step made due. */
 function dropStaleCountdown(match: Match, { matchPatch }: UndoStep, nowMs: number): Match {
   if (match.countdown === null) {
     return match;
   }
-  const followedStep =
-    !matchPatch.countdown && ('period' in matchPatch || 'dueBreak' in matchPatch);
+  const isLaterBreak = match.countdown.kind !== 'timeout' && !matchPatch.countdown;
+  const isNoLongerDue = isLaterBreak && ('period' in matchPatch || 'dueBreak' in matchPatch);
   const hasRunOut = getCountdownRemainingMs(match.countdown, nowMs) === 0;
-  return followedStep || hasRunOut || match.clockRunning ? { ...match, countdown: null } : match;
+  return isNoLongerDue || hasRunOut || match.clockRunning ? { ...match, countdown: null } : match;
 }
 
 function restoreClock(match: Match, step: UndoStep, elapsedMs: number, nowMs: number): Match {
