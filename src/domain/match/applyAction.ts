@@ -12,7 +12,8 @@ import {
   setClock,
   startClock,
 } from './transitions/clockControl';
-import { correctEntry, editRules } from './transitions/corrections';
+import { correctEntry } from './transitions/corrections';
+import { editRules } from './transitions/editRules';
 import { declareEnding, endMatch, endPeriod, playOn, startPenalties } from './transitions/endings';
 import { addFoul, addPoints } from './transitions/points';
 import { reopenMatch } from './transitions/reopen';

@@ -13,7 +13,9 @@ function playSteps(sport, ...steps) {
 }
 
 function readCountdown({ match: { countdown }, nowMs }) {
-  return countdown && `${countdown.kind} ${formatCountdown(getCountdownRemainingMs(countdown, nowMs))}`;
+  return (
+    countdown && `${countdown.kind} ${formatCountdown(getCountdownRemainingMs(countdown, nowMs))}`
+  );
 }
 
 describe('a time-out', () => {
@@ -57,7 +59,9 @@ describe('a time-out', () => {
   });
 
   it('is undone with its count, its countdown and its clock stop', () => {
-    expect(playSteps('basketball', 'startClock', 10_000, TIMEOUT, 2000, 'undo').match).toMatchObject({
+    expect(
+      playSteps('basketball', 'startClock', 10_000, TIMEOUT, 2000, 'undo').match,
+    ).toMatchObject({
       timeouts: { home: 0 },
       countdown: null,
       clockRunning: true,
@@ -94,7 +98,11 @@ describe('a break', () => {
 
   it('started in added time leaves the next half ready', () => {
     const player = playSteps('football', 'startClock', 2_830_000, 'startBreak');
-    expect([player.match.period, readClock(player), readCountdown(player)]).toEqual([2, '45:00', 'halfTime 15:00']);
+    expect([player.match.period, readClock(player), readCountdown(player)]).toEqual([
+      2,
+      '45:00',
+      'halfTime 15:00',
+    ]);
   });
 
   it.each([[[21, 5]], [[11, 5]]])('ends when the point that made it due at %j is undone', score => {
@@ -169,23 +177,30 @@ it.each([
   expect(listSignals(player.match)).toEqual([{ kind, dueAt, isConfirmed: true }]);
 });
 
-describe.each([{ type: 'shiftWallClock' }, { type: 'takeOver', mode: 'single' }])('$type', action => {
-  function moveTime(player) {
-    player.nowMs -= 3_600_000;
-    return applyActions(player, { ...action, deltaMs: -3_600_000 });
-  }
+describe.each([{ type: 'shiftWallClock' }, { type: 'takeOver', mode: 'single' }])(
+  '$type',
+  action => {
+    function moveTime(player) {
+      player.nowMs -= 3_600_000;
+      return applyActions(player, { ...action, deltaMs: -3_600_000 });
+    }
 
-  it('keeps the running countdown', () => {
-    expect(readCountdown(moveTime(playSteps('volleyball', TIMEOUT, 10_000)))).toBe('timeout 0:20');
-  });
+    it('keeps the running countdown', () => {
+      expect(readCountdown(moveTime(playSteps('volleyball', TIMEOUT, 10_000)))).toBe(
+        'timeout 0:20',
+      );
+    });
 
-  it('keeps a countdown that undo brings back', () => {
-    const player = moveTime(playSteps('volleyball', TIMEOUT, 10_000, POINT));
-    expect(readCountdown(applyActions(player, 'undo'))).toBe('timeout 0:20');
-  });
+    it('keeps a countdown that undo brings back', () => {
+      const player = moveTime(playSteps('volleyball', TIMEOUT, 10_000, POINT));
+      expect(readCountdown(applyActions(player, 'undo'))).toBe('timeout 0:20');
+    });
 
-  it('keeps the age of past signals', () => {
-    const player = moveTime(playSteps('basketball', 'startClock', 600_000, TIMEOUT, 70_000));
-    expect(listSignals(player.match).map(({ dueAt }) => player.nowMs - dueAt)).toEqual([70_000, 10_000]);
-  });
-});
+    it('keeps the age of past signals', () => {
+      const player = moveTime(playSteps('basketball', 'startClock', 600_000, TIMEOUT, 70_000));
+      expect(listSignals(player.match).map(({ dueAt }) => player.nowMs - dueAt)).toEqual([
+        70_000, 10_000,
+      ]);
+    });
+  },
+);

@@ -174,7 +174,12 @@ describe('with caps of 27, and 17 in the decider', () => {
 
 describe('3×3 basketball that is level at the horn', () => {
   function playToHorn(levelScore, rules) {
-    const player = startMatch('basketball', { pointSteps: [1, 2], targetScore: 21, periods: 1, ...rules });
+    const player = startMatch('basketball', {
+      pointSteps: [1, 2],
+      targetScore: 21,
+      periods: 1,
+      ...rules,
+    });
     return applyActions(playScores(player, [levelScore, levelScore]), 'startClock', 600_000);
   }
 
@@ -189,9 +194,12 @@ describe('3×3 basketball that is level at the horn', () => {
     [15, { playOnPoints: 2 }, 'AHH', 'home'],
     [20, { playOnPoints: 2 }, 'H', null],
     [20, { playOnPoints: 2 }, 'HAA', 'away'],
-  ])('played on from %d all with %j, after %s has the winner %s', (score, rules, rallies, expectedWinner) => {
-    const player = applyActions(playToHorn(score, rules), 'playOn');
-    player.playRallies(rallies);
-    expect(player.match.winner).toBe(expectedWinner);
-  });
+  ])(
+    'played on from %d all with %j, after %s has the winner %s',
+    (score, rules, rallies, expectedWinner) => {
+      const player = applyActions(playToHorn(score, rules), 'playOn');
+      player.playRallies(rallies);
+      expect(player.match.winner).toBe(expectedWinner);
+    },
+  );
 });

@@ -12,7 +12,10 @@ describe('after a game', () => {
   it.each([
     [[3_600_000], ['break', 'swapSides']],
     [[POINT], []],
-    [[POINT, 'undo'], ['break', 'swapSides']],
+    [
+      [POINT, 'undo'],
+      ['break', 'swapSides'],
+    ],
     [['undo'], []],
     [['swapSides'], ['break']],
     [['startBreak'], ['swapSides']],
@@ -104,7 +107,9 @@ describe('asking who serves', () => {
 
   it('happens again only before the deciding volleyball set', () => {
     const player = applyActions(startMatch('volleyball'), HOME_SERVES);
-    const asked = TWO_SETS_ALL.map(score => listOfferKinds(playScores(player, score)).includes('chooseServer'));
+    const asked = TWO_SETS_ALL.map(score =>
+      listOfferKinds(playScores(player, score)).includes('chooseServer'),
+    );
     expect(asked).toEqual([false, false, false, true]);
   });
 });

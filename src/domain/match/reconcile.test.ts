@@ -49,8 +49,16 @@ describe('a board that is ahead', () => {
 });
 
 it('invents no period for points that may lie in several', () => {
-  const { match, nowMs } = applyActions(startMatch('basketball'), BASKET, 'endPeriod', 'endPeriod', BASKET);
-  expect(listEntries(reconcileWithBoard(null, match, nowMs))).toMatchObject([{ amount: 4, earliestPeriod: 1, period: 3 }]);
+  const { match, nowMs } = applyActions(
+    startMatch('basketball'),
+    BASKET,
+    'endPeriod',
+    'endPeriod',
+    BASKET,
+  );
+  expect(listEntries(reconcileWithBoard(null, match, nowMs))).toMatchObject([
+    { amount: 4, earliestPeriod: 1, period: 3 },
+  ]);
 });
 
 it('credits fouls to the period in which their count began', () => {
@@ -72,7 +80,10 @@ describe.each([
     const player = applyActions(startMatch(sport), { type: 'setServer', side: 'away' });
     const replica = createReplica(playScores(player, [2, 1]));
     player.playRallies('AAHH');
-    const successor = Object.assign(startMatch(sport), reconcileWithBoard(replica, player.match, player.nowMs));
+    const successor = Object.assign(
+      startMatch(sport),
+      reconcileWithBoard(replica, player.match, player.nowMs),
+    );
     const listServers = scorer =>
       [...'AHAAHAHAHAHAHAHA'].map(winner => {
         scorer.playRallies(winner);
@@ -80,4 +91,12 @@ describe.each([
       });
     expect(listServers(successor)).toEqual(listServers(player));
   });
+});
+
+it('forgets a choice of server that the board no longer has', () => {
+  const player = startMatch('volleyball');
+  const board = { ...player.match, rev: 9 };
+  const replica = copyRecord(applyActions(player, { type: 'setServer', side: 'home' }));
+  Object.assign(player, reconcileWithBoard(replica, board, player.nowMs));
+  expect(applyActions(player, 'swapSides').match.server).toBeNull();
 });

@@ -55,7 +55,9 @@ function restoreServeHistory(record: MatchRecord): MatchRecord {
   const entries = listEffectiveEntries(match.rules, record.events);
   let next = patchSnapshot(record, { rallyWinners: deriveRallyWinners(match, entries) });
   next = patchSnapshot(next, { serveChoices: listValidServeChoices(next.snapshot) });
-  return match.server === null || match.server === deriveServer(next.snapshot)
-    ? next
-    : patchSnapshot(next, { serveChoices: chooseServer(next.snapshot, match.server) });
+  if (deriveServer(next.snapshot) === match.server) {
+    return next;
+  }
+  const serveChoices = match.server === null ? [] : chooseServer(next.snapshot, match.server);
+  return patchSnapshot(next, { serveChoices });
 }

@@ -160,8 +160,11 @@ function* applyRequestedAction(context: AppContext, action: MatchAction): SagaGe
   const match = yield* select(selectActiveMatch);
   if (match && action.type === 'point' && clampPointDelta(match, action.side, action.delta) === 0) {
     yield* put(pointRejected(action.side));
-  } else {
-    yield* commitAction(context, action);
+    return;
+  }
+  const update = yield* commitAction(context, action);
+  if (update && action.type === 'editRules') {
+    context.storage.lastRules.write(action.rules);
   }
 }
 
@@ -199,6 +202,7 @@ function* startMatch(context: AppContext, setup: MatchSetup): SagaGenerator<void
   const matchId = generateRandomHex(context.services.crypto, MATCH_ID_BYTES);
   const snapshot = createSnapshot(setup, matchId, context.clock.getNowMs());
   context.storage.matches.addMatch({ snapshot, events: [] });
+  context.storage.lastRules.write(snapshot.match.rules);
   yield* activateSnapshot(context, snapshot, isUntouchedRematch);
 }
 
@@ -236,7 +240,7 @@ function* activateSnapshot(
   const displaced = active?.match.id === snapshot.match.id ? null : active;
   const disposedId = displaced && isDisposable(displaced) ? displaced.match.id : null;
   if (disposedId !== null) {
-    storage.matches.deleteMatch(disposedId);
+    storage.deleteMatch(disposedId);
   } else if (displaced) {
     yield* commitAction(context, { type: 'suspend' });
   }

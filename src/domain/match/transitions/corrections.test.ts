@@ -6,7 +6,11 @@ const THREE = { type: 'point', side: 'home', delta: 3 };
 const MINUS_ONE = { type: 'point', side: 'home', delta: -1 };
 const FOUL = { type: 'foul', side: 'home', delta: 1 };
 
-const removeEntry = index => ({ type: 'correctEntry', eventId: `match-${index}`, correction: 'remove' });
+const removeEntry = index => ({
+  type: 'correctEntry',
+  eventId: `match-${index}`,
+  correction: 'remove',
+});
 const transferEntry = index => ({ ...removeEntry(index), correction: 'transfer' });
 const playBasketball = (...steps) => applyActions(startMatch('basketball'), ...steps);
 
@@ -25,11 +29,16 @@ describe('giving a 3-pointer of the first quarter to the other team', () => {
 
   it('credits the first quarter', () => {
     const { match, events } = correctInSecondQuarter();
-    expect(listEffectiveEntries(match.rules, events)).toMatchObject([{ side: 'away', amount: 3, period: 1 }]);
+    expect(listEffectiveEntries(match.rules, events)).toMatchObject([
+      { side: 'away', amount: 3, period: 1 },
+    ]);
   });
 
   it.each([['undo'], [transferEntry(2)]])('is reversed by %j', step => {
-    expect(getScores(applyActions(correctInSecondQuarter(), step).match)).toEqual({ home: 3, away: 0 });
+    expect(getScores(applyActions(correctInSecondQuarter(), step).match)).toEqual({
+      home: 3,
+      away: 0,
+    });
   });
 });
 
@@ -55,7 +64,10 @@ it('removes an entry only once', () => {
 });
 
 it('transfers only what a -1 left of an entry', () => {
-  expect(getScores(playBasketball(THREE, MINUS_ONE, transferEntry(0)).match)).toEqual({ home: 0, away: 2 });
+  expect(getScores(playBasketball(THREE, MINUS_ONE, transferEntry(0)).match)).toEqual({
+    home: 0,
+    away: 2,
+  });
 });
 
 it.each([
@@ -68,7 +80,9 @@ it.each([
 });
 
 it('removes a foul of an earlier period from a count that was not reset', () => {
-  expect(applyActions(startMatch('football'), FOUL, 'endPeriod', removeEntry(0)).match.homeFouls).toBe(0);
+  expect(
+    applyActions(startMatch('football'), FOUL, 'endPeriod', removeEntry(0)).match.homeFouls,
+  ).toBe(0);
 });
 
 describe('in a rally sport', () => {
@@ -90,8 +104,14 @@ describe('in a rally sport', () => {
   it.each([
     [0, 'home'],
     [2, 'away'],
-  ])('transferring the rally at index %d of three gives the serve to %s', (index, expectedServer) => {
-    const { match } = applyActions(playScores(startMatch('volleyball'), [3, 0]), transferEntry(index));
-    expect(match.server).toBe(expectedServer);
-  });
+  ])(
+    'transferring the rally at index %d of three gives the serve to %s',
+    (index, expectedServer) => {
+      const { match } = applyActions(
+        playScores(startMatch('volleyball'), [3, 0]),
+        transferEntry(index),
+      );
+      expect(match.server).toBe(expectedServer);
+    },
+  );
 });

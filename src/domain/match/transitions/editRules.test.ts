@@ -12,16 +12,23 @@ function editRules(player, changes) {
 }
 
 const playSteps = (sport, ...steps) => applyActions(startMatch(sport), ...steps);
-const playBadminton = (...scores) => playScores(startMatch('badminton', { targetScore: 15 }), ...scores);
+const playBadminton = (...scores) =>
+  playScores(startMatch('badminton', { targetScore: 15 }), ...scores);
 
 it('plays the open game to a new target, and leaves the finished one', () => {
   const player = editRules(playBadminton([10, 15], [12, 9]), { targetScore: 21 });
-  expect(playScores(player, [9, 0]).match.games).toEqual([{ home: 10, away: 15 }, { home: 21, away: 9 }]);
+  expect(playScores(player, [9, 0]).match.games).toEqual([
+    { home: 10, away: 15 },
+    { home: 21, away: 9 },
+  ]);
 });
 
 it('is undoable', () => {
   const player = editRules(playBadminton([12, 9]), { targetScore: 21 });
-  expect(applyActions(player, 'undo').match).toMatchObject({ homeScore: 12, rules: { targetScore: 15 } });
+  expect(applyActions(player, 'undo').match).toMatchObject({
+    homeScore: 12,
+    rules: { targetScore: 15 },
+  });
 });
 
 it('logs nothing if no rule differs', () => {
@@ -58,12 +65,16 @@ it('knows the server once a serve rule is added', () => {
 
 describe('a new period length', () => {
   it('keeps the elapsed time of a running clock', () => {
-    const player = editRules(playSteps('basketball', 'startClock', 180_000), { periodSeconds: 480 });
+    const player = editRules(playSteps('basketball', 'startClock', 180_000), {
+      periodSeconds: 480,
+    });
     expect(readClock(applyActions(player, 10_000))).toBe('4:50');
   });
 
   it('gives time back after the horn', () => {
-    const player = editRules(playSteps('basketball', 'startClock', 600_000), { periodSeconds: 720 });
+    const player = editRules(playSteps('basketball', 'startClock', 600_000), {
+      periodSeconds: 720,
+    });
     expect([readClock(player), isTimeUp(player.match)]).toEqual(['2:00', false]);
   });
 
@@ -82,10 +93,13 @@ describe('a new period length', () => {
   it.each([
     [46, '45:00'],
     [26, '25:00'],
-  ])('of 25 minutes after a first half that ran %d starts the second at %s', (minutes, expected) => {
-    const player = playSteps('football', 'startClock', minutes * 60_000, 'endPeriod');
-    expect(readClock(editRules(player, { periodSeconds: 1500 }))).toBe(expected);
-  });
+  ])(
+    'of 25 minutes after a first half that ran %d starts the second at %s',
+    (minutes, expected) => {
+      const player = playSteps('football', 'startClock', minutes * 60_000, 'endPeriod');
+      expect(readClock(editRules(player, { periodSeconds: 1500 }))).toBe(expected);
+    },
+  );
 
   it('applies to every period of a rematch', () => {
     const { match } = editRules(playSteps('basketball', 'endPeriod'), { periodSeconds: 480 });

@@ -38,7 +38,9 @@ export function editRules(
 function correctPreviousPeriodLength(match: Match, log: ScoreEvent[]): Match {
   const { rules } = match;
   const previousPeriod = match.period - 1;
-  const endEvent = log.findLast(({ type, period }) => type === 'period' && period === previousPeriod);
+  const endEvent = log.findLast(
+    ({ type, period }) => type === 'period' && period === previousPeriod,
+  );
   const shorterRules = { ...rules, playedPeriodSeconds: rules.playedPeriodSeconds.slice(0, -1) };
   const wasPlayedToNewLength =
     rules.clockDirection === 'up' &&

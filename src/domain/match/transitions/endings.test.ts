@@ -33,7 +33,11 @@ describe.each([
 
 describe('penalties', () => {
   function playShootOut(score) {
-    const player = applyActions(playScores(startMatch('football'), [1, 1]), 'startClock', 'startPenalties');
+    const player = applyActions(
+      playScores(startMatch('football'), [1, 1]),
+      'startClock',
+      'startPenalties',
+    );
     return playScores(player, score);
   }
 
@@ -49,7 +53,10 @@ describe('penalties', () => {
   it('are counted apart from the goals', () => {
     const player = playShootOut([5, 3]);
     player.addPoints('home', -1);
-    expect([getScores(player.match), player.match.penalties]).toEqual([{ home: 1, away: 1 }, { home: 4, away: 3 }]);
+    expect([getScores(player.match), player.match.penalties]).toEqual([
+      { home: 1, away: 1 },
+      { home: 4, away: 3 },
+    ]);
   });
 
   it('ignore a -1 at 0 instead of taking a goal', () => {
@@ -98,7 +105,9 @@ describe.each([
   }
 
   it.each([1000, 86_400_000])('%d ms after End match leaves the clock stopped', waitMs => {
-    const player = reopen(applyActions(startMatch('basketball'), 'startClock', 10_000, 'endMatch', waitMs));
+    const player = reopen(
+      applyActions(startMatch('basketball'), 'startClock', 10_000, 'endMatch', waitMs),
+    );
     expect([player.match.state, readClock(applyActions(player, 5000))]).toEqual(['paused', '9:50']);
   });
 

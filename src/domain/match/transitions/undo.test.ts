@@ -122,7 +122,16 @@ it('undoes a match-winning point that format 1 stored', () => {
   const player = playScores(startMatch('badminton'), [21, 0], [21, 0]);
   const { action, team, delta, at, eventIds } = player.snapshot.undoSteps.at(-1);
   const counters = { homeScore: 20, awayScore: 0, homeFouls: 0, awayFouls: 0, period: 2 };
-  const step = { action, team, delta, at, eventIds, counters, rallyWinners: 'H'.repeat(20), clock: null };
+  const step = {
+    action,
+    team,
+    delta,
+    at,
+    eventIds,
+    counters,
+    rallyWinners: 'H'.repeat(20),
+    clock: null,
+  };
   player.snapshot = matchSnapshotSchema.parse({ ...player.snapshot, undoSteps: [step] });
   expect(applyActions(player, 'undo').match).toMatchObject({
     state: 'live',
@@ -142,7 +151,10 @@ describe('a received step', () => {
   }
 
   it('cannot turn the match into another one', () => {
-    expect(undoWithPatch({ id: 'other', homeScore: 0 })).toMatchObject({ id: 'match', homeScore: 0 });
+    expect(undoWithPatch({ id: 'other', homeScore: 0 })).toMatchObject({
+      id: 'match',
+      homeScore: 0,
+    });
   });
 
   it('is ignored if it contradicts the match', () => {

@@ -69,7 +69,9 @@ export function pushUndoStep(
   const { clockMs, clockRunning, clockStartedAt, timeUpAt } = previous.match;
   const { match } = update.snapshot;
   // Other rules can give the same clock fields another meaning.
-  const hasClockChanged = previous.match.rules !== match.rules || CLOCK_FIELDS.some(name => previous.match[name] !== match[name]);
+  const hasClockChanged =
+    previous.match.rules !== match.rules ||
+    CLOCK_FIELDS.some(name => previous.match[name] !== match[name]);
   const step: UndoStep = {
     action,
     team: update.events[0]?.team ?? null,

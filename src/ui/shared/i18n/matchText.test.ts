@@ -15,21 +15,47 @@ const { t } = createI18n(['en-GB']);
 
 const playSport = (sport, ...scores) => playScores(startMatch(sport), ...scores);
 const forfeitToAway = ending => ({ type: 'forfeitMatch', ending, winner: 'away' });
-const playShootOut = () => playScores(applyActions(playSport('football', [1, 1]), 'startPenalties'), [4, 3]);
+const playShootOut = () =>
+  playScores(applyActions(playSport('football', [1, 1]), 'startPenalties'), [4, 3]);
 
 it.each([
-  ['21–15, 3–5 retired', 'Winner: Otters', 'Retired · score in games', playSport('badminton', [21, 15], [3, 5]), forfeitToAway('retired')],
+  [
+    '21–15, 3–5 retired',
+    'Winner: Otters',
+    'Retired · score in games',
+    playSport('badminton', [21, 15], [3, 5]),
+    forfeitToAway('retired'),
+  ],
   ['Walkover', 'Winner: Otters', 'Walkover', playSport('volleyball'), forfeitToAway('walkover')],
   ['1–0 abandoned', 'Abandoned', 'Abandoned', playSport('football', [1, 0]), 'abandonMatch'],
   ['1–1 (4–3 pens)', 'Winner: Falcons', '4–3 pens', playShootOut(), 'endMatch'],
-  ['1–1 in sets, ended early', 'Winner: Falcons', 'Ended early · score in sets', playSport('volleyball', [25, 0], [0, 25], [5, 3]), 'endMatch'],
-  ['5–3 in points, ended early', 'Winner: Falcons', 'Ended early · score in points', playSport('volleyball', [5, 3]), 'endMatch'],
+  [
+    '1–1 in sets, ended early',
+    'Winner: Falcons',
+    'Ended early · score in sets',
+    playSport('volleyball', [25, 0], [0, 25], [5, 3]),
+    'endMatch',
+  ],
+  [
+    '5–3 in points, ended early',
+    'Winner: Falcons',
+    'Ended early · score in points',
+    playSport('volleyball', [5, 3]),
+    'endMatch',
+  ],
   ['2–0', 'Winner: Falcons', null, playSport('badminton', [21, 0], [21, 0]), 'endMatch'],
   ['1–1', 'Draw', null, playSport('football', [1, 1]), 'endMatch'],
-])('words an ending as "%s", "%s" and "%s"', (expectedLine, expectedResult, expectedCaption, player, action) => {
-  const { match } = applyActions(player, action);
-  expect([formatResult(t, match), describeResult(t, match), describeEnding(t, match)]).toEqual([expectedLine, expectedResult, expectedCaption]);
-});
+])(
+  'words an ending as "%s", "%s" and "%s"',
+  (expectedLine, expectedResult, expectedCaption, player, action) => {
+    const { match } = applyActions(player, action);
+    expect([formatResult(t, match), describeResult(t, match), describeEnding(t, match)]).toEqual([
+      expectedLine,
+      expectedResult,
+      expectedCaption,
+    ]);
+  },
+);
 
 it('orders the penalties as the board orders the teams', () => {
   const { match } = applyActions(playShootOut(), 'endMatch');
@@ -41,13 +67,21 @@ it.each([
   ['fr-FR', 'Équipe A', 'Vainqueur\u00A0: Équipe A'],
 ])('in %s, names the winner %s without inflection', (languageTag, name, expectedText) => {
   const { match } = applyActions(playSport('football', [1, 0]), 'endMatch');
-  expect(describeResult(createI18n([languageTag]).t, { ...match, home: { ...match.home, name } })).toBe(expectedText);
+  expect(
+    describeResult(createI18n([languageTag]).t, { ...match, home: { ...match.home, name } }),
+  ).toBe(expectedText);
 });
 
 it.each([
   ['Otters time-out', [{ type: 'startTimeout', side: 'away' }]],
-  ['Correction: Falcons +1 removed', [{ type: 'correctEntry', eventId: 'match-0', correction: 'remove' }]],
-  ['Correction: Falcons +1 given to Otters', [{ type: 'correctEntry', eventId: 'match-0', correction: 'transfer' }]],
+  [
+    'Correction: Falcons +1 removed',
+    [{ type: 'correctEntry', eventId: 'match-0', correction: 'remove' }],
+  ],
+  [
+    'Correction: Falcons +1 given to Otters',
+    [{ type: 'correctEntry', eventId: 'match-0', correction: 'transfer' }],
+  ],
   ['Penalties started', ['startPenalties']],
   ['Otters penalty (0–1)', ['startPenalties', { type: 'point', side: 'away', delta: 1 }]],
   ['Falcons retired', [forfeitToAway('retired')]],
@@ -61,7 +95,9 @@ it.each([
 it('marks the correction of a handover', () => {
   const { match, nowMs } = playSport('basketball', [41, 38]);
   const { events } = reconcileWithBoard(null, match, nowMs);
-  expect(describeEvent(t, match, events[0])).toBe('Correction: score taken from the display (41–38)');
+  expect(describeEvent(t, match, events[0])).toBe(
+    'Correction: score taken from the display (41–38)',
+  );
 });
 
 it.each([
