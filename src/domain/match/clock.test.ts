@@ -1,7 +1,7 @@
 import { SAMPLE_START_MS } from '../../../dev/matchPlayer';
 import { applyActions, readClock, startMatch } from '../../../test/support/matches';
 import { isTimeUp } from './clock';
-import { formatReading, getNextTickDelayMs, parseReadingMs } from './clockText';
+import { formatReading, getNextTickDelayMs } from './clockText';
 
 function runClock(sport, durationMs) {
   const player = applyActions(startMatch(sport), 'startClock');
@@ -102,18 +102,3 @@ it.each([
     expect(getNextTickDelayMs(readingMs, direction)).toBe(expectedDelayMs);
   },
 );
-
-it.each([
-  ['4', '30', 270_000],
-  ['', '0.5', 500],
-  ['', ',5', 500],
-  [' 04 ', '', 240_000],
-  ['', '90', 90_000],
-  ['٤', '３０', 270_000],
-  ['4:30', '', null],
-  ['4.5', '', null],
-  ['', '-1', null],
-  [' ', '', null],
-])('parses "%s" minutes and "%s" seconds as %s', (minutes, seconds, expectedMs) => {
-  expect(parseReadingMs(minutes, seconds)).toBe(expectedMs);
-});

@@ -1,5 +1,3 @@
-import { parseDecimal, parseWholeNumber } from '@domain/text/numbers';
-
 import { convertElapsedToReading } from './clock';
 import type { ScoreEvent } from './event';
 import type { ClockDirection, Rules } from './rules';
@@ -54,17 +52,4 @@ export function formatCountdown(remainingMs: number): string {
 /** Returns the time until a countdown's text changes. */
 export function getCountdownTickDelayMs(remainingMs: number): number {
   return remainingMs % SECOND_MS || SECOND_MS;
-}
-
-/** Parses the Set clock fields. One may be empty. Returns null unless both are valid. */
-export function parseReadingMs(minutesText: string, secondsText: string): number | null {
-  if (minutesText.trim() === '' && secondsText.trim() === '') {
-    return null;
-  }
-  const minutes = parseWholeNumber(minutesText.trim() || '0');
-  const seconds = parseDecimal(secondsText.trim() || '0');
-  if (minutes === null || seconds === null) {
-    return null;
-  }
-  return minutes * MINUTE_MS + Math.round(seconds * SECOND_MS);
 }
