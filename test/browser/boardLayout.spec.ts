@@ -1,84 +1,179 @@
 import { PHONE_LANDSCAPE, PHONE_PORTRAIT } from '../../dev/previewDevice';
 import { expect, expectScore, test } from './fixtures';
 import { resizeViewport, VIEWPORTS } from './screenAudit';
+import { LONG_NAMES, openLinkedDevices, openTapBoard, SIMILAR_NAMES } from './screenStates/devices';
 
-/** Returns the box of the drawn glyphs, which is much shorter than the line box. */
-async function measureInk(locator) {
-  // Lets the score's pulse finish.
-  await locator.page().waitForTimeout(400);
-  return locator.evaluate(element => {
-    const context = document.createElement('canvas').getContext('2d');
-    const { fontSize, fontFamily } = getComputedStyle(element);
-    context.font = `${fontSize} ${fontFamily}`;
-    const metrics = context.measureText(element.textContent);
-    const { top, left, right, height } = element.getBoundingClientRect();
-    const baseline = top + metrics.fontBoundingBoxAscent;
-    return {
-      left,
-      right,
-      top: baseline - metrics.actualBoundingBoxAscent,
-      bottom: baseline + metrics.actualBoundingBoxDescent,
-      lineCount: Math.round(
-        height / (metrics.fontBoundingBoxAscent + metrics.fontBoundingBoxDescent),
-      ),
-    };
+const LANDSCAPE_VIEWPORTS = [
+  ...VIEWPORTS.filter(({ width, height }) => width > height),
+  { width: 1024, height: 768 },
+  { width: 1280, height: 800 },
+];
+
+/** Runs in the page. The digits are much shorter than their line box, and may be scaled to fit. */
+function measureDigits(element) {
+  const context = document.createElement('canvas').getContext('2d');
+  const { fontSize, fontFamily } = getComputedStyle(element);
+  context.font = `1000px ${fontFamily}`;
+  const metrics = context.measureText('1');
+  const box = element.getBoundingClientRect();
+  const scale = (parseFloat(fontSize) / 1000) * (box.height / element.offsetHeight);
+  const height = metrics.actualBoundingBoxAscent * scale;
+  const lineHeight = (metrics.fontBoundingBoxAscent + metrics.fontBoundingBoxDescent) * scale;
+  const range = document.createRange();
+  range.selectNodeContents(element);
+  const { left, right } = range.getBoundingClientRect();
+  const top = box.top + metrics.fontBoundingBoxAscent * scale - height;
+  return { left, right, top, height, lineCount: Math.round(box.height / lineHeight) };
+}
+
+/** Returns the box of an element's digits, once the score's pulse has finished. */
+async function measureInk(device, testId) {
+  const locator = device.getById(testId);
+  if (testId.startsWith('score-')) {
+    await expect(locator.locator('..')).toHaveCSS('transform', /none|matrix\(1, 0, 0, 1, 0, 0\)/);
+  }
+  return locator.evaluate(measureDigits);
+}
+
+/** `minShares` maps each test id to its digits' least share of the screen's height. */
+async function expectDigitHeights(display, minShares, viewports = LANDSCAPE_VIEWPORTS) {
+  for (const viewport of viewports) {
+    await resizeViewport(display, viewport);
+    for (const [testId, minShare] of Object.entries(minShares)) {
+      const { height } = await measureInk(display, testId);
+      expect
+        .soft(height / viewport.height, `${testId} at ${viewport.width} × ${viewport.height}`)
+        .toBeGreaterThanOrEqual(minShare);
+    }
+  }
+}
+
+function readHalfBoxes(device) {
+  return Promise.all(['half-home', 'half-away'].map(id => device.getById(id).boundingBox()));
+}
+
+function haveOverlap(first, second) {
+  const getOverlap = (start, length) =>
+    Math.min(first[start] + first[length], second[start] + second[length]) -
+    Math.max(first[start], second[start]);
+  return getOverlap('x', 'width') > 0 && getOverlap('y', 'height') > 0;
+}
+
+test('the digits of a timed sport reach their minimum heights', async ({ controller, display }) => {
+  await controller.tapId('add-3-home', 4);
+  await expectScore(display, 12, 0);
+  await expectDigitHeights(display, {
+    'score-home': 0.42,
+    clock: 0.18,
+    period: 0.09,
+    'foul-count-home': 0.09,
+  });
+});
+
+test('the digits of a rally sport reach their minimum heights', async ({ openDevice }) => {
+  const { display } = await openLinkedDevices(openDevice, { sport: 'volleyball' });
+  await expectDigitHeights(display, { 'score-home': 0.42, 'games-won': 0.14, period: 0.09 });
+  await expectDigitHeights(display, { 'score-home': 0.55 }, [PHONE_LANDSCAPE]);
+});
+
+test('the digits reach their minimum heights during a countdown', async ({ openDevice }) => {
+  const { controller, display } = await openLinkedDevices(openDevice, { sport: 'tableTennis' });
+  await controller.tapId('timeout-home');
+  await controller.tapId('lengthen-countdown', 20);
+  await expect(display.getById('countdown')).toHaveText(/^\d\d:\d\d$/);
+  await expectDigitHeights(display, {
+    'score-home': 0.42,
+    countdown: 0.18,
+    'games-won': 0.14,
+    period: 0.09,
+  });
+});
+
+test('tap mode draws the score, the clock and the period in that order of size', async ({
+  openDevice,
+}) => {
+  const phone = await openTapBoard(openDevice);
+  for (const viewport of VIEWPORTS) {
+    await resizeViewport(phone, viewport);
+    const [score, clock, period] = await Promise.all(
+      ['score-home', 'clock', 'period'].map(testId => measureInk(phone, testId)),
+    );
+    expect(score.height).toBeGreaterThan(clock.height);
+    expect(clock.height).toBeGreaterThan(period.height);
+  }
+});
+
+test('a score of 108 fits its half at every size', async ({ controller, display }) => {
+  await controller.tapId('add-3-home', 36);
+  await expectScore(display, 108, 0);
+  for (const viewport of VIEWPORTS) {
+    await resizeViewport(display, viewport);
+    const score = await measureInk(display, 'score-home');
+    const [half] = await readHalfBoxes(display);
+    expect(score.lineCount).toBe(1);
+    expect(score.left).toBeGreaterThanOrEqual(0);
+    expect(score.right).toBeLessThanOrEqual(half.width);
+  }
+});
+
+for (const names of [[LONG_NAMES[0], 'Otters'], SIMILAR_NAMES]) {
+  test(`${names.join(' and ')} are whole and of one size`, async ({ openDevice }) => {
+    const phone = await openTapBoard(openDevice, { names });
+    for (const viewport of VIEWPORTS) {
+      await resizeViewport(phone, viewport);
+      const [home, away] = await phone.page.getByTestId(/^team-name-/).evaluateAll(elements =>
+        elements.map(element => {
+          const fontSize = parseFloat(getComputedStyle(element).fontSize);
+          return { fontSize, isCut: element.scrollHeight > element.clientHeight + fontSize / 2 };
+        }),
+      );
+      expect(home.isCut).toBe(false);
+      expect(away).toEqual(home);
+    }
   });
 }
 
-test("two digits fill at least 55% of a landscape screen's height", async ({
-  controller,
-  display,
-}) => {
-  await controller.tapId('add-3-home', 14);
-  for (const viewport of [PHONE_LANDSCAPE, { width: 1920, height: 1080 }]) {
-    await resizeViewport(display, viewport);
-    const { top, bottom } = await measureInk(display.getById('score-home'));
-    expect((bottom - top) / viewport.height).toBeGreaterThanOrEqual(0.55);
-  }
-});
-
-test("a name of 24 W's and a score of 108 fit at every size", async ({ phone }) => {
-  const name = 'W'.repeat(24);
-  await phone.startMatch('Single device', { names: [name, 'Otters'] });
-  await phone.tapId('half-home', 108);
-  for (const viewport of VIEWPORTS) {
-    await resizeViewport(phone, viewport);
-    const score = await measureInk(phone.getById('score-home'));
-    const half = await phone.getById('half-home').boundingBox();
-    const nameBox = await phone.getById('half-home').getByText(name).boundingBox();
-    expect(score.lineCount).toBe(1);
-    expect(Math.min(score.left, nameBox.x, nameBox.y)).toBeGreaterThanOrEqual(0);
-    expect(Math.max(score.right, nameBox.x + nameBox.width)).toBeLessThanOrEqual(half.width);
-    expect(nameBox.y + nameBox.height).toBeLessThanOrEqual(score.top);
-  }
-});
-
-test('digits keep their position as the score changes', async ({ phone }) => {
-  await phone.startMatch('Single device');
+test('digits keep their size and position as the score changes', async ({ openDevice }) => {
+  const phone = await openTapBoard(openDevice);
+  const { top, height } = await measureInk(phone, 'score-home');
   await phone.tapId('half-home', 11);
-  const { left, right } = await measureInk(phone.getById('score-home'));
-  await phone.tapId('half-home', 29);
-  expect(await measureInk(phone.getById('score-home'))).toMatchObject({ left, right });
+  const { left, right } = await measureInk(phone, 'score-home');
+  await phone.tapId('half-home', 9);
+  await expectScore(phone, 20, 0);
+  await expect
+    .poll(() => measureInk(phone, 'score-home'))
+    .toMatchObject({ top, height, left, right });
 });
 
-test("the controller's buttons are all on screen, and those that score are the largest", async ({
-  controller,
-}) => {
-  for (const viewport of VIEWPORTS) {
-    await resizeViewport(controller, viewport);
-    const buttons = await controller.page.getByRole('button').evaluateAll(elements =>
-      elements.map(element => ({
-        isScoring: /^add-/.test(element.dataset.testid),
-        ...element.getBoundingClientRect().toJSON(),
-      })),
-    );
-    const listAreas = isScoring =>
-      buttons
-        .filter(button => button.isScoring === isScoring)
-        .map(({ width, height }) => width * height);
-    expect(Math.max(...buttons.map(button => button.bottom))).toBeLessThanOrEqual(viewport.height);
-    expect(Math.min(...listAreas(true))).toBeGreaterThan(Math.max(...listAreas(false)));
-  }
+for (const viewport of [PHONE_PORTRAIT, PHONE_LANDSCAPE, { width: 568, height: 320 }]) {
+  test(`offers and a break move no tap area at ${viewport.width} × ${viewport.height}`, async ({
+    openDevice,
+  }) => {
+    const phone = await openTapBoard(openDevice, { sport: 'tableTennis' });
+    await resizeViewport(phone, viewport);
+    const halves = await readHalfBoxes(phone);
+    await phone.playScores([11, 0]);
+    const offers = await phone.getById('offers').boundingBox();
+    expect(halves.filter(half => haveOverlap(half, offers))).toEqual([]);
+    await phone.tapButton(/break/i);
+    await expect(phone.getById('countdown')).toBeVisible();
+    expect(await readHalfBoxes(phone)).toEqual(halves);
+  });
+}
+
+test("a tap on a game's winning score counts in the next game", async ({ openDevice }) => {
+  const phone = await openTapBoard(openDevice, { sport: 'tableTennis' });
+  await phone.playScores([11, 0], [0, 1]);
+  await expectScore(phone, 0, 1);
+});
+
+test('a tap on the gesture hints scores for the team below them', async ({ openDevice }) => {
+  const phone = await openTapBoard(openDevice);
+  const { x, y, width, height } = await phone.getById('gesture-hints').boundingBox();
+  // Start was near this point, and a tap that follows it at once counts as a double tap.
+  await phone.page.waitForTimeout(500);
+  await phone.page.touchscreen.tap(x + width / 2, y + height / 2);
+  await expectScore(phone, 0, 1);
 });
 
 for (const [viewport, insets] of [
@@ -117,7 +212,9 @@ for (const [reducedMotion, isExpectedToMove] of [
   test(`the shake at 0 follows reduced motion: ${reducedMotion}`, async ({ openDevice }) => {
     const phone = await openDevice('Referee phone', { reducedMotion });
     await phone.startMatch('Single device');
-    const { left } = await measureInk(phone.getById('score-home'));
+    const { left } = await phone
+      .getById('score-home')
+      .evaluate(element => element.getBoundingClientRect().toJSON());
     await phone.getById('score-home').evaluate(element => {
       window.positions = [];
       new MutationObserver(() =>

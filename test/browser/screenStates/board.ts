@@ -1,19 +1,20 @@
 import { endMatch } from '../steps/scoring';
-import { LONG_NAMES, openLinkedDevices, openTapBoard } from './devices';
+import { LONG_NAMES, openLinkedDevices, openTapBoard, SIMILAR_NAMES } from './devices';
 
-async function openVolleyballBoard(openDevice, ...scores) {
+async function openBadmintonBoard(openDevice, ...scores) {
   const phone = await openTapBoard(openDevice, {
-    sport: 'volleyball',
-    names: ['Year 9', 'Year 10'],
+    sport: 'badminton',
+    names: SIMILAR_NAMES,
+    fields: { 'Target score': '3' },
   });
-  await phone.playScores([25, 21], [22, 25], [27, 25], ...scores);
+  await phone.playScores(...scores);
   return phone;
 }
 
-const openMatchPoint = openDevice => openVolleyballBoard(openDevice, [19, 25], [14, 13]);
+const openMatchPoint = openDevice => openBadmintonBoard(openDevice, [3, 1], [2, 1]);
 
 export const BOARD_STATES = [
-  { name: 'board-hints', prepare: openTapBoard },
+  { name: 'board-hints', prepare: openTapBoard, SIMILAR_NAMES },
   {
     name: 'board-not-saving',
     prepare: openTapBoard,
@@ -23,9 +24,17 @@ export const BOARD_STATES = [
     },
   },
   {
-    name: 'board-set-end',
-    prepare: openDevice => openVolleyballBoard(openDevice, [19, 24]),
+    name: 'board-game-end',
+    prepare: openDevice => openBadmintonBoard(openDevice, [1, 2]),
     show: phone => phone.tapId('half-away'),
+  },
+  {
+    name: 'board-timeout',
+    prepare: openDevice => openTapBoard(openDevice, { names: SIMILAR_NAMES }),
+    async show(phone) {
+      await phone.longPress('half-home');
+      await phone.tapId('timeout-home');
+    },
   },
   { name: 'board-match-point', prepare: openMatchPoint },
   { name: 'board-final', prepare: openMatchPoint, show: phone => phone.tapId('half-home') },

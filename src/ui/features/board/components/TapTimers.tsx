@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { listSignals } from '@domain/match/signals';
 import { useClockButton, useCountdownControls } from '@ui/features/scoring';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { Touchable } from '@ui/shared/components/Touchable';
@@ -27,9 +26,7 @@ export function TapClock(): ReactElement {
   const clock = useBoardClock();
   const { kind, label, icon, onPress, touchProps } = useClockButton();
   // A tap that comes too late for a countdown must not start the clock that has replaced it.
-  const countdownEndedAt = useBoardSelector(
-    match => listSignals(match).find(signal => signal.kind === 'countdownEnd')?.dueAt,
-  );
+  const countdownEndedAt = useBoardSelector(match => match.countdownEndedAt);
   const timeUpText = useTimeUpText();
   const caption = (timeUpText !== null || kind !== 'pause') && (
     <>
@@ -43,7 +40,7 @@ export function TapClock(): ReactElement {
     <Touchable
       role="button"
       label={[clock.text, timeUpText, label].filter(Boolean).join(', ')}
-      meaningChangedAt={countdownEndedAt ?? touchProps.meaningChangedAt}
+      meaningChangedAt={touchProps.meaningChangedAt ?? countdownEndedAt}
       style={layoutStyles.fill}
       onPress={onPress}
     >

@@ -70,7 +70,7 @@ function Fouls({ side, colour }: TeamProps): ReactElement | null {
   return isMinor ? (
     <SmallCount {...countProps} colour={colour} />
   ) : (
-    <CountBadge {...countProps} isHighlighted={isAtLimit} />
+    <CountBadge {...countProps} countTestID={`foul-count-${side}`} isHighlighted={isAtLimit} />
   );
 }
 
