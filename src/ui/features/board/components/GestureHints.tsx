@@ -19,7 +19,7 @@ const HINTS = [
 
 const styles = StyleSheet.create({
   layer: {
-    ...StyleSheet.absoluteFill,
+    position: 'absolute',
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',
@@ -29,19 +29,17 @@ const styles = StyleSheet.create({
 });
 
 /** Places the card where two scores of 0 leave room. */
-function getPlacement({ arrangement, half, insets }: BoardLayout): ViewStyle | null {
+function getPlacement({ arrangement, half, insets }: BoardLayout): ViewStyle {
   switch (arrangement) {
     case 'notches':
-      return null;
+      return StyleSheet.absoluteFill;
     case 'column':
-      return { justifyContent: 'flex-end' };
+      return { ...StyleSheet.absoluteFill, justifyContent: 'flex-end' };
     case 'band':
       return {
-        top: 'auto',
         right: insets.right + CONTROL_MARGIN,
         bottom: insets.bottom,
         height: half.height - half.header.height,
-        alignItems: 'flex-end',
       };
   }
 }

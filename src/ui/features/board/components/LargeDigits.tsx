@@ -43,9 +43,8 @@ export function LargeDigits({
   if (Platform.OS === 'android' && Platform.Version < FIRST_SKIA_API_LEVEL) {
     // react-native-svg converts text to paths, which bypass the glyph cache.
     return (
-      <Svg {...area} aria-label={String(value)}>
+      <Svg {...area} testID={testID} aria-label={String(value)}>
         <SvgText
-          testID={testID}
           x={area.width / 2}
           y={baseline}
           textAnchor="middle"
