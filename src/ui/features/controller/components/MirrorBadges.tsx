@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { areFoulsShown } from '@domain/match/fouls';
 import { isInPlay } from '@domain/match/match';
 import { hasServe } from '@domain/match/serve';
 import type { Side } from '@domain/match/team';
@@ -25,11 +26,12 @@ const BADGE_TEXT_SIZE = 13;
 const MARKER_SIZE = 26;
 
 const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },
   badge: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: 5,
+    paddingHorizontal: 3,
     borderRadius: 6,
   },
   // A dark fill stands out on every team colour, yellow included.
@@ -44,10 +46,31 @@ const styles = StyleSheet.create({
   },
 });
 
-/** Home or Away, unless the team has won or is a point from winning. */
-export function StatusBadge({ side, scale, colour }: BadgeProps): ReactElement {
+export function TileFooter({ side, scale, colour }: BadgeProps): ReactElement {
   const { t } = useTranslation();
   const flagText = useMatchSelector(match => getFlagText(t, getTeamStatus(match, side)));
+  const showsFouls = useMatchSelector(match => isInPlay(match) && areFoulsShown(match));
+  const badgeProps = {
+    side,
+    colour,
+    scale: flagText !== null && showsFouls ? 0.82 * scale : scale,
+  };
+  return (
+    <View style={styles.footer}>
+      <StatusBadge {...badgeProps} flagText={flagText} />
+      <FoulsBadge {...badgeProps} />
+    </View>
+  );
+}
+
+/** Home or Away, unless a flag such as Match point or Winner replaces it. */
+function StatusBadge({
+  side,
+  scale,
+  colour,
+  flagText,
+}: BadgeProps & { flagText: string | null }): ReactElement {
+  const { t } = useTranslation();
   return (
     <View style={[styles.badge, layoutStyles.shrink, flagText !== null && styles.highlighted]}>
       <FixedText
@@ -65,7 +88,7 @@ export function FoulsBadge({ side, scale, colour }: BadgeProps): ReactElement | 
   const { t } = useTranslation();
   const status = useMatchSelector(match => {
     const { fouls, isAtFoulLimit } = getTeamStatus(match, side);
-    return fouls === null || match.state === 'finished' ? null : { fouls, isAtFoulLimit };
+    return fouls === null || !isInPlay(match) ? null : { fouls, isAtFoulLimit };
   });
   const size = BADGE_TEXT_SIZE * scale;
   return (

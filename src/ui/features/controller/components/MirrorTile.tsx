@@ -11,7 +11,7 @@ import { TeamAvatar } from '@ui/shared/components/TeamAvatar';
 import { RADIUS } from '@ui/shared/theme/metrics';
 
 import { FixedText } from './FixedText';
-import { FoulsBadge, SecondaryScore, ServeMarker, StatusBadge } from './MirrorBadges';
+import { FoulsBadge, SecondaryScore, ServeMarker, TileFooter } from './MirrorBadges';
 
 /** A shorter tile has no footer, and shows the fouls beside the score. */
 const MIN_HEIGHT_FOR_FOOTER = 92;
@@ -49,7 +49,7 @@ export function MirrorTile({
   const maxNameLength = Math.floor(
     (size.width - photoSize - 16) / (nameSize * AVERAGE_LETTER_WIDTH),
   );
-  const badgeProps = { side, scale, colour: textColour };
+  const badgeProps = { side, scale: hasFooter ? scale : 0.85, colour: textColour };
   const spacing = hasFooter ? 5 * scale : 2;
   return (
     <LabelledTile
@@ -79,12 +79,7 @@ export function MirrorTile({
         <TeamScore side={side} hasPulse={false} />
         <SecondaryScore {...badgeProps} />
       </View>
-      {hasFooter && (
-        <View style={styles.line}>
-          <StatusBadge {...badgeProps} />
-          <FoulsBadge {...badgeProps} />
-        </View>
-      )}
+      {hasFooter && <TileFooter {...badgeProps} />}
     </LabelledTile>
   );
 }

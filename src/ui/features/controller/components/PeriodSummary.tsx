@@ -50,7 +50,7 @@ export function PeriodSummary({ isNarrow = false }: { isNarrow?: boolean }): Rea
   return (
     <View style={styles.summary}>
       <View style={isNarrow ? styles.column : styles.line}>
-        <FixedText testID="period" size={2.4 * labelSize}>
+        <FixedText testID="period" size={(isNarrow ? 2 : 2.4) * labelSize}>
           {penalties ? t('endings.penalties') : formatPeriod(t, rules, period)}
         </FixedText>
         {target !== null && (

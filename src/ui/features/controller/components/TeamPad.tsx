@@ -51,7 +51,7 @@ export function TeamPad({ side }: { side: Side }): ReactElement {
 
 function SecondaryControls({ side }: { side: Side }): ReactElement {
   const { t } = useTranslation();
-  const { gap, rowHeight, labelSize } = useControllerMetrics();
+  const { isLandscape, gap, rowHeight, labelSize } = useControllerMetrics();
   const { subtractPoint, addFoul, removeFoul, timeout } = useTeamControls(side);
   const hasFoulLimit = useMatchSelector(match => match.rules.foulLimit !== null);
   const timeouts = useMatchSelector(match => match.timeouts[side]);
@@ -85,7 +85,7 @@ function SecondaryControls({ side }: { side: Side }): ReactElement {
       </ControlButton>
       {timeout && (
         <ControlButton {...timeout} style={layoutStyles.fill}>
-          <FixedText variant="label" size={labelSize}>
+          <FixedText variant="label" size={isLandscape ? smallLabelSize : labelSize}>
             {t('countdowns.timeout')}
           </FixedText>
           {timeouts > 0 && (

@@ -15,7 +15,7 @@ import { type ScoringActions, type SheetRoute } from '../hooks/useScoringActions
 import { ScoringScope } from './ScoringScope';
 import { ScoringSheet } from './ScoringSheet';
 
-export function createScoringActions(
+function createScoringActions(
   store: Store<RootState>,
   navigation: AppNavigation,
   setSheet: (sheet: SheetRoute | null) => void,

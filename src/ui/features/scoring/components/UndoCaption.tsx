@@ -11,7 +11,7 @@ interface UndoCaptionProps {
 }
 
 const styles = StyleSheet.create({
-  caption: { flexDirection: 'row', maxWidth: '100%' },
+  caption: { alignSelf: 'stretch', flexDirection: 'row', justifyContent: 'center' },
   teamName: { flexShrink: 1 },
   action: { flexShrink: 0, maxWidth: '100%' },
   // Leaves enough of the name to tell the teams apart.

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getNextUndoStep, getUndoExpiry } from '@domain/match/transitions/undo';
+import type { UndoStep } from '@domain/match/undoStep';
 import { matchActionRequested } from '@state/scoring/scoringSlice';
 import { useAppContext, useAppDispatch, useAppSelector } from '@ui/shared/hooks/store';
 import { useRenderAfter } from '@ui/shared/hooks/timing';
@@ -9,6 +10,9 @@ import { describeUndoAction } from '@ui/shared/i18n/matchText';
 import type { ControlProps } from '../controlProps';
 import { getShortTeamName } from '../shortTeamName';
 import { selectRequiredSnapshot } from './useMatchSelector';
+
+/** Another step's `team` is a winner, or a corrected entry's former team. */
+const TEAM_ACTIONS: UndoStep['action'][] = ['point', 'foul', 'startTimeout'];
 
 /** Names what Undo would reverse, such as "Falcons" and "+3". */
 export interface UndoTarget {
@@ -31,7 +35,7 @@ export function useUndo(): Undo {
   const expiresAt = step && getUndoExpiry(step);
   useRenderAfter(expiresAt === null ? null : expiresAt - nowMs);
 
-  const side = step?.team ?? null;
+  const side = step && TEAM_ACTIONS.includes(step.action) ? step.team : null;
   const target = step && {
     teamName: side && getShortTeamName(match, side),
     actionText: describeUndoAction(t, step),
