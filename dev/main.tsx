@@ -5,6 +5,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '@ui/app/App';
 
 import { createBrowserDevice } from './browser/browserDevice';
+import { enableSheetKeyboard } from './browser/sheetKeyboard';
 import { DeviceFrames } from './frames/DeviceFrames';
 
 const parameters = new URLSearchParams(window.location.search);
@@ -18,7 +19,11 @@ if (deviceName) {
     firstPasscode: parameters.get('passcode'),
   });
   window.preview = controls;
-  root.render(<App services={services} />);
+  enableSheetKeyboard();
+  // A phone has its fonts at launch, and the board measures text once.
+  Promise.all([...document.fonts].map(font => font.load())).then(() =>
+    root.render(<App services={services} />),
+  );
 } else {
   root.render(<DeviceFrames />);
 }

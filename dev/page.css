@@ -45,7 +45,8 @@ body {
   scrollbar-width: none;
 }
 
-input {
+input,
+[role='heading'] {
   outline: none;
 }
 

@@ -148,8 +148,15 @@ export class PreviewDevice {
           await this.page.touchscreen.tap(points[side].x, points[side].y);
         }
       }
-      await this.page.waitForTimeout(450);
+      await this.waitForTouchGuard();
     }
+  }
+
+  /** Waits until no double tap is being blocked. A tap through a locator does so if it must. */
+  async waitForTouchGuard(): Promise<void> {
+    await this.page.waitForFunction(
+      () => document.querySelector('[data-testid=double-tap-blocker]') === null,
+    );
   }
 
   async loadSampleMatches(count?: number): Promise<void> {

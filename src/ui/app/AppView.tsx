@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { SheetHost } from '@ui/shared/components/SheetHost';
+import { TouchGuardProvider } from '@ui/shared/touch/TouchGuardProvider';
+
 import { AppProviders, type AppRuntime } from './AppProviders';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Navigator } from './Navigator';
@@ -8,11 +11,15 @@ import { StorageBanner } from './StorageBanner';
 export function AppView({ runtime }: { runtime: AppRuntime }): ReactElement {
   return (
     <AppProviders runtime={runtime}>
-      <StorageBanner>
-        <ErrorBoundary>
-          <Navigator />
-        </ErrorBoundary>
-      </StorageBanner>
+      <TouchGuardProvider>
+        <StorageBanner>
+          <ErrorBoundary>
+            <SheetHost>
+              <Navigator />
+            </SheetHost>
+          </ErrorBoundary>
+        </StorageBanner>
+      </TouchGuardProvider>
     </AppProviders>
   );
 }

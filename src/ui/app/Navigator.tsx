@@ -29,6 +29,7 @@ import { SummaryScreen } from '@ui/features/summary';
 import { getRootRoute, type RouteParams } from '@ui/shared/navigation/routes';
 import type { Palette } from '@ui/shared/theme/palette';
 import { usePalette } from '@ui/shared/theme/themedStyles';
+import { useTouchGuard } from '@ui/shared/touch/TouchGuardProvider';
 
 const LIVE_ROUTES = ['Board', 'Controller', 'Display', 'Pair'] as const;
 
@@ -48,6 +49,7 @@ function getLiveScreen(route: Route<string> | undefined): LiveScreen | null {
 
 export function Navigator(): ReactElement {
   const store = useStore<RootState>();
+  const touchGuard = useTouchGuard();
   const palette = usePalette();
   const theme = useMemo(() => createNavigationTheme(palette), [palette]);
   const navigationRef = useNavigationContainerRef<RouteParams>();
@@ -55,6 +57,7 @@ export function Navigator(): ReactElement {
   const animation = useReducedMotion() ? 'none' : 'default';
 
   function reportScreen(): void {
+    touchGuard.reportChange();
     const screen = getLiveScreen(navigationRef.getCurrentRoute());
     if (screen !== selectLiveScreen(store.getState())) {
       store.dispatch(liveScreenChanged(screen));

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useIsWindowShort } from '../hooks/windowSpace';
 import { SPACING } from '../theme/metrics';
 import { createThemedStyles } from '../theme/themedStyles';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { layoutStyles } from './layoutStyles';
 import { Typography } from './Typography';
@@ -26,7 +27,6 @@ const useStyles = createThemedStyles(palette => ({
   page: { flex: 1, backgroundColor: palette.page },
   header: { gap: SPACING.md, paddingVertical: SPACING.md },
   content: { flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.lg },
-  scrollContent: { flexGrow: 1 },
   footer: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
 }));
 
@@ -72,14 +72,10 @@ export function Screen({
         {hasOwnList ? (
           <View style={[layoutStyles.contentColumn, layoutStyles.fill]}>{children}</View>
         ) : (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            tabIndex={0}
-            contentContainerStyle={styles.scrollContent}
-          >
+          <FormScrollView>
             {!isHeaderFixed && header}
             <View style={[layoutStyles.contentColumn, styles.content]}>{children}</View>
-          </ScrollView>
+          </FormScrollView>
         )}
         {footer && <View style={[layoutStyles.contentColumn, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useLayoutEffect, useState, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { FONT_FAMILIES } from '../theme/fonts';
@@ -33,12 +33,19 @@ export function TextField({
   label,
   hasError = false,
   style,
+  value,
+  onChangeText,
+  onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
+  // In a Sheet, a `value` from outside it arrives one commit late. TextInput would restore the old
+  // text in between, which moves the cursor.
+  const [typedText, setTypedText] = useState<string | null>(null);
+  useLayoutEffect(() => setTypedText(null), [typedText]);
   return (
     <TextInput
       aria-label={label}
@@ -47,7 +54,15 @@ export function TextField({
       returnKeyType="done"
       placeholderTextColor={palette.muted}
       style={[styles.input, isFocused && styles.focused, hasError && styles.invalid, style]}
-      onFocus={() => setIsFocused(true)}
+      value={value === undefined ? undefined : (typedText ?? value)}
+      onChangeText={text => {
+        setTypedText(text);
+        onChangeText?.(text);
+      }}
+      onFocus={event => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
       onBlur={event => {
         setIsFocused(false);
         onBlur?.(event);

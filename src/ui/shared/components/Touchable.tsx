@@ -2,14 +2,23 @@ import type { ReactElement, ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 
+import { useAppContext } from '../hooks/store';
 import { MIN_TARGET_SIZE } from '../theme/metrics';
+import type { Point } from '../touch/touchGuard';
+import { useTouchGuard } from '../touch/TouchGuardProvider';
 
-export interface TouchableProps extends Omit<PressableProps, 'role' | 'style' | 'children'> {
+const MEANING_CHANGE_LOCKOUT_MS = 1000;
+
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'role' | 'style' | 'onPress' | 'children'
+> {
   role: 'button' | 'radio' | 'checkbox' | 'switch';
   label: string;
   /** Counts every tap, however fast. Any other control acts once on a double tap. */
@@ -20,6 +29,7 @@ export interface TouchableProps extends Omit<PressableProps, 'role' | 'style' | 
    */
   meaningChangedAt?: number | null;
   style?: StyleProp<ViewStyle>;
+  onPress?(): void;
   children?: ReactNode;
 }
 
@@ -32,8 +42,43 @@ const styles = StyleSheet.create({
   disabled: { opacity: 0.4 },
 });
 
+/** Returns null for a press by a screen reader or a keyboard, which has no position. */
+function getTouchPoint(event: Partial<GestureResponderEvent> | undefined): Point | null {
+  const { pageX = 0, pageY = 0 } = event?.nativeEvent ?? {};
+  return pageX === 0 && pageY === 0 ? null : { x: pageX, y: pageY };
+}
+
 /** The app's only pressable. It guarantees a role, a label, a minimum size and pressed feedback. */
-export function Touchable({ label, style, ...pressableProps }: OptionalLabelProps): ReactElement {
+export function Touchable({
+  label,
+  isRepeatable = false,
+  meaningChangedAt = null,
+  style,
+  onPress,
+  ...pressableProps
+}: OptionalLabelProps): ReactElement {
+  const guard = useTouchGuard();
+  const { clock } = useAppContext();
+
+  function hasMeaningJustChanged(): boolean {
+    const elapsedMs = clock.getNowMs() - (meaningChangedAt ?? -Infinity);
+    return elapsedMs >= 0 && elapsedMs < MEANING_CHANGE_LOCKOUT_MS;
+  }
+
+  function handlePress(event: GestureResponderEvent): void {
+    const point = getTouchPoint(event);
+    if (point !== null) {
+      if (hasMeaningJustChanged()) {
+        return;
+      }
+      guard.recordTouch(point);
+      if (!isRepeatable) {
+        guard.reportChange();
+      }
+    }
+    onPress?.();
+  }
+
   return (
     <Pressable
       aria-label={label ?? undefined}
@@ -43,6 +88,9 @@ export function Touchable({ label, style, ...pressableProps }: OptionalLabelProp
         pressed && styles.pressed,
         pressableProps.disabled && styles.disabled,
       ]}
+      onPress={handlePress}
+      // Without a handler, VoiceOver activates a control by a simulated touch.
+      onAccessibilityTap={pressableProps.disabled ? undefined : () => onPress?.()}
       {...pressableProps}
     />
   );

@@ -1,58 +1,29 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewProps } from 'react-native';
-import {
-  GestureDetector,
-  useCompetingGestures,
-  useLongPressGesture,
-  usePanGesture,
-  useTapGesture,
-} from 'react-native-gesture-handler';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
-const LONG_PRESS_MS = 500;
-/** A touch that moves less than this is a tap, however shaky. One that moves this far down is a swipe. */
-const SWIPE_DISTANCE = 32;
+import { layoutStyles } from '@ui/shared/components/layoutStyles';
+import { useAreaGestures, type AreaGestures } from '@ui/shared/touch/useAreaGestures';
 
-interface GestureHalfProps extends ViewProps {
-  isEnabled: boolean;
-  onTap(): void;
-  onSwipeDown(): void;
-  onLongPress(): void;
-}
+const GRIP_WIDTH = 12;
 
-/** A team's half in tap mode. At most one of its gestures fires for each touch. */
+const styles = StyleSheet.create({
+  // The gestures never see a grip on the phone's edge, so it neither scores nor hinders a tap.
+  gestureLayer: { ...StyleSheet.absoluteFill, margin: GRIP_WIDTH },
+});
+
+/** A team's half in tap mode. Its gestures lie over its content, which takes no touches. */
 export function GestureHalf({
   isEnabled,
   onTap,
   onSwipeDown,
   onLongPress,
+  children,
   ...viewProps
-}: GestureHalfProps): ReactElement {
+}: AreaGestures & ViewProps): ReactElement {
   const { t } = useTranslation();
-  const gesture = useCompetingGestures(
-    usePanGesture({
-      enabled: isEnabled,
-      runOnJS: true,
-      activeOffsetY: SWIPE_DISTANCE,
-      failOffsetX: [-2 * SWIPE_DISTANCE, 2 * SWIPE_DISTANCE],
-      onActivate: onSwipeDown,
-    }),
-    useLongPressGesture({
-      enabled: isEnabled,
-      runOnJS: true,
-      minDuration: LONG_PRESS_MS,
-      maxDistance: SWIPE_DISTANCE,
-      onActivate: onLongPress,
-    }),
-    // Outlasts the long press, so that no touch is too slow for one and too quick for the other.
-    useTapGesture({
-      enabled: isEnabled,
-      runOnJS: true,
-      maxDuration: 2 * LONG_PRESS_MS,
-      maxDistance: SWIPE_DISTANCE,
-      onActivate: onTap,
-    }),
-  );
+  const gesture = useAreaGestures({ isEnabled, onTap, onSwipeDown, onLongPress });
 
   const actions = [
     { name: 'activate', label: t('actions.addPoint'), run: onTap },
@@ -61,16 +32,21 @@ export function GestureHalf({
   ].filter(() => isEnabled);
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        accessibilityHint={isEnabled ? t('actions.addPoint') : undefined}
-        collapsable={false}
-        accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
-        onAccessibilityAction={event =>
-          actions.find(({ name }) => name === event.nativeEvent.actionName)?.run()
-        }
-        {...viewProps}
-      />
-    </GestureDetector>
+    <View
+      accessibilityHint={isEnabled ? t('actions.addPoint') : undefined}
+      accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+      onAccessibilityAction={event =>
+        actions.find(({ name }) => name === event.nativeEvent.actionName)?.run()
+      }
+      onAccessibilityTap={isEnabled ? onTap : undefined}
+      {...viewProps}
+    >
+      {children}
+      <View style={styles.gestureLayer}>
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} style={layoutStyles.fill} />
+        </GestureDetector>
+      </View>
+    </View>
   );
 }

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
-import { Icon, type IconName } from '@ui/shared/components/Icon';
+import type { IconName } from '@ui/shared/components/Icon';
 import { ListRow } from '@ui/shared/components/ListRow';
-import { RADIUS } from '@ui/shared/theme/metrics';
-import { createThemedStyles } from '@ui/shared/theme/themedStyles';
+import { usePalette } from '@ui/shared/theme/themedStyles';
 
 interface SwitchRowProps {
   icon: IconName;
@@ -13,31 +12,19 @@ interface SwitchRowProps {
   onChange(isOn: boolean): void;
 }
 
-const useStyles = createThemedStyles(palette => ({
-  track: {
-    width: 50,
-    padding: 3,
-    alignItems: 'flex-start',
-    borderRadius: RADIUS.pill,
-    backgroundColor: palette.muted,
-  },
-  activeTrack: { alignItems: 'flex-end', backgroundColor: palette.accent },
-  thumb: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.pill,
-    backgroundColor: palette.card,
-  },
-}));
+const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });
 
-/** The whole row is the switch, so its indicator is a drawing and not a second control. */
+/** The whole row is the target, since the platform's switch alone is too small for a thumb. */
 export function SwitchRow({ icon, label, isOn, onChange }: SwitchRowProps): ReactElement {
-  const styles = useStyles();
+  const palette = usePalette();
   const indicator = (
-    <View style={[styles.track, isOn && styles.activeTrack]}>
-      <View style={styles.thumb}>{isOn && <Icon name="check" size={16} tone="accentText" />}</View>
+    <View aria-hidden style={styles.indicator}>
+      <Switch
+        value={isOn}
+        thumbColor="white"
+        trackColor={{ false: palette.muted, true: palette.accent }}
+        onValueChange={onChange}
+      />
     </View>
   );
   return (

@@ -1,0 +1,57 @@
+import type { Point } from './touchGuard';
+
+/** A finger that moves less than this taps, however shaky it is. */
+export const MAX_TAP_DISTANCE = 32;
+const MAX_FINGER_COUNT = 2;
+
+interface Finger {
+  areaId: string;
+  fingerId: number;
+  start: Point;
+  canTap: boolean;
+}
+
+/** Recognises taps from the fingers on every tap area of a screen. Ids are unique within an area. */
+export interface FingerTracker {
+  addFinger(finger: Finger): void;
+  moveFinger(areaId: string, fingerId: number, point: Point): void;
+  /** Returns true if this completes a tap. Fingers that overlap on one area tap once. */
+  liftFinger(areaId: string, fingerId: number): boolean;
+  clearArea(areaId: string): void;
+  /** True once a third finger is down, until a finger lands on an otherwise untouched screen. */
+  isPalm(): boolean;
+}
+
+export function createFingerTracker(): FingerTracker {
+  let fingers: Finger[] = [];
+  let isPalm = false;
+
+  function findFinger(areaId: string, fingerId: number): Finger | undefined {
+    return fingers.find(finger => finger.areaId === areaId && finger.fingerId === fingerId);
+  }
+
+  return {
+    addFinger(finger) {
+      isPalm = fingers.length >= MAX_FINGER_COUNT || (isPalm && fingers.length > 0);
+      fingers.push(finger);
+    },
+    moveFinger(areaId, fingerId, { x, y }) {
+      const finger = findFinger(areaId, fingerId);
+      if (finger && Math.hypot(x - finger.start.x, y - finger.start.y) >= MAX_TAP_DISTANCE) {
+        finger.canTap = false;
+      }
+    },
+    liftFinger(areaId, fingerId) {
+      const liftedFinger = findFinger(areaId, fingerId);
+      const isTap = liftedFinger?.canTap === true && !isPalm;
+      fingers = fingers
+        .filter(finger => finger !== liftedFinger)
+        .map(finger => (isTap && finger.areaId === areaId ? { ...finger, canTap: false } : finger));
+      return isTap;
+    },
+    clearArea(areaId) {
+      fingers = fingers.filter(finger => finger.areaId !== areaId);
+    },
+    isPalm: () => isPalm,
+  };
+}
