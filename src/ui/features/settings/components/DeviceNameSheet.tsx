@@ -22,15 +22,15 @@ export function DeviceNameSheet({
 }: DeviceNameSheetProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState(deviceName);
-  const [error, setError] = useState<string | null>(null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const result = nameFieldSchema.safeParse(text);
+  const error = isSubmitted ? translateFormError(t, result.error?.issues[0]) : null;
 
   function submitName(): void {
-    const result = nameFieldSchema.safeParse(text);
+    setIsSubmitted(true);
     if (result.success) {
       onSave(result.data);
       onClose();
-    } else {
-      setError(translateFormError(t, result.error.issues[0]));
     }
   }
 

@@ -11,18 +11,20 @@ import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { ListRow } from '@ui/shared/components/ListRow';
 import { Screen } from '@ui/shared/components/Screen';
 import { Typography } from '@ui/shared/components/Typography';
-import { useAppDispatch, useAppSelector } from '@ui/shared/hooks/store';
+import { useAppContext, useAppDispatch, useAppSelector } from '@ui/shared/hooks/store';
 import { useAppNavigation } from '@ui/shared/navigation/routes';
 
 import { ClearDataRow } from '../components/ClearDataRow';
 import { DeviceNameSheet } from '../components/DeviceNameSheet';
 import { OptionRow } from '../components/OptionRow';
+import { PrivacyRow } from '../components/PrivacyRow';
 import { SwitchRow } from '../components/SwitchRow';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
+  const { system } = useAppContext().services;
   const settings = useAppSelector(selectSettings);
   const [isEditingName, setIsEditingName] = useState(false);
 
@@ -77,10 +79,14 @@ export function SettingsScreen(): ReactElement {
         />
       </SettingsGroup>
       <SettingsGroup title={t('settings.yourData')}>
+        <PrivacyRow />
         <ClearDataRow />
       </SettingsGroup>
       <Typography variant="caption" tone="muted">
-        {t('settings.privacy')}
+        {t('privacy.summary')}
+      </Typography>
+      <Typography variant="caption" tone="muted" style={layoutStyles.centredText}>
+        {t('settings.version', { version: system.getAppVersion() })}
       </Typography>
       {isEditingName && (
         <DeviceNameSheet
