@@ -1,9 +1,21 @@
 import Papa from 'papaparse';
-import { extractText } from 'unpdf';
+import { extractImages, extractText } from 'unpdf';
 
 import { downloadExport, expect, expectLinkStatus, expectScore, test } from './fixtures';
 import { endMatch } from './steps/scoring';
 import { pickPhoto } from './steps/setup';
+
+const GOLD = [255, 215, 0];
+const LIME = [0, 255, 0];
+const JPEG_TOLERANCE = 24;
+
+/** Tells whether a tenth of an image has `colour`, however the image was cropped or scaled. */
+function hasColour({ data, width, height, channels }, colour) {
+  const isMatch = pixel =>
+    colour.every((value, index) => Math.abs(data[pixel * channels + index] - value) < JPEG_TOLERANCE);
+  const pixels = [...Array(width * height).keys()];
+  return pixels.filter(isMatch).length > pixels.length / 10;
+}
 
 // The twelve acceptance checks of the product specification, in order.
 
@@ -108,7 +120,7 @@ test('the PDF shows the teams, the photos, the final score and a foul table', as
   await phone.tapButton('Single device');
   await phone.fillSetup({});
   await pickPhoto(phone, 'home', 'gold');
-  await pickPhoto(phone, 'away', 'white');
+  await pickPhoto(phone, 'away', 'lime');
   await phone.tapButton('Start');
   await phone.playScores([12, 7]);
   await phone.longPress('half-away');
@@ -119,9 +131,9 @@ test('the PDF shows the teams, the photos, the final score and a foul table', as
   const { text } = await extractText(new Uint8Array(bytes), { mergePages: true });
   expect(text).toMatch(/Falcons\s+Home\s+12–7\s+Otters\s+Away/);
   expect(text).toMatch(/Fouls\s+Team Q1 Total\s+Falcons 0 0\s+Otters 1 1/);
-  expect(
-    bytes.toString('latin1').match(/\/Subtype \/Image\s+\/Width 512\s+\/Height 384/g),
-  ).toHaveLength(2);
+  const images = await extractImages(new Uint8Array(bytes), 1);
+  expect(images.filter(image => hasColour(image, GOLD))).toHaveLength(1);
+  expect(images.filter(image => hasColour(image, LIME))).toHaveLength(1);
 });
 
 test('a match that is swiped away stays deleted', async ({ phone }) => {
