@@ -7,15 +7,17 @@ import { createI18n } from '@ui/shared/i18n/createI18n';
 import { setPlatform } from '../nativeFakes/reactNative';
 import { Simulation } from './simulation';
 
+export function createRuntime({ context, store, services }) {
+  return { context, store, translator: createI18n(services.system.getLanguageTags()) };
+}
+
 /**
  * Renders every screen of the app on the live store of `device`, starting on the screen of its
  * role, and returns `device`.
  */
 export async function renderApp(device = new Simulation().addDevice(), platform = 'android') {
   setPlatform(platform);
-  const { context, store, services } = device;
-  const translator = createI18n(services.system.getLanguageTags());
-  render(<AppView runtime={{ context, store, translator }} />);
+  render(<AppView runtime={createRuntime(device)} />);
   await act(async () => {});
   return device;
 }
@@ -31,6 +33,17 @@ export async function pressButton(...names) {
     fireEvent.press(screen.getByRole('button', { name }));
     await act(async () => {});
   }
+}
+
+/** Taps `element` at a point of the window, unless the root view captures the touch. */
+export function tapAt(element, pageX, pageY) {
+  const event = { nativeEvent: { pageX, pageY } };
+  const rootView = screen.UNSAFE_root.findAll(node => node.props.onStartShouldSetResponderCapture)[0];
+  act(() => {
+    if (!rootView.props.onStartShouldSetResponderCapture(event)) {
+      fireEvent.press(element, event);
+    }
+  });
 }
 
 /** Presses Android's Back. Resolves to false if nothing handled it, so that the app would close. */

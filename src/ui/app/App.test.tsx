@@ -50,6 +50,11 @@ it("opens the menu on Android's Back instead of leaving the match", async () => 
   expect(screen.getByRole('button', { name: 'Back to Home' })).toBeOnTheScreen();
 });
 
+it("leaves Android's Back on Home to the system", async () => {
+  await renderApp();
+  expect(await pressBack()).toBe(false);
+});
+
 it('offers a way back to the saved match after a rendering error', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   let failingCall;

@@ -78,11 +78,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Setup" component={SetupScreen} />
         <Stack.Screen name="Pair" component={PairScreen} />
-        <Stack.Screen
-          name="Display"
-          component={DisplayScreen}
-          options={{ autoHideHomeIndicator: true }}
-        />
+        <Stack.Screen name="Display" component={DisplayScreen} />
         <Stack.Screen name="Board" component={BoardScreen} />
         <Stack.Screen name="Controller" component={ControllerScreen} />
         <Stack.Screen name="Summary" component={SummaryScreen} />

@@ -25,5 +25,5 @@ export function useMatchQuery<Result>(query: (matches: MatchRepository) => Resul
   const { storage } = useAppContext();
   const version = useAppSelector(selectRecordsVersion);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- `version` invalidates the result.
-  return useMemo(() => query(storage.matches), [query, storage, version]);
+  return useMemo(() => storage.queryMatches(query), [query, storage, version]);
 }
