@@ -1,5 +1,6 @@
 import axe from 'axe-core';
 
+import { findIndistinctTeams } from './distinctTeams';
 import { expect } from './fixtures';
 
 export const VIEWPORTS = [
@@ -11,6 +12,14 @@ export const VIEWPORTS = [
   { width, height },
   { width: height, height: width },
 ]);
+
+// These are about a browser's Tab key. On a phone, a hidden view and a control's children are
+// out of a screen reader's reach, and a scroll view needs no focus.
+const BROWSER_ONLY_RULES = [
+  'aria-hidden-focus',
+  'nested-interactive',
+  'scrollable-region-focusable',
+];
 
 export async function resizeViewport({ page }, viewport) {
   await page.setViewportSize(viewport);
@@ -24,7 +33,7 @@ export async function resizeViewport({ page }, viewport) {
 
 /** Runs in the page. Lists targets under 44 points, and text that is cut off at the side. */
 function findLayoutFaults() {
-  const root = document.querySelector('[aria-modal]') ?? document.body;
+  const root = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document.body;
   const faults = [];
   const isInSideScroller = element =>
     element &&
@@ -33,7 +42,10 @@ function findLayoutFaults() {
     'button, input, [role=radio], [role=checkbox], [role=switch]',
   )) {
     const { width, height } = element.getBoundingClientRect();
-    if (element.checkVisibility({ visibilityProperty: true }) && Math.min(width, height) < 43.9) {
+    const isTarget =
+      element.checkVisibility({ visibilityProperty: true }) &&
+      !element.closest('[aria-hidden=true]');
+    if (isTarget && Math.min(width, height) < 43.9) {
       faults.push(`Target of ${width} × ${height}: ${element.ariaLabel}`);
     }
   }
@@ -71,7 +83,10 @@ function applyTextScale(scale) {
 
 async function findAccessibilityFaults(page) {
   await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
+  const { violations } = await page.evaluate(options => window.axe.run(options), {
+    resultTypes: ['violations'],
+    rules: Object.fromEntries(BROWSER_ONLY_RULES.map(id => [id, { enabled: false }])),
+  });
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`));
@@ -82,6 +97,7 @@ async function checkLayout({ page }, name) {
     await page.screenshot({ path: `${process.env.SCREENSHOT_DIRECTORY}/${name}.png` });
   }
   expect.soft(await page.evaluate(findLayoutFaults), name).toEqual([]);
+  expect.soft(await page.evaluate(findIndistinctTeams), name).toEqual([]);
 }
 
 /** Checks the current screen in both themes, at every size, and at 200% text size. */

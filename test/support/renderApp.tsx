@@ -38,7 +38,9 @@ export async function pressButton(...names) {
 /** Taps `element` at a point of the window, unless the root view captures the touch. */
 export function tapAt(element, pageX, pageY) {
   const event = { nativeEvent: { pageX, pageY } };
-  const rootView = screen.UNSAFE_root.findAll(node => node.props.onStartShouldSetResponderCapture)[0];
+  const rootView = screen.UNSAFE_root.findAll(
+    node => node.props.onStartShouldSetResponderCapture,
+  )[0];
   act(() => {
     if (!rootView.props.onStartShouldSetResponderCapture(event)) {
       fireEvent.press(element, event);

@@ -3,11 +3,14 @@ import type { Point } from './touchGuard';
 /** A finger that moves less than this taps, however shaky it is. */
 export const MAX_TAP_DISTANCE = 32;
 const MAX_FINGER_COUNT = 2;
+/** Two fingers that stay longer are resting. One alone has become a long press by then. */
+const MAX_OVERLAPPING_TAP_MS = 1000;
 
 interface Finger {
   areaId: string;
   fingerId: number;
   start: Point;
+  landedAtMs: number;
   canTap: boolean;
 }
 
@@ -16,7 +19,7 @@ export interface FingerTracker {
   addFinger(finger: Finger): void;
   moveFinger(areaId: string, fingerId: number, point: Point): void;
   /** Returns true if this completes a tap. Fingers that overlap on one area tap once. */
-  liftFinger(areaId: string, fingerId: number): boolean;
+  liftFinger(areaId: string, fingerId: number, nowMs: number): boolean;
   clearArea(areaId: string): void;
   /** True once a third finger is down, until a finger lands on an otherwise untouched screen. */
   isPalm(): boolean;
@@ -41,13 +44,15 @@ export function createFingerTracker(): FingerTracker {
         finger.canTap = false;
       }
     },
-    liftFinger(areaId, fingerId) {
+    liftFinger(areaId, fingerId, nowMs) {
       const liftedFinger = findFinger(areaId, fingerId);
-      const isTap = liftedFinger?.canTap === true && !isPalm;
-      fingers = fingers
-        .filter(finger => finger !== liftedFinger)
-        .map(finger => (isTap && finger.areaId === areaId ? { ...finger, canTap: false } : finger));
-      return isTap;
+      fingers = fingers.filter(finger => finger !== liftedFinger);
+      if (!liftedFinger?.canTap || isPalm) {
+        return false;
+      }
+      const neighbours = fingers.filter(finger => finger.areaId === areaId);
+      neighbours.forEach(finger => (finger.canTap = false));
+      return neighbours.length === 0 || nowMs - liftedFinger.landedAtMs < MAX_OVERLAPPING_TAP_MS;
     },
     clearArea(areaId) {
       fingers = fingers.filter(finger => finger.areaId !== areaId);

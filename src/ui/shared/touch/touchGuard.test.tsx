@@ -1,6 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp, runAccessibilityAction, tapAt } from '../../../../test/support/renderApp';
+import {
+  advanceTime,
+  renderApp,
+  runAccessibilityAction,
+  tapAt,
+} from '../../../../test/support/renderApp';
 import { Simulation } from '../../../../test/support/simulation';
 
 // A second tap is given the position of the first, as if its target had appeared there.

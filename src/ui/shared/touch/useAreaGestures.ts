@@ -3,13 +3,13 @@ import {
   useCompetingGestures,
   useLongPressGesture,
   usePanGesture,
-  useTapGesture,
   type ComposedGesture,
   type GestureTouchEvent,
   type TouchData,
 } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppContext } from '../hooks/store';
 import { createFingerTracker, MAX_TAP_DISTANCE } from './fingerTracker';
 import type { Point } from './touchGuard';
 import { useTouchGuard } from './TouchGuardProvider';
@@ -18,6 +18,7 @@ const LONG_PRESS_MS = 500;
 /** A swipe that starts this near the top of the window is a pull for the notifications. */
 const SYSTEM_PULL_HEIGHT = 40;
 
+// Shared by all areas, since a palm can lie across two.
 const fingerTracker = createFingerTracker();
 
 export interface AreaGestures {
@@ -39,6 +40,7 @@ export function useAreaGestures({
   onLongPress,
 }: AreaGestures): ComposedGesture {
   const areaId = useId();
+  const { time } = useAppContext().services;
   const guard = useTouchGuard();
   const pullHeight = Math.max(SYSTEM_PULL_HEIGHT, useSafeAreaInsets().top);
   // Where the last finger landed, or null if the guard dropped it.
@@ -56,6 +58,7 @@ export function useAreaGestures({
   // Callbacks written in a gesture's configuration would be compiled to worklets.
   const callbacks = {
     handleSwipe(): void {
+      fingerTracker.clearArea(areaId);
       if (startRef.current !== null && startRef.current.y > pullHeight) {
         runAction(onSwipeDown, startRef.current);
       }
@@ -66,7 +69,13 @@ export function useAreaGestures({
         const start = getPoint(touch);
         const canTap = !guard.isBlocked(start);
         startRef.current = canTap ? start : null;
-        fingerTracker.addFinger({ areaId, fingerId: touch.id, start, canTap });
+        fingerTracker.addFinger({
+          areaId,
+          fingerId: touch.id,
+          start,
+          landedAtMs: time.getMonotonicTimeMs(),
+          canTap,
+        });
       }
     },
     handleTouchesMove({ changedTouches }: GestureTouchEvent): void {
@@ -75,7 +84,7 @@ export function useAreaGestures({
     handleTouchesUp({ changedTouches }: GestureTouchEvent): void {
       for (const touch of changedTouches) {
         fingerTracker.moveFinger(areaId, touch.id, getPoint(touch));
-        if (fingerTracker.liftFinger(areaId, touch.id)) {
+        if (fingerTracker.liftFinger(areaId, touch.id, time.getMonotonicTimeMs())) {
           runAction(onTap, getPoint(touch));
         }
       }
@@ -90,6 +99,11 @@ export function useAreaGestures({
       activeOffsetY: MAX_TAP_DISTANCE,
       failOffsetX: [-2 * MAX_TAP_DISTANCE, 2 * MAX_TAP_DISTANCE],
       onActivate: callbacks.handleSwipe,
+      // Taps come from these events, because iOS's tap gesture never activates for overlapping taps.
+      onTouchesDown: callbacks.handleTouchesDown,
+      onTouchesMove: callbacks.handleTouchesMove,
+      onTouchesUp: callbacks.handleTouchesUp,
+      onTouchesCancel: callbacks.handleTouchesCancel,
     }),
     useLongPressGesture({
       enabled: isEnabled,
@@ -97,17 +111,6 @@ export function useAreaGestures({
       minDuration: LONG_PRESS_MS,
       maxDistance: MAX_TAP_DISTANCE,
       onActivate: callbacks.handleLongPress,
-    }),
-    // Only its touch events are used, because on iOS it never activates for overlapping taps.
-    useTapGesture({
-      enabled: isEnabled,
-      runOnJS: true,
-      // Outlasts the long press, so that no touch is too slow for one and too quick for the other.
-      maxDuration: 2 * LONG_PRESS_MS,
-      onTouchesDown: callbacks.handleTouchesDown,
-      onTouchesMove: callbacks.handleTouchesMove,
-      onTouchesUp: callbacks.handleTouchesUp,
-      onTouchesCancel: callbacks.handleTouchesCancel,
     }),
   );
 }
