@@ -8,7 +8,7 @@ async function showErrors(phone) {
     fields: { 'Target score': '0' },
   });
   await phone.tapId('photo-home');
-  await phone.tapButton('Colour', 'Start');
+  await phone.tapButton('Start');
 }
 
 export const SETUP_STATES = [

@@ -1,81 +1,83 @@
-import { parseWholeNumber } from '@domain/text/numbers';
+import { hasGames } from '../games';
+import type { Rules } from '../rules';
+import { GAME_FORMATS, SPORT_TEMPLATES } from '../templates';
+import { getDecidingTarget, isAbove, isCappedAtTarget } from './ruleConstraints';
 
-import type { ClockDirection, Rules, SportKey } from '../rules';
-import { SPORT_TEMPLATES, SPORTS_WITH_OWN_CLOCK_DIRECTION, type GameFormat } from '../templates';
-import type { RulesFormValues } from './setupForm';
+const DEPENDENT_RULE_NAMES = [
+  'periods',
+  'scoreCap',
+  'decidingTarget',
+  'servesPerTurn',
+  'overtimeSeconds',
+] as const;
+type DependentRules = Pick<Rules, (typeof DEPENDENT_RULE_NAMES)[number]>;
 
-function formatField(value: number | null): string {
-  return value === null ? '' : String(value);
+function limitValue(value: number | null, limit: number | null): number | null {
+  return isAbove(value, limit) ? limit : value;
 }
 
-export function prefillRules(key: SportKey, defaultDirection: ClockDirection): RulesFormValues {
+/** Scales the template's overtime down to a shorter period, in whole minutes. */
+function scaleOvertime(template: Rules, periodSeconds: number | null): number | null {
+  if (!template.overtimeSeconds || !template.periodSeconds || !periodSeconds) {
+    return template.overtimeSeconds;
+  }
+  const scale = Math.min(1, periodSeconds / template.periodSeconds);
+  const minutes = Math.max(1, Math.round((template.overtimeSeconds * scale) / 60));
+  return Math.min(minutes * 60, periodSeconds);
+}
+
+/** Returns the sport's usual values for the given target score and period length. */
+function suggestRules(rules: Rules): DependentRules {
+  const { key, targetScore, periodSeconds } = rules;
   const template = SPORT_TEMPLATES[key];
-  const { periodSeconds, overtimeSeconds } = template;
+  const format = GAME_FORMATS[key]?.find(row => row.targetScore === targetScore) ?? template;
   return {
-    key,
-    targetScore: formatField(template.targetScore),
-    ...deriveTargetFields(template, template.targetScore),
-    periodLength: {
-      minutes: formatField(periodSeconds && Math.floor(periodSeconds / 60)),
-      // Empty rather than 0, so that clearing the minutes alone removes the clock.
-      seconds: formatField((periodSeconds ?? 0) % 60 || null),
-    },
-    foulLimit: formatField(template.foulLimit),
-    pointSteps: template.pointSteps,
-    serveRule: template.serveRule,
-    clockDirection: SPORTS_WITH_OWN_CLOCK_DIRECTION.includes(key)
-      ? template.clockDirection
-      : defaultDirection,
-    overtimeMinutes: formatField(overtimeSeconds && overtimeSeconds / 60),
-    foulReset: template.foulReset,
+    periods: hasGames(rules) && !hasGames(template) ? 1 : template.periods,
+    scoreCap: isAbove(format.scoreCap, targetScore) ? format.scoreCap : null,
+    decidingTarget: limitValue(template.decidingTarget, targetScore),
+    servesPerTurn: format.servesPerTurn,
+    overtimeSeconds: scaleOvertime(template, periodSeconds),
   };
 }
 
-const TARGET_FIELD_NAMES = ['periods', 'winBy', 'scoreCap', 'decidingTarget'] as const;
-type TargetFields = Pick<RulesFormValues, (typeof TARGET_FIELD_NAMES)[number]>;
-
-/** Returns the template's values for the fields that depend on the target score. */
-function deriveTargetFields(template: Rules, target: number | null): TargetFields {
-  const { scoreCap, decidingTarget } = template;
-  const isTimedSportWithTarget = template.targetScore === null && target !== null;
-  return {
-    periods: formatField(isTimedSportWithTarget ? 1 : template.periods),
-    winBy: formatField(template.winBy),
-    scoreCap: formatField(isCapExceeded(scoreCap, target) ? null : scoreCap),
-    decidingTarget: formatField(decidingTarget && Math.min(decidingTarget, target ?? Infinity)),
-  };
+/** Updates the rules that have their suggested value in `base`. The others were chosen earlier. */
+function applySuggestions(base: Rules, typed: Partial<Rules>): Rules {
+  const previous = suggestRules(base);
+  const next = suggestRules({ ...base, ...typed });
+  const names = DEPENDENT_RULE_NAMES.filter(name => base[name] === previous[name]);
+  return { ...base, ...Object.fromEntries(names.map(name => [name, next[name]])), ...typed };
 }
 
-function isCapExceeded(scoreCap: number | null, target: number | null): boolean {
-  return scoreCap !== null && target !== null && target > scoreCap;
+/** A cap above the target is reached only if a game needs a lead of 2 or more. */
+function prefillMargin(
+  rules: Rules,
+  { scoreCap = null, decidingCap = null }: Partial<Rules>,
+): number {
+  if (isAbove(scoreCap, rules.targetScore) || isAbove(decidingCap, getDecidingTarget(rules))) {
+    return Math.max(2, rules.winBy);
+  }
+  return isCappedAtTarget(rules) ? 1 : rules.winBy;
 }
 
-/** Sets the target, and updates each dependent field that still holds its prefilled value. */
-export function changeTargetScore(values: RulesFormValues, targetText: string): RulesFormValues {
-  const template = SPORT_TEMPLATES[values.key];
-  const target = parseWholeNumber(targetText) || null;
-  const previousFields = deriveTargetFields(template, parseWholeNumber(values.targetScore) || null);
-  const nextFields = deriveTargetFields(template, target);
+function prefillCap(cap: number | null, target: number | null, winBy: number): number | null {
+  return isAbove(target, cap) || (winBy === 1 && isAbove(cap, target)) ? null : cap;
+}
 
-  const nextValues = { ...values, targetScore: targetText };
-  for (const name of TARGET_FIELD_NAMES) {
-    if (values[name] === previousFields[name]) {
-      nextValues[name] = nextFields[name];
+/** Returns `base` with the `typed` values, and with its other values adjusted to suit them. */
+export function prefillRules(base: Rules, typed: Partial<Rules>): Rules {
+  const rules = applySuggestions(base, typed);
+
+  function prefillRule<Name extends keyof Rules>(name: Name, value: Rules[Name]): void {
+    if (!(name in typed)) {
+      rules[name] = value;
     }
   }
-  if (isCapExceeded(parseWholeNumber(nextValues.scoreCap), target)) {
-    nextValues.scoreCap = '';
-  }
-  return nextValues;
-}
 
-const GAME_FORMAT_FIELD_NAMES = ['periods', 'targetScore', 'scoreCap'] as const;
-
-export function matchesGameFormat(values: RulesFormValues, format: GameFormat): boolean {
-  return GAME_FORMAT_FIELD_NAMES.every(name => parseWholeNumber(values[name]) === format[name]);
-}
-
-export function applyGameFormat(values: RulesFormValues, format: GameFormat): RulesFormValues {
-  const fields = GAME_FORMAT_FIELD_NAMES.map(name => [name, formatField(format[name])]);
-  return { ...values, ...Object.fromEntries(fields) };
+  // In this order, because each value depends on those before it.
+  prefillRule('overtimeSeconds', limitValue(rules.overtimeSeconds, rules.periodSeconds));
+  prefillRule('decidingTarget', limitValue(rules.decidingTarget, rules.targetScore));
+  prefillRule('winBy', prefillMargin(rules, typed));
+  prefillRule('scoreCap', prefillCap(rules.scoreCap, rules.targetScore, rules.winBy));
+  prefillRule('decidingCap', prefillCap(rules.decidingCap, getDecidingTarget(rules), rules.winBy));
+  return rules;
 }

@@ -1,2 +1,3 @@
+export { EditRulesForm } from './components/EditRulesForm';
 export { EditTeamsForm } from './components/EditTeamsForm';
 export { SetupScreen } from './screens/SetupScreen';

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { IntegerRange } from '@domain/match/rules';
-import type { FormErrorCode } from '@domain/match/setup/setupForm';
+import type { FormErrorCode } from '@domain/match/setup/formErrorCode';
 
 export function translateFormError(
   t: TFunction,

@@ -2,6 +2,8 @@ import type { TFunction } from 'i18next';
 
 import { formatDuration } from '@domain/match/clockText';
 import type { Rules } from '@domain/match/rules';
+import { hasDecidingGame } from '@domain/match/setup/ruleConstraints';
+import { SPORT_TEMPLATES } from '@domain/match/templates';
 
 type Clause = string | false;
 
@@ -30,13 +32,28 @@ function describePeriods(
 }
 
 function describeGames(t: TFunction, rules: Rules, target: number): Clause[] {
-  const { periods, gameName, winBy, scoreCap, decidingTarget, periodSeconds } = rules;
-  const hasShorterDecider = periods > 1 && decidingTarget !== null && decidingTarget < target;
+  const { periods, gameName, winBy, scoreCap, servesPerTurn, periodSeconds, playOnPoints } = rules;
+  const hasOwnServeCount =
+    rules.serveRule === 'everyTwoPoints' &&
+    servesPerTurn !== SPORT_TEMPLATES[rules.key].servesPerTurn;
   return [
-    t(`rules.games.${gameName}`, { count: periods, target }),
+    rules.playsAllGames && periods > 1
+      ? t(`rules.allGames.${gameName}`, { periods, target })
+      : t(`rules.games.${gameName}`, { count: periods, target }),
     winBy > 1 && t('rules.winBy', { margin: winBy }),
     winBy > 1 && scoreCap !== null && t('rules.cap', { cap: scoreCap }),
-    hasShorterDecider && t(`rules.deciding.${gameName}`, { target: decidingTarget }),
+    hasDecidingGame(rules) && describeDecidingGame(t, rules, target),
+    hasOwnServeCount && t('rules.servesPerTurn', { count: servesPerTurn }),
     periodSeconds !== null && t('rules.timeLimit', { length: formatDuration(periodSeconds) }),
+    periodSeconds !== null && playOnPoints > 1 && t('rules.playOnPoints', { points: playOnPoints }),
   ];
+}
+
+function describeDecidingGame(t: TFunction, rules: Rules, regularTarget: number): Clause {
+  const { gameName, decidingTarget, decidingCap } = rules;
+  const target = Math.min(regularTarget, decidingTarget ?? regularTarget);
+  if (decidingCap !== null) {
+    return t(`rules.cappedDeciding.${gameName}`, { target, cap: decidingCap });
+  }
+  return target < regularTarget && t(`rules.deciding.${gameName}`, { target });
 }

@@ -1,58 +1,28 @@
 import type { ReactElement } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import type { Match } from '@domain/match/match';
-import { setupFormSchema, type SetupFormResult } from '@domain/match/setup/setupForm';
-import { Button } from '@ui/shared/components/Button';
+import type { TeamsFormResult } from '@domain/match/setup/setupForm';
+import { getTeamColours } from '@domain/match/teamColours';
 import { SheetBody } from '@ui/shared/components/Sheet';
-import { Typography } from '@ui/shared/components/Typography';
 
-import { createResolver } from '../createResolver';
-import { usePhotoCleanup } from '../hooks/usePhotoCleanup';
-import { TEAM_SLOTS } from '../teamSlots';
-import { TeamEditor } from './TeamEditor';
-
-const editTeamsSchema = setupFormSchema.pick({ teams: true });
+import { useTeamsForm } from '../hooks/useTeamsForm';
+import { SaveButton } from './SaveButton';
+import { TeamsEditor } from './TeamsEditor';
 
 interface EditTeamsFormProps {
   match: Match;
-  onSave(teams: SetupFormResult['teams']): void;
+  onSave(teams: TeamsFormResult): void;
 }
 
 export function EditTeamsForm({ match, onSave }: EditTeamsFormProps): ReactElement {
-  const { t } = useTranslation();
-  const teams = { first: match.home, second: match.away };
-  const form = useForm({
-    resolver: createResolver(editTeamsSchema),
-    defaultValues: { teams },
+  const form = useTeamsForm({
+    first: match.home,
+    second: { ...match.away, colour: getTeamColours(match).away },
   });
-  const submit = form.handleSubmit(result => onSave(result.teams));
-  usePhotoCleanup();
+  const submit = form.handleSubmit(teams => onSave(teams));
   return (
-    <FormProvider {...form}>
-      <SheetBody
-        footer={
-          <Button
-            testID="confirm"
-            variant="primary"
-            label={t('common.save')}
-            onPress={() => submit()}
-          />
-        }
-      >
-        {TEAM_SLOTS.map(slot => (
-          <TeamEditor
-            key={slot}
-            slot={slot}
-            sideControl={
-              <Typography variant="overline" tone="muted">
-                {t(`sides.${teams[slot].side}`)}
-              </Typography>
-            }
-          />
-        ))}
-      </SheetBody>
-    </FormProvider>
+    <SheetBody footer={<SaveButton onPress={() => submit()} />}>
+      <TeamsEditor form={form} />
+    </SheetBody>
   );
 }

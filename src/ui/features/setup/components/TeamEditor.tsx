@@ -1,77 +1,96 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Card } from '@ui/shared/components/Card';
-import { Chip } from '@ui/shared/components/Chip';
+import type { TeamsFormValues } from '@domain/match/setup/setupForm';
 import { ErrorText } from '@ui/shared/components/ErrorText';
 import { Icon } from '@ui/shared/components/Icon';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { TeamAvatar } from '@ui/shared/components/TeamAvatar';
 import { TextField } from '@ui/shared/components/TextField';
 import { Touchable } from '@ui/shared/components/Touchable';
+import { Typography } from '@ui/shared/components/Typography';
 import { translateFormError } from '@ui/shared/i18n/formErrors';
-import { RADIUS } from '@ui/shared/theme/metrics';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@ui/shared/theme/metrics';
 import { createThemedStyles } from '@ui/shared/theme/themedStyles';
 
-import { getOtherSlot, type TeamFields, type TeamSlot } from '../teamSlots';
+import { getOtherSlot, type TeamSlot } from '../teamSlots';
 import { ColourPicker } from './ColourPicker';
 import { PhotoActions } from './PhotoActions';
+import { SideToggle } from './SideToggle';
+
+/** With less room than this for the name, the side moves to a line of its own. */
+const MIN_NAME_WIDTH = 140;
+const USER_EDIT = { shouldDirty: true, shouldTouch: true };
 
 interface TeamEditorProps {
   slot: TeamSlot;
-  sideControl: ReactNode;
-  children?: ReactNode;
+  canChangeSide: boolean;
+  onNameFocus(): void;
+  onNameChange(name: string): void;
 }
 
-type Panel = 'photo' | 'colour';
-
 const useStyles = createThemedStyles(palette => ({
-  nameRow: { gap: 12 },
-  cameraBadge: {
+  row: { justifyContent: 'flex-end' },
+  name: { paddingHorizontal: SPACING.sm },
+  editBadge: {
     position: 'absolute',
     right: -4,
-    bottom: -2,
+    bottom: -3,
     padding: 3,
     borderRadius: RADIUS.pill,
     backgroundColor: palette.raised,
   },
-  controls: { justifyContent: 'space-between' },
 }));
 
-export function TeamEditor({ slot, sideControl, children }: TeamEditorProps): ReactElement {
+export function TeamEditor({
+  slot,
+  canChangeSide,
+  onNameFocus,
+  onNameChange,
+}: TeamEditorProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { control, getValues, setValue } = useFormContext<TeamFields>();
-  const team = useWatch({ control, name: `teams.${slot}` });
+  const { fontScale } = useWindowDimensions();
+  const otherSlot = getOtherSlot(slot);
+  const { control, setValue } = useFormContext<TeamsFormValues>();
+  const [team, opponent] = useWatch({ control, name: [slot, otherSlot] });
   const { field, fieldState } = useController({
     control,
-    name: `teams.${slot}.name`,
-    rules: { deps: `teams.${getOtherSlot(slot)}.name` },
+    name: `${slot}.name`,
+    rules: { deps: `${otherSlot}.name` },
   });
-  const [openPanel, setOpenPanel] = useState<Panel | null>(null);
-  const togglePanel = (panel: Panel): void => setOpenPanel(openPanel === panel ? null : panel);
+  const [isPanelOpen, setIsPanelOpen] = useState(false);
 
-  function updateTeam(fields: Partial<typeof team>): void {
-    setValue(`teams.${slot}`, { ...getValues(`teams.${slot}`), ...fields }, { shouldDirty: true });
-    setOpenPanel(null);
+  function changePhoto(photoUri: string | null): void {
+    setValue(`${slot}.photoUri`, photoUri, USER_EDIT);
+    setIsPanelOpen(false);
+  }
+
+  /** Choosing the opponent's colour swaps the two, so they can never be equal. */
+  function changeColour(colour: string): void {
+    if (colour === opponent.colour) {
+      setValue(`${otherSlot}.colour`, team.colour);
+    }
+    setValue(`${slot}.colour`, colour, USER_EDIT);
+    setIsPanelOpen(false);
   }
 
   return (
-    <Card>
-      <View style={[layoutStyles.row, styles.nameRow]}>
+    <>
+      <View style={[layoutStyles.wrappingRow, styles.row]}>
         <View testID={`photo-${team.side}`}>
-          <TeamAvatar team={team} size={48} />
+          <TeamAvatar team={team} opponentName={opponent.name} size={MIN_TARGET_SIZE} />
           <Touchable
             role="button"
             style={StyleSheet.absoluteFill}
             label={`${t(team.photoUri ? 'photo.change' : 'photo.add')}, ${t(`sides.${team.side}`)}`}
-            aria-expanded={openPanel === 'photo'}
-            onPress={() => togglePanel('photo')}
+            aria-expanded={isPanelOpen}
+            onPress={() => setIsPanelOpen(!isPanelOpen)}
           >
-            <View style={styles.cameraBadge}>
-              <Icon name="camera-outline" size={15} />
+            <View style={styles.editBadge}>
+              <Icon name="pencil" size={13} />
             </View>
           </Touchable>
         </View>
@@ -83,31 +102,28 @@ export function TeamEditor({ slot, sideControl, children }: TeamEditorProps): Re
           autoCapitalize="words"
           value={team.name}
           hasError={fieldState.invalid}
-          style={layoutStyles.fill}
-          onChangeText={field.onChange}
+          style={[layoutStyles.grow, styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
+          onFocus={onNameFocus}
+          onChangeText={name => {
+            field.onChange(name);
+            onNameChange(name);
+          }}
         />
+        {canChangeSide ? (
+          <SideToggle slot={slot} />
+        ) : (
+          <Typography variant="overline" tone="muted">
+            {t(`setup.shortSides.${team.side}`)}
+          </Typography>
+        )}
       </View>
       <ErrorText message={translateFormError(t, fieldState.error)} />
-      {openPanel === 'photo' && (
-        <PhotoActions
-          hasPhoto={team.photoUri !== null}
-          onChange={photoUri => updateTeam({ photoUri })}
-        />
+      {isPanelOpen && (
+        <>
+          <ColourPicker selected={team.colour} onSelect={changeColour} />
+          <PhotoActions hasPhoto={team.photoUri !== null} onChange={changePhoto} />
+        </>
       )}
-      <View style={[layoutStyles.wrappingRow, styles.controls]}>
-        {sideControl}
-        <Chip
-          role="button"
-          label={t('setup.colour')}
-          aria-expanded={openPanel === 'colour'}
-          leading={<Icon name="circle" size={22} colour={team.colour} />}
-          onPress={() => togglePanel('colour')}
-        />
-      </View>
-      {openPanel === 'colour' && (
-        <ColourPicker selected={team.colour} onSelect={colour => updateTeam({ colour })} />
-      )}
-      {children}
-    </Card>
+    </>
   );
 }

@@ -7,7 +7,7 @@ export function usePhotoCleanup(): void {
   const { photos } = useAppContext().storage;
   useEffect(
     () => () => {
-      photos.runPendingCleanup();
+      photos.releaseDraftPhotos();
     },
     [photos],
   );

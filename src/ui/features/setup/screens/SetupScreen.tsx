@@ -1,44 +1,52 @@
 import type { ReactElement } from 'react';
-import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@ui/shared/components/Button';
 import { Confirmation } from '@ui/shared/components/Confirmation';
+import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { Screen } from '@ui/shared/components/Screen';
 import { Sheet } from '@ui/shared/components/Sheet';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
+import { SPACING } from '@ui/shared/theme/metrics';
 
-import { MoreRules } from '../components/MoreRules';
-import { RecentTeams } from '../components/RecentTeams';
-import { RulesCard } from '../components/RulesCard';
-import { SideToggle } from '../components/SideToggle';
+import { RulesEditor } from '../components/RulesEditor';
 import { SportPicker } from '../components/SportPicker';
-import { TeamEditor } from '../components/TeamEditor';
-import { usePhotoCleanup } from '../hooks/usePhotoCleanup';
-import { useRecentTeams } from '../hooks/useRecentTeams';
+import { TeamsEditor } from '../components/TeamsEditor';
 import { useSetupForm } from '../hooks/useSetupForm';
-import { TEAM_SLOTS } from '../teamSlots';
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', gap: SPACING.sm },
+  start: { flexGrow: 1, minWidth: '50%' },
+});
 
 export function SetupScreen({ route, navigation }: ScreenProps<'Setup'>): ReactElement {
   const { t } = useTranslation();
-  const { form, submit, discardPrompt } = useSetupForm(route.params.mode);
-  const recentTeams = useRecentTeams();
-  usePhotoCleanup();
+  const { teamsForm, setupRules, submitCount, submit, discardPrompt } = useSetupForm(route.params);
+  const footer = (
+    <View style={styles.footer}>
+      {route.params.mode === 'paired' && (
+        <Button
+          isCompact
+          label={t('setup.continueMatch')}
+          style={layoutStyles.shrink}
+          onPress={() => navigation.navigate('Pair', { purpose: 'continueMatch' })}
+        />
+      )}
+      <Button variant="primary" label={t('setup.start')} style={styles.start} onPress={submit} />
+    </View>
+  );
   return (
-    <FormProvider {...form}>
-      <Screen
-        title={t('setup.title')}
-        onBack={navigation.goBack}
-        footer={<Button variant="primary" label={t('setup.start')} onPress={submit} />}
-      >
-        <SportPicker />
-        {TEAM_SLOTS.map(slot => (
-          <TeamEditor key={slot} slot={slot} sideControl={<SideToggle slot={slot} />}>
-            {recentTeams.length > 0 && <RecentTeams slot={slot} teams={recentTeams} />}
-          </TeamEditor>
-        ))}
-        <RulesCard />
-        <MoreRules />
+    <>
+      <Screen title={t('setup.title')} onBack={navigation.goBack} footer={footer}>
+        <SportPicker selected={setupRules.sport} onSelect={setupRules.selectSport} />
+        <TeamsEditor canChangeSides form={teamsForm} />
+        <RulesEditor
+          draft={setupRules.draft}
+          presets={setupRules.presets}
+          submitCount={submitCount}
+          onChange={setupRules.setDraft}
+        />
       </Screen>
       {discardPrompt && (
         <Sheet title={t('setup.discardTitle')} onClose={discardPrompt.cancel}>
@@ -51,6 +59,6 @@ export function SetupScreen({ route, navigation }: ScreenProps<'Setup'>): ReactE
           />
         </Sheet>
       )}
-    </FormProvider>
+    </>
   );
 }

@@ -1,0 +1,20 @@
+/** The `message` of every validation issue. The UI translates it. */
+export type FormErrorCode =
+  | 'nameEmpty'
+  | 'nameTooLong'
+  | 'nameDuplicate'
+  | 'outOfRange'
+  | 'duration'
+  | 'secondsOutOfRange'
+  | 'pointSteps'
+  | 'needsTarget'
+  | 'needsNoTarget'
+  | 'needsClock'
+  | 'needsDecidingGame'
+  | 'needsRotatingServe'
+  | 'capBelowTarget'
+  | 'capNeedsMargin'
+  | 'marginNeedsHigherCap'
+  | 'decidingAboveTarget'
+  | 'decidingCapBelowTarget'
+  | 'overtimeAbovePeriod';
