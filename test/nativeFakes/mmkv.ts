@@ -27,6 +27,8 @@ class FakeMmkvFile {
     return this.values.size;
   }
 
+  checkContentChanged() {}
+
   getString(key: string) {
     return this.values.get(key);
   }

@@ -2,16 +2,12 @@ import { buildMatchReport } from '@domain/match/report';
 
 import fixture from '../fixtures/format-1.json';
 import { Simulation } from '../support/simulation';
-import { readUserData, startAppOnDisk } from './storageScenario';
+import { loadFixtureDisk, readUserData, startAppOnDisk } from './storageScenario';
 
 // What release 1.0 stored on a controller and its display. Every later release must open it.
 
 function openFixture(role, simulation = new Simulation()) {
-  const { entries, files } = fixture[role];
-  return startAppOnDisk(
-    { entries: Object.entries(entries), files: Object.entries(files) },
-    simulation,
-  );
+  return startAppOnDisk(loadFixtureDisk(fixture[role]), simulation);
 }
 
 it('opens every match and event without corruption', async () => {

@@ -1,7 +1,16 @@
 import { clearAllData, deleteMatch } from '@state/records/recordsThunks';
 
+import { SAMPLE_START_MS } from '../../dev/matchPlayer';
 import { createPhotoBase64 } from '../support/testServices';
-import { readUserData, startAppOnDisk, startPopulatedApp } from './storageScenario';
+import {
+  failWritesWhere,
+  listKillOutcomes,
+  loadRecords,
+  playRecord,
+  readUserData,
+  startAppOnDisk,
+  startPopulatedApp,
+} from './storageScenario';
 
 const OPERATIONS = {
   score: app => app.addPoints('home', 3),
@@ -21,21 +30,10 @@ const NEW_PHOTO = createPhotoBase64(50);
 /** Runs `operation` on a copy of `disk`. Write number `index` throws if `shouldFail(index)`. */
 async function runWithFailures(disk, operation, shouldFail) {
   const running = await startAppOnDisk(disk);
-  let writeCount = 0;
-  for (const store of [running.keyValueStore, running.fileStore]) {
-    for (const methodName of ['set', 'remove', 'clearAll']) {
-      const write = store[methodName];
-      store[methodName] = (...args) => {
-        if (shouldFail(writeCount++)) {
-          throw new Error('EIO');
-        }
-        write(...args);
-      };
-    }
-  }
+  const counter = failWritesWhere(running, shouldFail);
   await operation(running.app);
   await running.advance(5000);
-  return { writeCount, reopenedData: readUserData(await startAppOnDisk(running)) };
+  return { ...counter, reopenedData: readUserData(await startAppOnDisk(running)) };
 }
 
 describe.each(Object.entries(OPERATIONS))('%s', (_name, operation) => {
@@ -70,4 +68,42 @@ it('keeps every earlier match whole if the app stops while starting a new one', 
     expect(reopenedData.events).toEqual(expect.arrayContaining(readUserData(disk).events));
     expect(reopenedData.status.hasUnseenCorruption).toBe(false);
   }
+});
+
+describe('after a full disk, a partial flush and a kill', () => {
+  it('a match has exactly the events and undo steps of its stored score', () => {
+    const winners = 'HAH'.repeat(8);
+    const records = Array.from({ length: winners.length }, (_, count) =>
+      playRecord(winners.slice(0, count)),
+    );
+    const outcomes = listKillOutcomes({}, ({ matches }) => {
+      matches.addMatch(records[0]);
+      records.forEach(({ snapshot, events }) =>
+        matches.saveUpdate({ snapshot, events: events.slice(-1) }),
+      );
+    });
+
+    const reopenedRecords = outcomes.flatMap(({ storage }) => loadRecords(storage));
+    expect(reopenedRecords).toEqual(
+      reopenedRecords.map(({ snapshot }) => records[snapshot.eventCount]),
+    );
+    expect(reopenedRecords.at(-1)).toEqual(records.at(-1));
+  });
+
+  it('History lists every stored match', () => {
+    const matchIds = ['third', 'second', 'first'];
+    const outcomes = listKillOutcomes({}, ({ matches }) =>
+      matchIds
+        .toReversed()
+        .forEach((matchId, index) =>
+          matches.addMatch(playRecord('H', matchId, SAMPLE_START_MS + index)),
+        ),
+    );
+
+    for (const { storage, entries } of outcomes) {
+      expect(storage.matches.listEntries(null).map(entry => entry.id)).toEqual(
+        matchIds.filter(matchId => entries.has(`match/${matchId}`)),
+      );
+    }
+  });
 });

@@ -1,16 +1,22 @@
 import { MAX_PHOTO_BYTES } from '@domain/match/team';
 import { clearAllData, deleteMatch, pickTeamPhoto } from '@state/records/recordsThunks';
 
-import { SAMPLE_START_MS } from '../../dev/matchPlayer';
+import { createSampleSetup, MatchPlayer, SAMPLE_START_MS } from '../../dev/matchPlayer';
 import { storeSampleMatches } from '../../dev/sampleMatches';
 import { createPhotoBase64 } from '../support/testServices';
 import {
   failWrites,
   listStoredFiles,
+  openStorageOnDisk,
+  playRecord,
   readUserData,
   startAppOnDisk,
   startPopulatedApp,
 } from './storageScenario';
+
+function addMatchInMode(storage, mode, matchId) {
+  storage.matches.addMatch(new MatchPlayer({ ...createSampleSetup('football'), mode }, matchId));
+}
 
 describe('photos', () => {
   it('are deleted with their match, as are its events', async () => {
@@ -36,6 +42,27 @@ describe('photos', () => {
     expect(listStoredFiles(await startAppOnDisk(running))).toEqual([]);
   });
 
+  async function pickPhotoThenCleanUp() {
+    const running = await startAppOnDisk();
+    running.app.services.photoPicker.pickPhoto = async () => ({
+      status: 'picked',
+      base64: createPhotoBase64(),
+    });
+    await running.app.dispatch(pickTeamPhoto('library'));
+    await running.storage.photos.runPendingCleanup();
+    return running;
+  }
+
+  it('survive a cleanup while the form that picked them is open', async () => {
+    expect(listStoredFiles(await pickPhotoThenCleanUp())).toHaveLength(1);
+  });
+
+  it('are deleted when that form closes without saving', async () => {
+    const running = await pickPhotoThenCleanUp();
+    await running.storage.photos.releaseDraftPhotos();
+    expect(listStoredFiles(running)).toEqual([]);
+  });
+
   it.each([
     ['tooLarge', { status: 'picked', base64: createPhotoBase64(MAX_PHOTO_BYTES + 1) }],
     ['unsupported', { status: 'picked', base64: btoa('\0\0\0\x18ftypheic') }],
@@ -59,6 +86,52 @@ describe('photos', () => {
     failWrites(fileStore);
     expect(await app.dispatch(pickTeamPhoto('camera'))).toEqual({ status: 'failed' });
   });
+});
+
+describe('deleting matches', () => {
+  it('lists only a paired one for the display', () => {
+    const { storage } = openStorageOnDisk();
+    addMatchInMode(storage, 'paired', 'onDisplay');
+    addMatchInMode(storage, 'single', 'onPhone');
+    storage.deleteMatch('onDisplay');
+    storage.deleteMatch('onPhone');
+    expect(storage.deletedMatchIds.read()).toEqual(['onDisplay']);
+  });
+
+  it('lists the last 50', () => {
+    const { storage } = openStorageOnDisk();
+    const matchIds = Array.from({ length: 51 }, (_, index) => `match${index}`);
+    for (const matchId of matchIds) {
+      addMatchInMode(storage, 'paired', matchId);
+      storage.deleteMatch(matchId);
+    }
+    expect(storage.deletedMatchIds.read()).toEqual(matchIds.slice(1));
+  });
+
+  it('compacts the store once for several', async () => {
+    const { app, advance, keyValueStore, finishedMatch } = await startPopulatedApp();
+    const compact = jest.spyOn(keyValueStore, 'compact');
+    app.dispatch(deleteMatch(finishedMatch.id));
+    await advance(1000);
+    app.dispatch(deleteMatch(app.match.id));
+    await advance(10_000);
+    expect(compact).toHaveBeenCalledTimes(1);
+  });
+});
+
+it("keeps each sport's last rules across a restart", () => {
+  const running = openStorageOnDisk();
+  const { rules } = createSampleSetup('badminton', { targetScore: 11 });
+  running.storage.lastRules.write(rules);
+  const { lastRules } = openStorageOnDisk(running).storage;
+  expect([lastRules.read('badminton'), lastRules.read('football')]).toEqual([rules, null]);
+});
+
+it('Clear all data empties the device-only store', () => {
+  const { storage, deviceOnlyEntries } = openStorageOnDisk();
+  storage.replica.save(playRecord('H'));
+  storage.clearAll();
+  expect([...deviceOnlyEntries]).toEqual([]);
 });
 
 it('Clear all data leaves a fresh install', async () => {

@@ -31,12 +31,15 @@ export const DEVICE_ONLY_KEYS = {
 
 /** Where one match is stored. A number from 0 follows each prefix. */
 export interface MatchKeys {
+  /** Null if the keys can hold any match. */
+  matchId: string | null;
   snapshot: string;
   eventPrefix: string;
   undoPrefix: string;
 }
 
 export const REPLICA_KEYS: MatchKeys = {
+  matchId: null,
   snapshot: 'replica/match',
   eventPrefix: 'replica/event/',
   undoPrefix: 'replica/undo/',
@@ -44,6 +47,7 @@ export const REPLICA_KEYS: MatchKeys = {
 
 export function getMatchKeys(matchId: string): MatchKeys {
   return {
+    matchId,
     snapshot: MATCH_KEY_PREFIX + matchId,
     eventPrefix: `event/${matchId}/`,
     undoPrefix: `undo/${matchId}/`,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Match } from '@domain/match/match';
-import { sportKeySchema } from '@domain/match/rules';
+import { sportKeySchema, type SportKey } from '@domain/match/rules';
 
 import { getIndexPageKey, MAIN_KEYS, MATCH_KEY_PREFIX } from './keys';
 import type { RecordStore } from './recordStore';
@@ -10,8 +10,12 @@ import { readWithFallback } from './storeGuard';
 const PAGE_SIZE = 100;
 const MAX_PAGE_NUMBER = 100_000;
 
-// Pages are read whole, so the formats of these fields are left to the match record's schema.
-const entrySchema = z.object({ id: z.string(), sport: sportKeySchema, createdAt: z.string() });
+// Pages are read whole, so the exact formats of these fields are left to the match record's schema.
+const entrySchema = z.object({
+  id: z.string(),
+  sport: sportKeySchema,
+  createdAt: z.string().refine(text => !Number.isNaN(Date.parse(text))),
+});
 const pageSchema = z.array(entrySchema);
 const pageNumberSchema = z.number().int().min(0).max(MAX_PAGE_NUMBER);
 
@@ -38,22 +42,27 @@ export class MatchIndex {
     private readonly loadMatch: (matchId: string) => Match | null,
   ) {}
 
-  /** Returns up to `maxCount` entries that satisfy `predicate`, newest first, and reads no further. */
-  listNewest(maxCount: number, predicate: (entry: MatchIndexEntry) => boolean): MatchIndexEntry[] {
+  /**
+   * Returns up to `maxCount` entries of `sport`, or of any if it is null, that satisfy `predicate`.
+   * The newest comes first, and reading stops at the last.
+   */
+  listNewest(
+    sport: SportKey | null,
+    maxCount: number,
+    predicate: (entry: MatchIndexEntry) => boolean,
+  ): MatchIndexEntry[] {
     const entries: MatchIndexEntry[] = [];
-    let pageNumber = this.scannedEntries ? 0 : this.readLastPageNumber();
-    while (pageNumber !== null && pageNumber >= 0 && entries.length < maxCount) {
-      const page = this.scannedEntries ?? this.readPage(pageNumber);
-      for (const entry of page?.toReversed() ?? []) {
-        if (entries.length < maxCount && predicate(entry)) {
-          entries.push(entry);
-        }
+    for (const entry of this.iterateNewest(sport)) {
+      if (entry === null) {
+        this.scannedEntries = this.scanEntries([]);
+        return this.listNewest(sport, maxCount, predicate);
       }
-      pageNumber = page ? pageNumber - 1 : null;
-    }
-    if (pageNumber === null) {
-      this.scannedEntries = this.scanEntries([]);
-      return this.listNewest(maxCount, predicate);
+      if (entries.length === maxCount) {
+        break;
+      }
+      if (predicate(entry)) {
+        entries.push(entry);
+      }
     }
     return entries;
   }
@@ -73,7 +82,7 @@ export class MatchIndex {
 
   remove(matchId: string): void {
     if (this.scannedEntries) {
-      this.repair();
+      this.writePages(0, this.scannedEntries);
     }
     for (let pageNumber = this.readLastPageNumber() ?? -1; pageNumber >= 0; pageNumber--) {
       const page = this.readPage(pageNumber);
@@ -87,7 +96,7 @@ export class MatchIndex {
 
   /** Rewrites the index if it is damaged, out of order, or lacks a stored match. */
   repair(): void {
-    const listedEntries = this.listNewest(Infinity, () => true).reverse();
+    const listedEntries = this.listNewest(null, Infinity, () => true).reverse();
     const entries = this.scanEntries(listedEntries);
     if (this.scannedEntries || entries.some((entry, index) => entry !== listedEntries[index])) {
       this.writePages(0, entries);
@@ -98,6 +107,26 @@ export class MatchIndex {
   invalidate(): void {
     this.scannedEntries = null;
     this.records.remove(MAIN_KEYS.lastIndexPage);
+  }
+
+  /** Yields null for a missing or damaged record, and for an entry that names no stored match. */
+  private *iterateNewest(sport: SportKey | null): Generator<MatchIndexEntry | null> {
+    const isOfSport = (entry: MatchIndexEntry): boolean => sport === null || entry.sport === sport;
+    if (this.scannedEntries) {
+      yield* this.scannedEntries.filter(isOfSport).reverse();
+      return;
+    }
+    const lastPageNumber = this.readLastPageNumber();
+    for (let pageNumber = lastPageNumber ?? 0; pageNumber >= 0; pageNumber--) {
+      const page = lastPageNumber === null ? null : this.readPage(pageNumber);
+      if (!page) {
+        yield null;
+        return;
+      }
+      for (const entry of page.filter(isOfSport).reverse()) {
+        yield this.records.store.hasKey(MATCH_KEY_PREFIX + entry.id) ? entry : null;
+      }
+    }
   }
 
   /** Returns false, and writes nothing, if a record of the index is missing or damaged. */
@@ -157,6 +186,7 @@ export class MatchIndex {
       const page = entries.slice(offset * PAGE_SIZE, (offset + 1) * PAGE_SIZE);
       this.records.write(getIndexPageKey(firstPageNumber + offset), page);
     }
+    this.records.remove(getIndexPageKey(firstPageNumber + pageCount));
     this.records.write(MAIN_KEYS.lastIndexPage, firstPageNumber + pageCount - 1);
   }
 
@@ -164,7 +194,11 @@ export class MatchIndex {
     return this.records.read(getIndexPageKey(pageNumber), pageSchema);
   }
 
+  /** Null if it is missing, damaged, or followed by another page. */
   private readLastPageNumber(): number | null {
-    return this.records.read(MAIN_KEYS.lastIndexPage, pageNumberSchema);
+    const pageNumber = this.records.read(MAIN_KEYS.lastIndexPage, pageNumberSchema);
+    const isLast =
+      pageNumber !== null && !this.records.store.hasKey(getIndexPageKey(pageNumber + 1));
+    return isLast ? pageNumber : null;
   }
 }

@@ -40,10 +40,6 @@ export interface MatchInspection {
   isDamaged: boolean;
 }
 
-function isOfSport(entry: MatchIndexEntry, sport: SportKey | null): boolean {
-  return sport === null || entry.sport === sport;
-}
-
 function takeUntilGap(events: (ScoreEvent | null)[]): ScoreEvent[] {
   const endIndex = events.includes(null) ? events.indexOf(null) : events.length;
   return events.slice(0, endIndex).filter(event => event !== null);
@@ -66,7 +62,7 @@ export class MatchRepository {
     this.index = new MatchIndex(records, matchId => this.loadMatch(matchId));
   }
 
-  /** The index entry comes first: an entry without a match is skipped, the reverse would be lost. */
+  /** The index entry comes first: an entry without a match is dropped, the reverse would be lost. */
   addMatch(copy: PartialRecord): void {
     const { match } = copy.snapshot;
     const storedMatch = this.openMatch(match.id);
@@ -127,15 +123,16 @@ export class MatchRepository {
   /** Lists the matches of `sport`, or all if it is null, by date with the newest first. */
   listEntries(sport: SportKey | null, maxCount: number = Infinity): MatchIndexEntry[] {
     return this.index.listNewest(
+      sport,
       maxCount,
-      entry => isOfSport(entry, sport) && this.openMatch(entry.id).isListable(),
+      ({ id }) => !this.openMatch(id).isKnownUnreadable(),
     );
   }
 
   hasFinishedMatch(sport: SportKey | null): boolean {
-    const isFinished = (entry: MatchIndexEntry): boolean =>
-      isOfSport(entry, sport) && this.loadMatch(entry.id)?.state === 'finished';
-    return this.index.listNewest(1, isFinished).length > 0;
+    const isFinished = ({ id }: MatchIndexEntry): boolean =>
+      this.loadMatch(id)?.state === 'finished';
+    return this.index.listNewest(sport, 1, isFinished).length > 0;
   }
 
   loadMatches(entries: MatchIndexEntry[]): Match[] {
@@ -195,6 +192,10 @@ export class MatchRepository {
     const order = compareSnapshots(snapshot, storedCopy.snapshot);
     const replacesSnapshot = order > 0 || (order === 0 && storedCopy.isDamaged);
     if (replacesSnapshot) {
+      const { sport, createdAt } = storedCopy.snapshot.match;
+      if (sport !== snapshot.match.sport || createdAt !== snapshot.match.createdAt) {
+        this.index.invalidate();
+      }
       storedMatch.writeUpdate({ snapshot, events: [] });
     }
     return replacesSnapshot || lackingEvents.some(event => event !== null)

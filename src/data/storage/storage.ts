@@ -158,7 +158,12 @@ export function openStorage(services: StorageServices): AppStorage {
     getStatus: () => stores.getStatus(),
     onStatusChange: stores.statusChanges.subscribe,
     acknowledgeCorruption: () => stores.dismissDamage(),
-    retryFailedOperations: () => stores.retry(),
+    retryFailedOperations() {
+      stores.retry();
+      if (stores.getStatus().saveProblem === null) {
+        photos.runPendingCleanup();
+      }
+    },
     runMaintenance() {
       // Until the queued writes are on disk, the main store may still hold a pair key.
       if (stores.getStatus().saveProblem === null) {

@@ -47,22 +47,19 @@ export class StoredMatch {
     this.undoSlots = new UndoSlots(records.store, keys.undoPrefix);
   }
 
-  /** True for a damaged snapshot too. */
-  hasSnapshot(): boolean {
-    return this.records.store.hasKey(this.keys.snapshot);
-  }
-
-  /** Parses nothing, unless an earlier read found damage. */
-  isListable(): boolean {
-    const isDamaged = this.records.damagedKeys.has(this.keys.snapshot);
-    return isDamaged ? this.readMatch() !== null : this.hasSnapshot();
+  /** Reads nothing, unless an earlier read found damage. */
+  isKnownUnreadable(): boolean {
+    return this.records.damagedKeys.has(this.keys.snapshot) && this.readMatch() === null;
   }
 
   /** Reads no undo step. Null if the match is missing or damaged. */
   readMatch(): Match | null {
-    const match = FIELD_SCHEMAS.match.safeParse(this.readFields().fields.match).data ?? null;
-    this.reportDamageIf(match === null && this.hasSnapshot());
-    return match;
+    const match = FIELD_SCHEMAS.match.safeParse(this.readFields().fields.match).data;
+    if (match && this.hasExpectedId(match)) {
+      return match;
+    }
+    this.reportDamageIf(this.records.store.hasKey(this.keys.snapshot));
+    return null;
   }
 
   /** Null if the snapshot is missing, or its `match` is damaged. */
@@ -70,7 +67,8 @@ export class StoredMatch {
     const { fields, isMalformed } = this.readFields();
     const undoReferences = listUndoReferences(fields);
     const undoSteps = this.undoSlots.readSteps(undoReferences);
-    const validSnapshot = matchSnapshotSchema.safeParse({ ...fields, undoSteps }).data;
+    const { data } = matchSnapshotSchema.safeParse({ ...fields, undoSteps });
+    const validSnapshot = data && this.hasExpectedId(data.match) ? data : null;
     const snapshot = validSnapshot ?? this.replaceDamagedFields({ ...fields, undoSteps });
     if (!snapshot) {
       return null;
@@ -174,6 +172,11 @@ export class StoredMatch {
       eventCount: this.listNumberedKeys(this.keys.eventPrefix, 0).length,
       ...Object.fromEntries(validEntries),
     };
+  }
+
+  /** A match with a damaged id would be saved under other keys than its events. */
+  private hasExpectedId(match: Match): boolean {
+    return this.keys.matchId === null || this.keys.matchId === match.id;
   }
 
   private reportDamageIf(isDamaged: boolean): void {

@@ -65,7 +65,9 @@ function* runMaintenance(context: AppContext): SagaGenerator<void> {
 function* deleteUnusedFiles({ storage, services }: AppContext): SagaGenerator<void> {
   while (true) {
     storage.photos.runPendingCleanup();
-    deleteExportedFiles(services.files);
+    deleteExportedFiles(services.files).catch(error =>
+      logError(services.logger, 'deleteExportedFiles', error),
+    );
     yield* take(allDataCleared);
   }
 }

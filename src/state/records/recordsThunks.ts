@@ -32,7 +32,9 @@ export function pickTeamPhoto(source: PhotoSource): AppThunk<Promise<TeamPhotoRe
   return async (_dispatch, _getState, { services, storage }) => {
     try {
       const result = await services.photoPicker.pickPhoto(source);
-      return result.status === 'picked' ? await storage.photos.importPhoto(result.base64) : result;
+      return result.status === 'picked'
+        ? await storage.photos.importDraftPhoto(result.base64)
+        : result;
     } catch (error) {
       logError(services.logger, 'pickTeamPhoto', error);
       return { status: 'failed' };
