@@ -42,17 +42,23 @@ export function* watchSubscription<Value extends {}>(
   }
 }
 
+/** Returns true, which marks the winner of a race, as soon as the state satisfies `predicate`. */
+export function* waitForState(predicate: (state: RootState) => boolean): SagaGenerator<true> {
+  const getState = yield* getContext<() => RootState>('getState');
+  const isSatisfied = (): boolean => predicate(getState());
+  // As a pattern, the check runs on every action without resuming this saga.
+  if (!isSatisfied()) {
+    yield* take(isSatisfied);
+  }
+  return true;
+}
+
 /** Returns as soon as the selected value differs from `previousValue`. */
 export function* waitForChange<Value>(
   selector: (state: RootState) => Value,
   previousValue: Value,
 ): SagaGenerator<void> {
-  const getState = yield* getContext<() => RootState>('getState');
-  const hasChanged = (): boolean => selector(getState()) !== previousValue;
-  // As a pattern, the check runs on every action without resuming this saga.
-  if (!hasChanged()) {
-    yield* take(hasChanged);
-  }
+  yield* waitForState(state => selector(state) !== previousValue);
 }
 
 /** Runs `worker` with the selected value, restarts it when that changes, and stops it on null. */

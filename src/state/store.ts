@@ -7,28 +7,46 @@ import {
 } from '@reduxjs/toolkit';
 import createSagaMiddleware from 'redux-saga';
 
-import { runAppSagas } from './app/appSagas';
+import {
+  restoreRole,
+  persistRole,
+  watchKeepAwake,
+  watchLifecycle,
+  watchWallClock,
+} from './app/appSagas';
 import { runFeedbackSagas } from './app/feedbackSagas';
 import type { AppContext } from './context';
-import { runControllerSagas } from './link/controller/controllerSagas';
+import { persistControllerPairing, runControllerLink } from './link/controller/controllerSagas';
+import { watchDelivery } from './link/controller/delivery';
 import { runDisplaySagas } from './link/display/displaySagas';
-import { runNetworkSagas } from './link/network/networkSagas';
+import { watchConnectivity, watchDiscovery, watchNetworkAccess } from './link/network/networkSagas';
+import { watchReconnectTimeouts } from './link/reconnectTimeout';
 import { runRecordsSagas } from './records/recordsSagas';
 import { rootReducer, type RootState } from './rootReducer';
 import { runScoringSagas } from './scoring/scoringSagas';
 import { runSettingsSagas } from './settings/settingsSagas';
+import { superviseTask } from './supervisor';
 
 // Each saga restores its slice synchronously, and may read the slices restored before it.
-const ROOT_SAGAS = [
+const ROOT_SAGAS = {
   runSettingsSagas,
   runFeedbackSagas,
   runScoringSagas,
-  runAppSagas,
-  runNetworkSagas,
-  runControllerSagas,
+  restoreRole,
+  persistRole,
+  watchLifecycle,
+  watchWallClock,
+  watchKeepAwake,
+  watchConnectivity,
+  watchNetworkAccess,
+  watchDiscovery,
+  persistControllerPairing,
+  runControllerLink,
+  watchDelivery,
   runDisplaySagas,
+  watchReconnectTimeouts,
   runRecordsSagas,
-];
+};
 
 export type AppDispatch = ThunkDispatch<RootState, AppContext, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, AppContext, UnknownAction>;
@@ -53,6 +71,8 @@ export function createAppStore(context: AppContext): AppStore {
     devTools: false,
   });
   sagaMiddleware.setContext({ getState: store.getState });
-  const tasks = ROOT_SAGAS.map(saga => sagaMiddleware.run(saga, context));
+  const tasks = Object.entries(ROOT_SAGAS).map(([name, saga]) =>
+    sagaMiddleware.run(superviseTask, context, name, saga),
+  );
   return { ...store, stop: () => tasks.forEach(task => task.cancel()) };
 }

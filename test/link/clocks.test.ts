@@ -68,15 +68,100 @@ describe('the horn', () => {
     expect(display.readClockMs()).toBe(200);
   });
 
-  it('sounds on an unlinked display, and not again when the link returns', async () => {
-    const { display, advance } = await startCountDown(10_000);
+  it('sounds on no guess during an outage, and once when time is really up', async () => {
+    const { controller, display, advance } = await startCountDown(20_000);
     await advance(100);
     display.host.isOnline = false;
-    await advance(10_000);
-    expect(display.hornCount).toBe(1);
+    await advance(5900);
+    controller.applyAction({ type: 'pauseClock' });
+    await advance(16_000);
+    expect([display.readClockMs(), display.hornCount, display.state.app.timeUpCount]).toEqual([
+      0, 0, 0,
+    ]);
     display.host.isOnline = true;
-    await advance(5000);
+    controller.applyAction({ type: 'startClock' });
+    await advance(20_000);
+    expect(display.hornCount).toBe(1);
+  });
+});
+
+describe('while the controller sleeps', () => {
+  async function sleepDuringCountDown(readingMs) {
+    const devices = await startCountDown(readingMs);
+    devices.controller.enterBackground();
+    return devices;
+  }
+
+  it('the display knows it', async () => {
+    const { display, advance } = await sleepDuringCountDown(60_000);
+    await advance(40_000);
+    expect(display.displayLink).toMatchObject({ status: 'lost', isControllerAsleep: true });
+  });
+
+  it('the display sounds the horn on time', async () => {
+    const { display, advance } = await sleepDuringCountDown(60_000);
+    await advance(59_990);
+    expect(display.hornCount).toBe(0);
+    await advance(20);
+    expect(display.hornCount).toBe(1);
+  });
+
+  it('the display sounds no second horn when the controller wakes and confirms it', async () => {
+    const { controller, display, advance } = await sleepDuringCountDown(60_000);
+    await advance(61_000);
+    controller.enterForeground();
+    await advance(3000);
     expect(display.shownMatch.timeUpAt).not.toBeNull();
     expect(display.hornCount).toBe(1);
+  });
+
+  it('the display signals the end of a time-out once', async () => {
+    const { controller, display, advance } = await createPairedDevices();
+    controller.applyAction({ type: 'startTimeout', side: 'home' });
+    controller.enterBackground();
+    await advance(60_100);
+    expect(display.hornCount).toBe(1);
+    controller.enterForeground();
+    await advance(3000);
+    expect(display.hornCount).toBe(1);
+  });
+
+  it('the notice lapses on reconnection, so a later outage sounds no horn', async () => {
+    const { controller, display, advance } = await sleepDuringCountDown(60_000);
+    await advance(5000);
+    controller.enterForeground();
+    await advance(1000);
+    display.host.isOnline = false;
+    await advance(60_000);
+    expect([display.displayLink.isControllerAsleep, display.hornCount]).toEqual([false, 0]);
+  });
+
+  it('its match clock runs on, though its monotonic clock does not', async () => {
+    const { controller, advance } = await sleepDuringCountDown(300_000);
+    await advance(120_000);
+    controller.enterForeground();
+    await advance(2000);
+    expect(controller.readClockMs()).toBe(178_000);
+  });
+});
+
+describe('a display that wakes', () => {
+  it('is not connected on a socket from before its sleep', async () => {
+    const { display, advance } = await createPairedDevices();
+    display.enterBackground();
+    await advance(500);
+    display.enterForeground();
+    expect(display.displayLink.status).toBe('reconnecting');
+  });
+
+  it('has its clock right at once if its time moved and its socket survived', async () => {
+    const { controller, display, advance } = await startCountDown(580_000);
+    await advance(5000);
+    display.services.lifecycle.emit('background');
+    display.shiftWallClock(HOUR_MS);
+    await advance(1000);
+    display.services.lifecycle.emit('active');
+    await advance(30);
+    expect(Math.abs(display.readClockMs() - controller.readClockMs())).toBeLessThan(TOLERANCE_MS);
   });
 });

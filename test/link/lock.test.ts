@@ -1,4 +1,4 @@
-import { displayUnpairRequested } from '@state/link/display/displaySlice';
+import { newCodeRequested } from '@state/link/display/displaySlice';
 
 import { connectScriptedClient, createHelloText } from '../support/scriptedPeer';
 import { BOTH_CONNECTED, createPairedDevices, createUnpairedDevices } from '../support/simulation';
@@ -9,46 +9,48 @@ const HOUR_MS = 3_600_000;
 async function createLockedDisplay() {
   const devices = await createUnpairedDevices();
   const { simulation, controller, display } = devices;
-  const failures = [];
-  while (failures.length < 5) {
-    failures.push(await simulation.enterPasscode(controller, display, WRONG_PASSCODE));
+  const attempts = [];
+  while (attempts.length < 5) {
+    attempts.push(await simulation.enterPasscode(controller, display, WRONG_PASSCODE));
   }
   return {
     ...devices,
-    failures,
+    attempts,
     enterRightPasscode: () => simulation.enterPasscode(controller, display),
   };
 }
 
 it('answers each of five wrong passcodes with the tries left', async () => {
-  const { failures } = await createLockedDisplay();
-  expect(failures).toMatchObject(
-    [4, 3, 2, 1, 0].map(triesLeft => ({ reason: 'wrong', triesLeft })),
+  const { attempts } = await createLockedDisplay();
+  expect(attempts).toMatchObject(
+    [4, 3, 2, 1, 0].map(triesLeft => ({ refusal: { reason: 'wrong', triesLeft } })),
   );
 });
 
 it('gives both sides the same deadline, within the network delay', async () => {
-  const { failures, display, network } = await createLockedDisplay();
-  expect(failures[4].lockedUntil).toBe(display.state.display.lock.lockedUntil + network.latencyMs);
+  const { attempts, display, network } = await createLockedDisplay();
+  expect(attempts[4].lockedUntil).toBe(display.state.display.lock.lockedUntil + network.latencyMs);
 });
 
 it('refuses the right passcode for 60 s', async () => {
   const { advance, enterRightPasscode } = await createLockedDisplay();
   await advance(59_000);
-  expect((await enterRightPasscode()).reason).toBe('locked');
+  expect((await enterRightPasscode()).refusal.reason).toBe('locked');
   await advance(500);
-  expect(await enterRightPasscode()).toBeNull();
+  expect(await enterRightPasscode()).toEqual({ status: 'paired' });
 });
 
 it('allows five more tries after the lock', async () => {
   const { simulation, controller, display, advance } = await createLockedDisplay();
   await advance(60_000);
-  expect((await simulation.enterPasscode(controller, display, WRONG_PASSCODE)).triesLeft).toBe(4);
+  expect(
+    (await simulation.enterPasscode(controller, display, WRONG_PASSCODE)).refusal.triesLeft,
+  ).toBe(4);
 });
 
 it.each([
   ['a restart', display => display.restartAfter(1000)],
-  ['New code', display => display.dispatch(displayUnpairRequested())],
+  ['New code', display => display.dispatch(newCodeRequested())],
   ['the time being set forward', display => display.shiftWallClock(HOUR_MS)],
   ['the time being set back', display => display.shiftWallClock(-HOUR_MS)],
   [
@@ -59,9 +61,9 @@ it.each([
   const { display, advance, enterRightPasscode } = await createLockedDisplay();
   await disturbDisplay(display);
   await advance(50_000);
-  expect((await enterRightPasscode()).reason).toBe('locked');
+  expect((await enterRightPasscode()).refusal.reason).toBe('locked');
   await advance(10_000);
-  expect(await enterRightPasscode()).toBeNull();
+  expect(await enterRightPasscode()).toEqual({ status: 'paired' });
 });
 
 it('counts guesses on parallel sockets together, and checks again at auth', async () => {
@@ -92,7 +94,7 @@ it('counts an auth that opens but holds another hash as a wrong passcode', async
 it('does not count a failed resume', async () => {
   const { simulation, display } = await createPairedDevices();
   const client = await connectScriptedClient(simulation, display.address);
-  await client.sendFrame(createHelloText({ sessionId: display.state.display.pairing.sessionId }));
+  await client.sendFrame(createHelloText({ sessionId: display.displayLink.pairing.sessionId }));
   await client.sendFrame(new Uint8Array(64));
   expect(client.lastPlainMessage.reason).toBe('unknown');
   expect(display.state.display.lock.failedAttempts).toBe(0);

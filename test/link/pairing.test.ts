@@ -1,8 +1,8 @@
 import { parseAddress } from '@domain/link/address';
 import { DEFAULT_PORT } from '@domain/link/protocol';
-import { controllerUnpairRequested } from '@state/link/controller/controllerSlice';
-import { selectDisplayAddress } from '@state/link/display/displayAddress';
-import { displayUnpairRequested } from '@state/link/display/displaySlice';
+import { controllerLinkEventOccurred } from '@state/link/controller/controllerSlice';
+import { selectDisplayAddress } from '@state/link/display/ownListing';
+import { newCodeRequested } from '@state/link/display/displaySlice';
 import { clearAllData } from '@state/records/recordsThunks';
 import { settingsChanged } from '@state/settings/settingsSlice';
 
@@ -28,16 +28,18 @@ describe('with the right passcode', () => {
 
   it('tells each side the name of the other', async () => {
     const { controller, display } = await createPairedDevices();
-    expect(display.state.display.pairing.peerName).toBe('Referee phone');
-    expect(controller.state.controller.pairing.peerName).toBe('Gym tablet');
+    expect(display.displayLink.pairing.peerName).toBe('Referee phone');
+    expect(controller.controllerLink.pairing.peerName).toBe('Gym tablet');
   });
 
   it('stores the passcode on neither side', async () => {
     const { controller, display } = await createPairedDevices();
-    for (const { keyValueStore } of [controller.services, display.services]) {
-      expect(keyValueStore.getAllKeys().map(keyValueStore.getString).join()).not.toContain(
-        PASSCODE,
-      );
+    const stores = [controller, display].flatMap(({ services }) => [
+      services.keyValueStore,
+      services.deviceOnlyStore,
+    ]);
+    for (const store of stores) {
+      expect(store.getAllKeys().map(store.getString).join()).not.toContain(PASSCODE);
     }
   });
 
@@ -45,20 +47,20 @@ describe('with the right passcode', () => {
     const { simulation, controller, display } = await createUnpairedDevices();
     controller.dispatch(settingsChanged({ deviceName: '👨‍👩‍👧‍👦'.repeat(24) }));
     await simulation.enterPasscode(controller, display);
-    expect(display.state.display.pairing.peerName).toBe('👨‍👩‍👧‍👦👨‍👩‍👧‍👦…');
+    expect(display.displayLink.pairing.peerName).toBe('👨‍👩‍👧‍👦👨‍👩‍👧‍👦…');
   });
 
   it('pairs a device whose default name is longer than a typed one can be', async () => {
     const { simulation, controller } = await createUnpairedDevices();
     const display = await simulation.addDisplay('x'.repeat(40));
-    expect(await simulation.enterPasscode(controller, display)).toBeNull();
+    expect(await simulation.enterPasscode(controller, display)).toEqual({ status: 'paired' });
   });
 
   it('shows Verifying between hello and auth', async () => {
     const { simulation, display } = await createUnpairedDevices();
     const client = await connectScriptedClient(simulation, display.address);
     await client.sendHello(PASSCODE);
-    expect(display.state.display.status).toBe('verifying');
+    expect(display.displayLink.status).toBe('verifying');
   });
 
   it('spends the passcode at the first sealed message after authOk', async () => {
@@ -66,15 +68,15 @@ describe('with the right passcode', () => {
     const client = await connectScriptedClient(simulation, display.address);
     await client.sendHello(PASSCODE);
     await client.sendAuth();
-    expect(display.state.display.passcode).toBe(PASSCODE);
+    expect(display.passcode).toBe(PASSCODE);
     await client.sendFrame(client.sealMessage({ type: 'ping', now: 0 }));
-    expect(display.state.display.passcode).toBeNull();
+    expect(display.passcode).toBeNull();
   });
 
   it('completes without a second passcode if the network fails right after authOk', async () => {
     const { controller, display, advance, getStatuses } = await createUnpairedDevices();
     controller
-      .waitUntil(state => state.controller.pairing)
+      .waitUntil(state => state.controller.link.pairing)
       .then(() => (display.host.isOnline = false));
     controller.requestPairing(display.address);
     await advance(20_000);
@@ -95,15 +97,15 @@ describe('refusals', () => {
 
   it('tells a second controller that the display is busy', async () => {
     const { simulation, display, getStatuses } = await createPairedDevices();
-    const failure = await simulation.enterPasscode(simulation.addController(), display, PASSCODE);
-    expect(failure.reason).toBe('busy');
+    const attempt = await simulation.enterPasscode(simulation.addController(), display, PASSCODE);
+    expect(attempt.refusal.reason).toBe('busy');
     expect(getStatuses()).toEqual(BOTH_CONNECTED);
   });
 
   it('refuses another protocol version, whatever its other fields', async () => {
     const { simulation, display } = await createUnpairedDevices();
     const client = await connectScriptedClient(simulation, display.address);
-    await client.sendFrame(createHelloText({ v: 2, nonce: [1, 2] }));
+    await client.sendFrame(createHelloText({ v: 3, nonce: [1, 2] }));
     expect(client.lastPlainMessage).toEqual({ type: 'authFail', reason: 'version' });
   });
 
@@ -112,24 +114,51 @@ describe('refusals', () => {
     const newerDisplay = await startScriptedServer(simulation, (_hello, { webSocket }) =>
       webSocket.send('{"type":"authFail","reason":"version"}'),
     );
-    expect((await simulation.enterPasscode(controller, newerDisplay, PASSCODE)).reason).toBe(
-      'version',
-    );
+    expect(
+      (await simulation.enterPasscode(controller, newerDisplay, PASSCODE)).refusal.reason,
+    ).toBe('version');
   });
 
   it('refuses the previous passcode after New code', async () => {
     const { simulation, controller, display } = await createUnpairedDevices();
-    display.dispatch(displayUnpairRequested());
-    expect((await simulation.enterPasscode(controller, display, PASSCODE)).reason).toBe('wrong');
+    display.dispatch(newCodeRequested());
+    expect((await simulation.enterPasscode(controller, display, PASSCODE)).refusal.reason).toBe(
+      'wrong',
+    );
   });
 
   it('refuses a handshake that began before New code', async () => {
     const { simulation, display } = await createUnpairedDevices();
     const client = await connectScriptedClient(simulation, display.address);
     await client.sendHello(PASSCODE);
-    display.dispatch(displayUnpairRequested());
+    display.dispatch(newCodeRequested());
     await client.sendAuth();
     expect(client.lastPlainMessage.reason).toBe('wrong');
+  });
+
+  it('does not pair a handshake that got authOk before New code', async () => {
+    const { simulation, controller, display } = await createUnpairedDevices();
+    const client = await connectScriptedClient(simulation, display.address);
+    await client.sendHello(PASSCODE);
+    await client.sendAuth();
+    display.dispatch(newCodeRequested());
+    await client.sendMessage({ type: 'state', match: controller.match, rev: 1, now: 0 });
+    expect([
+      display.displayLink.status,
+      display.shownMatch,
+      display.storage.displayPairing.read(),
+    ]).toEqual(['waiting', null, null]);
+  });
+
+  it('disconnects a revoked controller that ignores bye', async () => {
+    const { simulation, controller, display } = await createUnpairedDevices();
+    const client = await connectScriptedClient(simulation, display.address);
+    await client.sendHello(PASSCODE);
+    await client.sendAuth();
+    await client.sendMessage({ type: 'ping', now: 0 });
+    display.dispatch(newCodeRequested());
+    await client.sendMessage({ type: 'state', match: controller.match, rev: 1, now: 0 });
+    expect([client.isClosed, display.shownMatch]).toEqual([true, null]);
   });
 
   it('reports a display that accepts but stays silent as not found after 5 s', async () => {
@@ -137,10 +166,10 @@ describe('refusals', () => {
     const silentHost = network.addHost();
     const { port } = await silentHost.listen(0, { onSocket: () => {} });
     controller.requestPairing({ host: silentHost.address, port });
-    await advance(4999);
-    expect(controller.state.controller.isPairing).toBe(true);
+    await advance(4999 + 2 * network.latencyMs);
+    expect(controller.state.controller.attempt.status).toBe('pending');
     await advance(1);
-    expect(controller.state.controller.pairingFailure.reason).toBe('notFound');
+    expect(controller.state.controller.attempt.status).toBe('notFound');
   });
 });
 
@@ -199,23 +228,17 @@ describe('leaving', () => {
   it.each([
     [
       'the controller unpairs',
-      ({ controller }) => controller.dispatch(controllerUnpairRequested()),
+      ({ controller }) => controller.dispatch(controllerLinkEventOccurred({ type: 'unpaired' })),
     ],
     ['the controller clears its data', ({ controller }) => controller.dispatch(clearAllData())],
-    [
-      'the display asks for a new code',
-      ({ display }) => display.dispatch(displayUnpairRequested()),
-    ],
+    ['the display asks for a new code', ({ display }) => display.dispatch(newCodeRequested())],
   ])('both sides forget the pairing when %s', async (_name, leave) => {
     const devices = await createPairedDevices();
-    const { controller, display, advance, getStatuses } = devices;
+    const { controller, display, advance } = devices;
     leave(devices);
     await advance(100);
-    expect(getStatuses()).toEqual(['waiting', 'waiting']);
-    expect(display.state.display).toMatchObject({
-      passcode: expect.stringMatching(/^\d{6}$/),
-      board: { match: null },
-    });
+    expect(controller.controllerLink.pairing).toBeUndefined();
+    expect(display.passcode).toMatch(/^\d{6}$/);
     expect(controller.storage.controllerPairing.read()).toBeNull();
     expect(display.storage.displayPairing.read()).toBeNull();
   });
@@ -224,7 +247,7 @@ describe('leaving', () => {
     const { simulation, controller, display } = await createPairedDevices();
     const secondDisplay = await simulation.addDisplay('Court 2');
     await simulation.enterPasscode(controller, secondDisplay);
-    expect(display.state.display.status).toBe('waiting');
+    expect(display.displayLink.status).toBe('waiting');
     expect(secondDisplay.shownMatch).toEqual(controller.match);
   });
 });
@@ -233,14 +256,17 @@ describe('a display that got a new code during an outage', () => {
   async function createRefusedController() {
     const devices = await createPairedDevices();
     const { controller, display, advance } = devices;
-    await controller.restartAfter(4000, () => display.dispatch(displayUnpairRequested()));
+    await controller.restartAfter(4000, () => display.dispatch(newCodeRequested()));
     await advance(3000);
     return devices;
   }
 
   it('leaves the controller its key, and offers Pair again', async () => {
     const { controller } = await createRefusedController();
-    expect(controller.state.controller.rejection).toBe('unknown');
+    expect(controller.controllerLink).toMatchObject({
+      status: 'refused',
+      refusal: { reason: 'unknown' },
+    });
     expect(controller.storage.controllerPairing.read()).not.toBeNull();
   });
 
@@ -249,6 +275,6 @@ describe('a display that got a new code during an outage', () => {
     controller.addPoints('home', 3);
     await simulation.enterPasscode(controller, display);
     expect(display.shownMatch.homeScore).toBe(3);
-    expect(controller.state.controller.rejection).toBeNull();
+    expect(controller.controllerLink.status).toBe('connected');
   });
 });

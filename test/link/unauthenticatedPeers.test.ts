@@ -27,7 +27,7 @@ describe('a paired display closes the socket of a peer that sends', () => {
   const createState = ({ match }) =>
     JSON.stringify({ type: 'state', match: { ...match, homeScore: 99, rev: 99 }, rev: 99, now: 0 });
   const createResumeHello = ({ state }) =>
-    createHelloText({ sessionId: state.controller.pairing.sessionId });
+    createHelloText({ sessionId: state.controller.link.pairing.sessionId });
 
   it.each([
     ['state before hello', controller => [createState(controller)]],
@@ -56,6 +56,23 @@ describe('a paired display closes the socket of a peer that sends', () => {
 
   it.each([
     ['a frame that declares 4 GB', [0x82, 0xff, 0, 0, 0, 1, 0, 0, 0, 0, ...ZERO_MASK]],
+    [
+      'nine pings',
+      Array(9)
+        .fill([0x89, 0x80, ...ZERO_MASK])
+        .flat(),
+    ],
+    [
+      'nine empty fragments',
+      [
+        0x01,
+        0x80,
+        ...ZERO_MASK,
+        ...Array(8)
+          .fill([0x00, 0x80, ...ZERO_MASK])
+          .flat(),
+      ],
+    ],
     ['invalid UTF-8', [0x81, 0x82, ...ZERO_MASK, 0xc3, 0x28]],
   ])('%s', async (_name, bytes) => {
     const devices = await createPairedDevices();
@@ -66,16 +83,16 @@ describe('a paired display closes the socket of a peer that sends', () => {
     await expectLinkUndisturbed(devices);
   });
 
-  it('one byte a second, after 5 s', async () => {
+  it('one byte a second, after 15 s', async () => {
     const devices = await createPairedDevices();
     const socket = await connectRawSocket(devices.simulation, devices.display.address);
     const socketCounts = [];
-    for (const byte of Buffer.from('GET /')) {
+    for (const byte of Buffer.from('GET / HTTP/1.1\r')) {
       socket.write(Uint8Array.of(byte));
       await devices.advance(1000);
       socketCounts.push(devices.display.host.openSockets.size);
     }
-    expect(socketCounts).toEqual([2, 2, 2, 2, 1]);
+    expect(socketCounts).toEqual([...Array(14).fill(2), 1]);
     await expectLinkUndisturbed(devices);
   });
 });
@@ -98,6 +115,21 @@ describe('a flood of connections', () => {
       }
       expect(devices.display.host.openSockets.size).toBe(1 + expectedSocketCount);
       await expectLinkUndisturbed(devices);
+    },
+  );
+
+  it.each([4, 20])(
+    'of 50 idle sockets a second from each of %d hosts lets the controller resume',
+    async hostCount => {
+      const { network, controller, display, advance, getStatuses } = await createPairedDevices();
+      const hosts = Array.from({ length: hostCount }, () => network.addHost());
+      network.latencyMs = 50;
+      await controller.restartAfter(100);
+      for (let elapsedMs = 0; elapsedMs < 1000; elapsedMs += 20) {
+        hosts.forEach(host => host.connect(display.address, 2000));
+        await advance(20);
+      }
+      expect(getStatuses()).toEqual(BOTH_CONNECTED);
     },
   );
 
@@ -287,7 +319,7 @@ describe('secrets', () => {
     const { received } = impostor.peers[0];
     expect(received).toHaveLength(2);
     expect(keys.channel.openFrame(received[1])).toBeNull();
-    expect(controller.state.controller.pairing).toBeNull();
+    expect(controller.controllerLink.status).toBe('unpaired');
     expectNoSecrets(received, displayNonce);
   });
 });

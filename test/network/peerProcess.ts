@@ -11,15 +11,15 @@ const services = createTestServices(
   { discovery: createBonjourDiscovery(), sockets: createNodeSockets('0.0.0.0') },
   role,
 );
-const { keyValueStore } = services;
-JSON.parse(storedEntriesJson).forEach(([key, value]) => keyValueStore.set(key, value));
+const STORE_NAMES = ['keyValueStore', 'deviceOnlyStore'];
+JSON.parse(storedEntriesJson).forEach(([name, key, value]) => services[name].set(key, value));
 
 const app = new HeadlessApp(services);
 let socketIoPeer = null;
 
 function reportState() {
   process.send({
-    status: app.state[role].status,
+    status: app.state[role].link.status,
     score: (app.shownMatch ?? app.match)?.homeScore,
     displayCount: app.state.network.displays.length,
   });
@@ -34,7 +34,9 @@ const commands = {
   startSocketIo: () => (socketIoPeer = startSocketIoPeer(role, report => process.send(report))),
   reportStoredEntries: () =>
     process.send({
-      storedEntries: keyValueStore.getAllKeys().map(key => [key, keyValueStore.getString(key)]),
+      storedEntries: STORE_NAMES.flatMap(name =>
+        services[name].getAllKeys().map(key => [name, key, services[name].getString(key)]),
+      ),
     }),
 };
 
@@ -47,6 +49,6 @@ if (role === 'display') {
 } else if (!app.match) {
   app.startMatch();
   app.openScreen('Pair');
-  app.waitUntil(state => state.controller.pairing).then(() => app.openScreen('Controller'));
+  app.waitUntil(state => state.controller.link.pairing).then(() => app.openScreen('Controller'));
 }
 reportState();

@@ -21,6 +21,11 @@ export class HeadlessApp {
   start() {
     this.context = { ...createAppContext(this.services), ...this.contextOverrides };
     this.store = createAppStore(this.context);
+    // As the navigator does when it opens the restored role's screen.
+    const screen = Object.keys(SCREEN_ROLES).find(
+      name => SCREEN_ROLES[name] === this.state.app.role,
+    );
+    this.dispatch(liveScreenChanged(screen ?? null));
   }
 
   stop() {
@@ -51,7 +56,23 @@ export class HeadlessApp {
 
   /** The match that this app shows as a display. */
   get shownMatch() {
-    return this.state.display.board.match;
+    return this.state.displayBoard.board.match;
+  }
+
+  get controllerLink() {
+    return this.state.controller.link;
+  }
+
+  get displayLink() {
+    return this.state.display.link;
+  }
+
+  get passcode() {
+    return this.displayLink.passcode ?? null;
+  }
+
+  get comparison() {
+    return this.state.comparison.progress;
   }
 
   get hornCount() {
@@ -59,7 +80,7 @@ export class HeadlessApp {
   }
 
   readClockMs() {
-    const { match, clockOffsetMs } = this.state.display.board;
+    const { match, clockOffsetMs } = this.state.displayBoard.board;
     return getReadingMs(match ?? this.match, this.context.clock.getNowMs() - clockOffsetMs);
   }
 
@@ -92,7 +113,7 @@ export class HeadlessApp {
   }
 
   requestPairing(address, passcode = PASSCODE) {
-    this.dispatch(pairingRequested({ targetKey: 'target', addresses: [address], passcode }));
+    this.dispatch(pairingRequested({ addresses: [address], passcode }));
   }
 
   /** Resolves to the time at which `predicate` first holds. For apps on real time. */

@@ -23,16 +23,16 @@ export function createInMemoryTransports() {
       onMessage: local.messages.subscribe,
       onStatus: local.statuses.subscribe,
       markAuthenticated: () => {},
-      async listen(name, id) {
+      listen: async () => PORT,
+      stopListening: () => {},
+      advertise(listing, port) {
         setAdvertisedDisplay({
-          id,
-          name,
-          addresses: [{ host: name, port: PORT }],
+          ...listing,
+          addresses: [{ host: listing.name, port }],
           isCompatible: true,
         });
-        return PORT;
+        return () => setAdvertisedDisplay(null);
       },
-      stopListening: () => setAdvertisedDisplay(null),
       discover({ onDisplays }) {
         const reportDisplays = () => onDisplays([remote.advertisedDisplay].filter(Boolean));
         reportDisplays();

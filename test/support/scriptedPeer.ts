@@ -40,11 +40,21 @@ export class ScriptedPeer {
     return this.keys.channel.sealText(JSON.stringify(message));
   }
 
+  sendMessage(message) {
+    return this.sendFrame(this.sealMessage(message));
+  }
+
+  /** Removes the sealed frames received so far, and returns their messages. */
+  openMessages() {
+    const frames = this.received.splice(0).filter(frame => typeof frame !== 'string');
+    return frames.map(frame => JSON.parse(this.keys.channel.openFrame(frame)));
+  }
+
   /** Sends `hello` for a passcode, and derives keys if the display answers with `nonce`. */
-  async sendHello(passcode) {
+  async sendHello(passcode, version = 1) {
     const nonce = generateRandomHex(testCrypto, 16);
     const exchange = startPasscodeExchange(testCrypto, 'controller', passcode, nonce);
-    const helloText = createHelloText({ nonce, share: exchange.share });
+    const helloText = createHelloText({ v: version, nonce, share: exchange.share });
     await this.sendFrame(helloText, KEY_EXCHANGE_MS);
     const reply = this.lastPlainMessage;
     if (reply.type === 'nonce') {
@@ -59,7 +69,7 @@ export class ScriptedPeer {
   }
 
   sendAuth(hash = encodeHex(this.keys.authHash)) {
-    return this.sendFrame(this.sealMessage({ type: 'auth', hash }));
+    return this.sendMessage({ type: 'auth', hash });
   }
 }
 

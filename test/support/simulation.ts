@@ -4,11 +4,12 @@ import { createTestServices } from './testServices';
 import { VirtualNetwork } from './virtualNetwork';
 import { VirtualTime } from './virtualTime';
 
-/** A device's clocks. Its timers do not fire while it is suspended. */
+/** A device's clocks. While it is suspended no timer fires, and its monotonic clock stands still. */
 class DeviceTime {
   wallOffsetMs = SAMPLE_START_MS;
   pendingTimers = new Set();
-  private isSuspended = false;
+  private suspendedAt = null;
+  private sleptMs = 0;
   private overdueTimers = [];
 
   constructor(time) {
@@ -16,12 +17,12 @@ class DeviceTime {
   }
 
   getWallTimeMs = () => this.time.nowMs + this.wallOffsetMs;
-  getMonotonicTimeMs = () => this.time.nowMs;
+  getMonotonicTimeMs = () => (this.suspendedAt ?? this.time.nowMs) - this.sleptMs;
 
   startTimer = (callback, delayMs) => {
     const fireTimer = () => this.pendingTimers.delete(fireTimer) && callback();
     const cancelTimer = this.time.startTimer(
-      () => (this.isSuspended ? this.overdueTimers.push(fireTimer) : fireTimer()),
+      () => (this.suspendedAt !== null ? this.overdueTimers.push(fireTimer) : fireTimer()),
       delayMs,
     );
     this.pendingTimers.add(fireTimer);
@@ -32,7 +33,8 @@ class DeviceTime {
   };
 
   setSuspended(isSuspended) {
-    this.isSuspended = isSuspended;
+    this.sleptMs = this.time.nowMs - this.getMonotonicTimeMs();
+    this.suspendedAt = isSuspended ? this.time.nowMs : null;
     this.overdueTimers.splice(0).forEach(fireTimer => fireTimer());
   }
 }
@@ -96,6 +98,18 @@ class SimulatedDevice extends HeadlessApp {
     this.start();
   }
 
+  /** A flat battery: no socket is closed. */
+  powerOff() {
+    this.host.openSockets.forEach(socket => socket.closeSilently());
+    this.host.isOnline = false;
+    this.stop();
+  }
+
+  powerOn() {
+    this.host.isOnline = true;
+    this.start();
+  }
+
   /** Suspends the app. Its sockets and its listener die without an event. */
   enterBackground() {
     this.services.lifecycle.emit('inactive');
@@ -136,11 +150,11 @@ export class Simulation {
     return controller;
   }
 
-  /** Enters a passcode, by default the right one, and returns the failure if there is one. */
-  async enterPasscode(controller, display, passcode = display.state.display.passcode) {
+  /** Enters a passcode, by default the right one, and returns the attempt's result. */
+  async enterPasscode(controller, display, passcode = display.passcode) {
     controller.requestPairing(display.address, passcode);
     await this.advance(500);
-    return controller.state.controller.pairingFailure;
+    return controller.state.controller.attempt;
   }
 }
 
@@ -148,7 +162,7 @@ export async function createUnpairedDevices(sport = 'basketball') {
   const simulation = new Simulation();
   const display = await simulation.addDisplay();
   const controller = simulation.addController(sport);
-  const getStatuses = () => [controller.state.controller.status, display.state.display.status];
+  const getStatuses = () => [controller.controllerLink.status, display.displayLink.status];
   const { advance, network } = simulation;
   return { simulation, network, advance, display, controller, getStatuses };
 }

@@ -5,6 +5,7 @@ import { ServiceRegistry } from '../../dev/server/serviceRegistry';
 const SYN_RETRANSMIT_MS = 1000;
 const INITIAL_RETRANSMIT_MS = 200;
 const MAX_RETRANSMIT_MS = 60_000;
+const SEGMENT_BYTES = 1400;
 const FIN = 'FIN';
 
 /** One end of a TCP connection: ordered, delayed, and retransmitted with backoff while unreachable. */
@@ -13,6 +14,7 @@ class VirtualSocket {
   private listener = null;
   private receivedSegments = [];
   private sendQueue = [];
+  private busyUntil = 0;
   private isOpen = true;
 
   constructor(network, host, remoteHost) {
@@ -28,7 +30,10 @@ class VirtualSocket {
   write(bytes) {
     if (this.isOpen) {
       this.network.traffic.emit(bytes, this);
-      this.enqueueSegment(bytes);
+      const segmentBytes = this.network.bytesPerSecond === Infinity ? bytes.length : SEGMENT_BYTES;
+      for (let offset = 0; offset < bytes.length; offset += segmentBytes) {
+        this.enqueueSegment(bytes.slice(offset, offset + segmentBytes));
+      }
     }
   }
 
@@ -50,16 +55,19 @@ class VirtualSocket {
   }
 
   private enqueueSegment(segment) {
-    const { time, latencyMs } = this.network;
-    this.sendQueue.push({ segment, arrivesAt: time.nowMs + latencyMs });
+    const { time, latencyMs, bytesPerSecond } = this.network;
+    this.busyUntil =
+      Math.max(this.busyUntil, time.nowMs) + Math.ceil((1000 * segment.length) / bytesPerSecond);
+    const arrivesAt = this.busyUntil + latencyMs;
+    this.sendQueue.push({ segment, arrivesAt });
     if (this.sendQueue.length === 1) {
-      time.startTimer(() => this.transmitQueue(), latencyMs);
+      time.startTimer(() => this.transmitQueue(), arrivesAt - time.nowMs);
     }
   }
 
   private transmitQueue(retransmitMs = INITIAL_RETRANSMIT_MS) {
     const { time } = this.network;
-    if (!this.network.canReach(this.localHost, this.remoteHost)) {
+    if (!this.network.deliversPacket(this.localHost, this.remoteHost)) {
       if (retransmitMs < MAX_RETRANSMIT_MS) {
         time.startTimer(() => this.transmitQueue(retransmitMs * 2), retransmitMs);
       }
@@ -123,14 +131,17 @@ class VirtualHost {
     const { network } = this;
     const waitForDelay = delayMs =>
       new Promise(resolve => network.time.startTimer(resolve, delayMs));
-    for (let waitedMs = 0; !network.canReach(this.address, host);) {
-      await waitForDelay(SYN_RETRANSMIT_MS);
-      waitedMs += SYN_RETRANSMIT_MS;
-      if (waitedMs >= timeoutMs) {
+    const deadline = network.time.nowMs + timeoutMs;
+    async function waitWithinTimeout(delayMs) {
+      await waitForDelay(Math.min(delayMs, deadline - network.time.nowMs));
+      if (network.time.nowMs >= deadline) {
         throw new Error(`ETIMEDOUT: host=${host}`);
       }
     }
-    await waitForDelay(2 * network.latencyMs);
+    while (!network.deliversPacket(this.address, host)) {
+      await waitWithinTimeout(SYN_RETRANSMIT_MS);
+    }
+    await waitWithinTimeout(2 * network.latencyMs);
     const remote = network.findHost(host);
     const server = remote?.servers.get(port);
     if (!server) {
@@ -148,6 +159,9 @@ class VirtualHost {
 /** A local network on virtual time. No packet leaves the process. */
 export class VirtualNetwork {
   latencyMs = 2;
+  /** For each socket, in each direction. */
+  bytesPerSecond = Infinity;
+  losesPacket = () => false;
   blocksMulticast = false;
   nextEphemeralPort = 50_000;
   overlappingConnectCount = 0;
@@ -176,7 +190,8 @@ export class VirtualNetwork {
     return this.hosts.find(host => host.address === address);
   }
 
-  canReach(fromAddress, toAddress) {
-    return Boolean(this.findHost(fromAddress)?.isOnline && this.findHost(toAddress)?.isOnline);
+  deliversPacket(fromAddress, toAddress) {
+    const isReachable = this.findHost(fromAddress)?.isOnline && this.findHost(toAddress)?.isOnline;
+    return Boolean(isReachable) && !this.losesPacket();
   }
 }

@@ -11,24 +11,32 @@ it('hides a service without a display id', () => {
   expect(listDiscoveredDisplays([{ ...SERVICE, txt: {} }])).toEqual([]);
 });
 
-it('marks another protocol version as incompatible', () => {
-  expect(
-    listDiscoveredDisplays([{ ...SERVICE, txt: { ...SERVICE.txt, v: '2' } }])[0].isCompatible,
-  ).toBe(false);
-});
-
-it('merges a stale record with its successor, newest address first', () => {
-  const displays = listDiscoveredDisplays([SERVICE, { ...SERVICE, port: 2000 }]);
-  expect(displays.map(display => display.addresses.map(({ port }) => port))).toEqual([
-    [2000, 1000],
-  ]);
-});
-
 it.each([
-  [['192.0.2.1', '2001:db8::1'], '192.0.2.1'],
-  [['2001:db8::1'], '2001:db8::1'],
-])('from %j, dials only %s', (hosts, expectedHost) => {
-  expect(listDiscoveredDisplays([{ ...SERVICE, hosts }])[0].addresses).toEqual([
-    { host: expectedHost, port: 1000 },
+  [{ v: '1' }, false],
+  [{ v: '1', vmax: '2' }, true],
+  [{ v: '2', vmax: '3' }, true],
+  [{ v: '3' }, false],
+])('reads the versions %j as isCompatible=%s', (versions, expected) => {
+  expect(
+    listDiscoveredDisplays([{ ...SERVICE, txt: { ...SERVICE.txt, ...versions } }])[0].isCompatible,
+  ).toBe(expected);
+});
+
+it("keeps a display's name and addresses when another record carries its id", () => {
+  const displays = listDiscoveredDisplays([SERVICE, { ...SERVICE, name: 'Forged', port: 2000 }]);
+  expect(displays[0]).toMatchObject({
+    name: 'Gym tablet',
+    addresses: [{ host: '192.0.2.1', port: 1000 }],
+  });
+});
+
+it('ranks IPv4 before IPv6, and link-local IPv4 last', () => {
+  const [display] = listDiscoveredDisplays([
+    { ...SERVICE, hosts: ['169.254.3.4', '2001:db8::1', '192.0.2.1'] },
+  ]);
+  expect(display.addresses.map(({ host }) => host)).toEqual([
+    '192.0.2.1',
+    '2001:db8::1',
+    '169.254.3.4',
   ]);
 });

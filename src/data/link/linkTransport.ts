@@ -7,31 +7,33 @@ import type {
 import type { Services } from '@domain/ports/services';
 
 import { createEmitter } from '../emitter';
+import { startAdvertising } from './advertising';
 import { ConnectionPool } from './connectionPool';
-import { listDiscoveredDisplays } from './discoveredDisplays';
+import { createAdvertisement, listDiscoveredDisplays } from './discoveredDisplays';
 import { DisplayListener } from './displayListener';
 
 /** LinkTransport over mDNS and WebSocket on TCP. */
 export function createLinkTransport(
-  services: Pick<Services, 'sockets' | 'discovery' | 'crypto' | 'time'>,
+  services: Pick<Services, 'sockets' | 'discovery' | 'crypto' | 'time' | 'logger'>,
 ): LinkTransport {
   const messages = createEmitter<[LinkFrame, ConnectionId]>();
   const statuses = createEmitter<[TransportStatus]>();
   const pool = new ConnectionPool(services, messages.emit, statuses.emit);
   const displayListener = new DisplayListener(services, {
     onSocket: socket => pool.accept(socket),
-    onError: () => statuses.emit({ type: 'listenerFailed' }),
+    onError: error => statuses.emit({ type: 'listenerFailed', error }),
   });
 
   return {
-    listen: (name, displayId) => displayListener.start(name, displayId),
+    listen: () => displayListener.start(),
     stopListening: () => displayListener.stop(),
+    advertise: (listing, port) => startAdvertising(services, createAdvertisement(listing, port)),
     discover: ({ onDisplays, onError }) =>
       services.discovery.browse({
         onServices: discoveredServices => onDisplays(listDiscoveredDisplays(discoveredServices)),
         onError,
       }),
-    connect: peer => pool.connect(peer),
+    connect: (peer, timeoutMs) => pool.connect(peer, timeoutMs),
     send: (message, connectionId) => pool.send(message, connectionId),
     onMessage: messages.subscribe,
     onStatus: statuses.subscribe,

@@ -31,3 +31,19 @@ export function parseAddress(text: string): SocketAddress | null {
 export function formatAddress({ host, port }: SocketAddress): string {
   return host.includes(':') ? `[${host}]:${port}` : `${host}:${port}`;
 }
+
+/** True for an IPv4 address that another phone can reach: not loopback, link-local or 464XLAT's. */
+export function isReachableIpv4(host: string): boolean {
+  return !host.includes(':') && !/^(0\.|127\.|169\.254\.|192\.0\.0\.[0-7]$)/.test(host);
+}
+
+/** Sorts a display's hosts by how likely a dial is to reach them. */
+export function rankHosts(hosts: string[]): string[] {
+  function getRank(host: string): number {
+    if (isReachableIpv4(host)) {
+      return 0;
+    }
+    return host.includes(':') ? 1 : 2;
+  }
+  return [...hosts].sort((left, right) => getRank(left) - getRank(right));
+}

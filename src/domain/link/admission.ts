@@ -1,5 +1,5 @@
 import { getLockRemainingMs, MAX_FAILED_ATTEMPTS, type PairingLock } from './lock';
-import type { Refusal } from './messages';
+import type { Refusal } from './handshakeMessages';
 
 /** Returns why a display takes no passcode now, or null. Resuming is not subject to this. */
 export function getPairingRefusal(

@@ -1,4 +1,4 @@
-import type { ControllerTime } from './messages';
+import type { ControllerTime } from './syncMessages';
 
 const MAX_SAMPLE_COUNT = 10;
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { createHexSchema, deviceNameSchema, displayIdSchema, sessionIdSchema } from './messages';
+import { createHexSchema, deviceNameSchema } from './fields';
+import { displayIdSchema, sessionIdSchema } from './handshakeMessages';
 import { KEY_BYTES } from './protocol';
 
 export const pairingSchema = z.object({

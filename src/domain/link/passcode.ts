@@ -7,7 +7,15 @@ export function generatePasscode(crypto: Pick<CryptoProvider, 'generateRandomInt
   return String(crypto.generateRandomInt(10 ** PASSCODE_LENGTH)).padStart(PASSCODE_LENGTH, '0');
 }
 
-/** Extracts the digits from typed or pasted text, such as "482 913". */
-export function normalizePasscode(text: string): string {
-  return normalizeDigits(text).replace(/\D/g, '').slice(0, PASSCODE_LENGTH);
+/**
+ * Returns the digits of a field whose text, such as "482 913", was typed or pasted over
+ * `previousDigits`. Digits after a complete passcode start a new one.
+ */
+export function editPasscode(previousDigits: string, text: string): string {
+  const digits = normalizeDigits(text).replace(/\D/g, '');
+  const startsAnew =
+    previousDigits.length === PASSCODE_LENGTH &&
+    digits.length > PASSCODE_LENGTH &&
+    digits.startsWith(previousDigits);
+  return digits.slice(startsAnew ? PASSCODE_LENGTH : 0).slice(0, PASSCODE_LENGTH);
 }

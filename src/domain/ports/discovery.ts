@@ -11,7 +11,7 @@ export interface Advertisement {
 }
 
 export interface DiscoveredService extends Advertisement {
-  /** IP addresses, IPv4 first. */
+  /** IP addresses, in any order. */
   hosts: string[];
 }
 

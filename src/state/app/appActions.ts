@@ -5,6 +5,8 @@ import { createAction } from '@reduxjs/toolkit';
 /** The app is active again. After a system prompt, `wasInBackground` is false and sockets work. */
 export const appActivated = createAction<{ wasInBackground: boolean }>('app/appActivated');
 
+export const appEnteredBackground = createAction('app/appEnteredBackground');
+
 /** `context.clock` has just moved by `deltaMs` because the device's time was changed. */
 export const wallClockJumped = createAction<{ deltaMs: number }>('app/wallClockJumped');
 

@@ -3,8 +3,8 @@ import { takeMaybe, type SagaGenerator } from 'typed-redux-saga';
 import type { z } from 'zod';
 
 import type { SealedChannel } from '@data/link/sealedChannel';
-import type { PlainMessage, SealedMessage } from '@domain/link/messages';
-import { SILENCE_TIMEOUT_MS } from '@domain/link/protocol';
+import type { PlainMessage, SealedHandshakeMessage } from '@domain/link/handshakeMessages';
+import type { ControllerMessage, DisplayMessage } from '@domain/link/syncMessages';
 import type { ConnectionId, LinkFrame } from '@domain/ports/linkTransport';
 import { parseJson } from '@domain/text/json';
 
@@ -22,7 +22,7 @@ export class Connection {
 
   constructor(
     private readonly context: AppContext,
-    private readonly id: ConnectionId,
+    readonly id: ConnectionId,
   ) {
     const { transport } = context;
     this.events = eventChannel(emit => {
@@ -52,17 +52,6 @@ export class Connection {
     return this.isClosed ? null : (event as LinkFrame);
   }
 
-  /** Like `receiveFrame`, but closes the connection if the peer is silent for too long. */
-  *receiveFrameBeforeTimeout(): SagaGenerator<LinkFrame | null> {
-    const { time } = this.context.services;
-    const cancelTimeout = time.startTimer(() => this.close(), SILENCE_TIMEOUT_MS);
-    try {
-      return yield* this.receiveFrame();
-    } finally {
-      cancelTimeout();
-    }
-  }
-
   sendFrame(frame: LinkFrame): void {
     this.context.transport.send(frame, this.id);
   }
@@ -90,7 +79,7 @@ export class SealedConnection {
     private readonly channel: SealedChannel,
   ) {}
 
-  send(message: SealedMessage): void {
+  send(message: SealedHandshakeMessage | ControllerMessage | DisplayMessage): void {
     this.connection.sendFrame(this.channel.sealText(JSON.stringify(message)));
   }
 
@@ -102,7 +91,7 @@ export class SealedConnection {
 
   /** Returns null on a close, a timeout or an invalid frame. The caller must then close. */
   *receive<Message>(schema: z.ZodType<Message>): SagaGenerator<Message | null> {
-    return this.decodeFrame(yield* this.connection.receiveFrameBeforeTimeout(), schema);
+    return this.decodeFrame(yield* this.connection.receiveFrame(), schema);
   }
 
   close(): void {

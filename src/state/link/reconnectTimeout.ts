@@ -1,24 +1,31 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { put, type SagaGenerator } from 'typed-redux-saga';
+import { fork, put, type SagaGenerator } from 'typed-redux-saga';
 
-import type { LinkEvent, LinkStatus } from '@domain/link/linkStatus';
 import { LOST_TIMEOUT_MS } from '@domain/link/protocol';
 
 import type { AppContext } from '../context';
 import { waitFor, watchSelector } from '../effects';
 import type { RootState } from '../rootReducer';
+import { controllerLinkEventOccurred, selectControllerStatus } from './controller/controllerSlice';
+import { displayLinkEventOccurred, selectDisplayStatus } from './display/displaySlice';
 
-/** Marks the link as lost when it has been reconnecting for too long. */
-export function* watchReconnectTimeout(
+/** Marks either end's link as lost when it has been reconnecting for too long. */
+export function* watchReconnectTimeouts(context: AppContext): SagaGenerator<void> {
+  const event = { type: 'reconnectTimedOut' } as const;
+  yield* fork(watchStatus, context, selectControllerStatus, controllerLinkEventOccurred(event));
+  yield* fork(watchStatus, context, selectDisplayStatus, displayLinkEventOccurred(event));
+}
+
+function* watchStatus(
   context: AppContext,
-  selectStatus: (state: RootState) => LinkStatus,
-  createLinkEvent: (event: LinkEvent) => UnknownAction,
+  selectStatus: (state: RootState) => string,
+  timeoutAction: UnknownAction,
 ): SagaGenerator<void> {
   yield* watchSelector(
     state => selectStatus(state) === 'reconnecting' || null,
     function* () {
       yield* waitFor(context, LOST_TIMEOUT_MS);
-      yield* put(createLinkEvent('reconnectTimedOut'));
+      yield* put(timeoutAction);
     },
   );
 }

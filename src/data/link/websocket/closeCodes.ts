@@ -3,6 +3,7 @@ export const CLOSE_CODES = {
   normal: 1000,
   protocolError: 1002,
   invalidPayload: 1007,
+  policyViolation: 1008,
   messageTooBig: 1009,
 } as const;
 

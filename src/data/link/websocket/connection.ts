@@ -32,6 +32,8 @@ export interface WebSocketOptions {
   crypto: CryptoProvider;
   /** The limit for a received message, summed over its fragments. */
   maxMessageBytes: number;
+  /** The limit for all received frames, also pings and empty fragments. The default is none. */
+  maxFrameCount?: number;
 }
 
 /** An RFC 6455 connection without extensions. It sets no timers: the caller owns timeouts. */
@@ -42,6 +44,7 @@ export interface WebSocketConnection {
   send(message: WebSocketMessage): void;
   /** Applies from the next frame, even one in the TCP chunk that is being delivered. */
   setMaxMessageBytes(maxMessageBytes: number): void;
+  setMaxFrameCount(maxFrameCount: number): void;
   /** Sends a close frame if open, then ends the socket. Buffered frames are not delivered. */
   close(code?: number): void;
   /** Destroys the socket without a close frame. */
@@ -53,7 +56,8 @@ function createConnection(options: WebSocketOptions, role: Role): WebSocketConne
   const input = new ByteQueue();
   const headReader = new HttpHeadReader();
   const assembler = new MessageAssembler();
-  let { maxMessageBytes } = options;
+  let { maxMessageBytes, maxFrameCount = Infinity } = options;
+  let frameCount = 0;
   let state: 'connecting' | 'open' | 'closed' = 'connecting';
 
   function endConnection(closeCode: number | null): void {
@@ -110,6 +114,13 @@ function createConnection(options: WebSocketOptions, role: Role): WebSocketConne
       if (frame === null) {
         return;
       }
+      frameCount += 1;
+      if (frameCount > maxFrameCount) {
+        throw new ProtocolError(
+          `Too many frames: maxFrameCount=${maxFrameCount}`,
+          CLOSE_CODES.policyViolation,
+        );
+      }
       handleFrame(frame, listener);
     }
   }
@@ -165,6 +176,9 @@ function createConnection(options: WebSocketOptions, role: Role): WebSocketConne
     },
     setMaxMessageBytes(byteCount) {
       maxMessageBytes = byteCount;
+    },
+    setMaxFrameCount(count) {
+      maxFrameCount = count;
     },
     close(code = CLOSE_CODES.normal) {
       endConnection(code);

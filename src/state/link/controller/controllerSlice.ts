@@ -1,122 +1,114 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { getNextLinkStatus, type LinkEvent, type LinkStatus } from '@domain/link/linkStatus';
-import type { AckMessage, Refusal } from '@domain/link/messages';
-import type { ControllerPairing } from '@domain/link/pairing';
+import {
+  applyControllerLinkEvent,
+  type ControllerLink,
+  type ControllerLinkEvent,
+} from '@domain/link/controllerLink';
+import type { Refusal } from '@domain/link/handshakeMessages';
+import type { AckMessage } from '@domain/link/syncMessages';
 import type { SocketAddress } from '@domain/ports/sockets';
-import { wallClockJumped } from '@state/app/appActions';
+import { allDataCleared, wallClockJumped } from '@state/app/appActions';
 
 export interface PairingRequest {
-  /** Identifies what the user chose: a discovered display's id, or a typed address. */
-  targetKey: string;
   addresses: SocketAddress[];
   passcode: string;
 }
 
-export interface PairingFailure {
-  targetKey: string;
-  reason: Refusal['reason'] | 'notFound';
-  triesLeft: number | null;
-  lockedUntil: number | null;
-}
+export type PairingResult =
+  | { status: 'paired' }
+  | { status: 'notFound' }
+  | { status: 'refused'; refusal: Refusal; lockedUntil: number | null };
 
-/** Why the display no longer accepts this controller. */
-export type Rejection = 'unknown' | 'version' | 'bye';
+/** One passcode, sent once to one display. */
+export type PairingAttempt = { status: 'pending'; request: PairingRequest } | PairingResult;
+
+/** Whether the display has acknowledged the latest state. It is dialled for an `overdue` one. */
+type Delivery = 'onTime' | 'overdue' | 'timedOut';
 
 export interface ControllerState {
-  status: LinkStatus;
-  pairing: ControllerPairing | null;
-  /** Redialled too, for a display that has moved on a network without discovery. */
+  link: ControllerLink;
+  attempt: PairingAttempt | null;
+  delivery: Delivery;
+  /** Dialled too, for a display that has moved on a network without discovery. */
   typedAddress: SocketAddress | null;
-  isAckOverdue: boolean;
-  rejection: Rejection | null;
-  isPairing: boolean;
-  pairingFailure: PairingFailure | null;
 }
 
 const initialState: ControllerState = {
-  status: 'waiting',
-  pairing: null,
+  link: { status: 'unpaired' },
+  attempt: null,
+  delivery: 'overdue',
   typedAddress: null,
-  isAckOverdue: false,
-  rejection: null,
-  isPairing: false,
-  pairingFailure: null,
 };
 
-export const controllerUnpairRequested = createAction('controller/unpairRequested');
 export const stateAcknowledged = createAction<AckMessage>('controller/stateAcknowledged');
 
 const controllerSlice = createSlice({
   name: 'controller',
   initialState,
   reducers: {
-    pairingRequested(state, _action: PayloadAction<PairingRequest>) {
-      state.isPairing = true;
-      state.pairingFailure = null;
+    controllerLinkEventOccurred(state, action: PayloadAction<ControllerLinkEvent>) {
+      state.link = applyControllerLinkEvent(state.link, action.payload);
+      if (state.link.status === 'connected' || state.link.status === 'unpaired') {
+        state.typedAddress = null;
+      }
     },
-    /** The payload is null if pairing succeeded. */
-    pairingEnded(state, action: PayloadAction<PairingFailure | null>) {
-      state.isPairing = false;
-      state.pairingFailure = action.payload;
+    pairingRequested(state, action: PayloadAction<PairingRequest>) {
+      state.attempt = { status: 'pending', request: action.payload };
     },
-    pairingRestored(state, action: PayloadAction<ControllerPairing>) {
-      state.pairing = action.payload;
-      state.status = getNextLinkStatus(state.status, 'pairingRestored');
+    attemptEnded(state, action: PayloadAction<PairingResult>) {
+      state.attempt = action.payload;
+    },
+    /** Cancels the attempt, or forgets its result. */
+    attemptDiscarded(state) {
+      state.attempt = null;
     },
     addressTyped(state, action: PayloadAction<SocketAddress | null>) {
       state.typedAddress = action.payload;
     },
-    displayAuthenticated(state, action: PayloadAction<ControllerPairing>) {
-      state.pairing = action.payload;
-      state.status = getNextLinkStatus(state.status, 'authenticated');
-      state.rejection = null;
-      state.typedAddress = null;
-    },
-    controllerLinkEventOccurred(state, action: PayloadAction<LinkEvent>) {
-      state.status = getNextLinkStatus(state.status, action.payload);
-    },
-    ackOverdueChanged(state, action: PayloadAction<boolean>) {
-      state.isAckOverdue = action.payload;
-    },
-    resumeRefused(state, action: PayloadAction<Rejection>) {
-      state.rejection = action.payload;
-    },
-    pairingForgotten(state, action: PayloadAction<Rejection | null>) {
-      state.pairing = null;
-      state.status = getNextLinkStatus(state.status, 'unpaired');
-      state.rejection = action.payload;
+    deliveryChanged(state, action: PayloadAction<Delivery>) {
+      state.delivery = action.payload;
     },
   },
   extraReducers: builder =>
-    builder.addCase(wallClockJumped, ({ pairingFailure }, { payload }) => {
-      if (pairingFailure?.lockedUntil) {
-        pairingFailure.lockedUntil += payload.deltaMs;
-      }
-    }),
+    builder
+      .addCase(allDataCleared, state => {
+        state.link = applyControllerLinkEvent(state.link, { type: 'unpaired' });
+      })
+      .addCase(wallClockJumped, ({ attempt }, { payload }) => {
+        if (attempt?.status === 'refused' && attempt.lockedUntil !== null) {
+          attempt.lockedUntil += payload.deltaMs;
+        }
+      }),
   selectors: {
-    selectController: state => state,
-    selectControllerStatus: state => state.status,
-    selectIsControllerPaired: state => state.pairing !== null,
-    selectIsRedialling: state => state.status === 'reconnecting' || state.status === 'lost',
+    selectControllerLink: state => state.link,
+    selectControllerStatus: state => state.link.status,
+    selectControllerPairing: ({ link }) => ('pairing' in link ? link.pairing : null),
+    /** False also while the display refuses the pairing, so that Start leads to Pair. */
+    selectIsControllerPaired: ({ link }) => 'pairing' in link && link.status !== 'refused',
+    selectPairingAttempt: state => state.attempt,
+    selectPendingRequest: ({ attempt }) => (attempt?.status === 'pending' ? attempt.request : null),
+    selectDelivery: state => state.delivery,
+    selectTypedAddress: state => state.typedAddress,
   },
 });
 
 export const controllerReducer = controllerSlice.reducer;
 export const {
-  pairingRequested,
-  pairingEnded,
-  pairingRestored,
-  addressTyped,
-  displayAuthenticated,
   controllerLinkEventOccurred,
-  ackOverdueChanged,
-  resumeRefused,
-  pairingForgotten,
+  pairingRequested,
+  attemptEnded,
+  attemptDiscarded,
+  addressTyped,
+  deliveryChanged,
 } = controllerSlice.actions;
 export const {
-  selectController,
+  selectControllerLink,
   selectControllerStatus,
+  selectControllerPairing,
   selectIsControllerPaired,
-  selectIsRedialling,
+  selectPairingAttempt,
+  selectPendingRequest,
+  selectDelivery,
+  selectTypedAddress,
 } = controllerSlice.selectors;

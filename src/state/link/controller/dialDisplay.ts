@@ -6,15 +6,16 @@ import {
   startPasscodeExchange,
   type Credentials,
 } from '@data/link/handshakeCrypto';
+import { logError } from '@data/logError';
 import { generateRandomHex } from '@data/randomHex';
 import {
   authFailSchema,
   authOkSchema,
   nonceMessageSchema,
-  type HelloMessage,
+  type CopySummary,
   type NonceMessage,
   type Refusal,
-} from '@domain/link/messages';
+} from '@domain/link/handshakeMessages';
 import type { ControllerPairing } from '@domain/link/pairing';
 import { NONCE_BYTES, PROTOCOL_VERSION } from '@domain/link/protocol';
 import type { CryptoProvider } from '@domain/ports/crypto';
@@ -28,24 +29,25 @@ import { Connection, SealedConnection } from '../connection';
 import { selectLinkName } from '../deviceName';
 
 /** A typed passcode, or the pairing to resume. */
-export type Secret = string | ControllerPairing;
+type Secret = string | ControllerPairing;
 
 export interface AuthenticatedDisplay {
   outcome: 'authenticated';
   link: SealedConnection;
   pairing: ControllerPairing;
+  copySummary: CopySummary | null;
+  roundTripMs: number;
 }
 
 export type DialResult =
   | AuthenticatedDisplay
-  /** Refusals are unauthenticated, so anyone could have sent one. */
   | { outcome: 'refused'; refusal: Refusal; displayId: string | null }
   /** No connection was made, so the secret has not been used. */
   | { outcome: 'unreachable' }
   | { outcome: 'failed' };
 
 interface KeyAgreement {
-  helloFields: Pick<HelloMessage, 'share' | 'sessionId'>;
+  helloFields: { name: string; share: string } | { sessionId: string };
   deriveCredentials(reply: NonceMessage): Credentials | null;
 }
 
@@ -54,14 +56,18 @@ export function* dialDisplay(
   context: AppContext,
   address: SocketAddress,
   secret: Secret,
+  connectTimeoutMs: number,
 ): SagaGenerator<DialResult> {
-  const connection = new Connection(context, context.transport.connect(address));
+  const connection = new Connection(context, context.transport.connect(address, connectTimeoutMs));
   let result: DialResult = { outcome: 'unreachable' };
   try {
     if (yield* connection.waitUntilConnected()) {
       result = yield* runHandshake(context, connection, address, secret);
     }
     return result;
+  } catch (error) {
+    logError(context.services.logger, 'dialDisplay', error);
+    return { outcome: 'failed' };
   } finally {
     if (result.outcome !== 'authenticated') {
       connection.close();
@@ -69,18 +75,23 @@ export function* dialDisplay(
   }
 }
 
-function startKeyAgreement(crypto: CryptoProvider, secret: Secret, nonce: string): KeyAgreement {
+function startKeyAgreement(
+  crypto: CryptoProvider,
+  secret: Secret,
+  nonce: string,
+  name: string,
+): KeyAgreement {
   if (typeof secret === 'string') {
     const exchange = startPasscodeExchange(crypto, 'controller', secret, nonce);
     return {
-      helloFields: { share: exchange.share },
+      helloFields: { name, share: exchange.share },
       deriveCredentials: reply => exchange.deriveCredentials(reply.share),
     };
   }
   return {
     helloFields: { sessionId: secret.sessionId },
-    deriveCredentials: reply =>
-      reply.id === secret.displayId ? createResumeCredentials(secret.pairKey) : null,
+    // The key identifies the display, so the pairing outlives the loss of its id.
+    deriveCredentials: () => createResumeCredentials(secret.pairKey),
   };
 }
 
@@ -90,13 +101,13 @@ function* runHandshake(
   lastAddress: SocketAddress,
   secret: Secret,
 ): SagaGenerator<DialResult> {
-  const { crypto } = context.services;
+  const { crypto, time } = context.services;
+  const name = yield* select(selectLinkName);
   const nonce = generateRandomHex(crypto, NONCE_BYTES);
-  const agreement = startKeyAgreement(crypto, secret, nonce);
+  const agreement = startKeyAgreement(crypto, secret, nonce, name);
   const helloText = connection.sendPlain({
     type: 'hello',
     v: PROTOCOL_VERSION,
-    name: yield* select(selectLinkName),
     nonce,
     ...agreement.helloFields,
   });
@@ -114,16 +125,24 @@ function* runHandshake(
   const transcript = { helloText, nonceText, displayNonce: reply.nonce };
   const keys = deriveSocketKeys(crypto, 'controller', credentials, transcript);
   const link = new SealedConnection(connection, keys.channel);
-  link.send({ type: 'auth', hash: encodeHex(keys.authHash) });
+  const sentAt = time.getMonotonicTimeMs();
+  link.send({ type: 'auth', hash: encodeHex(keys.authHash), name });
   const verdictFrame = yield* connection.receiveFrame();
-  if (!link.decodeFrame(verdictFrame, authOkSchema)) {
+  const authOk = link.decodeFrame(verdictFrame, authOkSchema);
+  if (!authOk) {
     return parseRefusal(verdictFrame, reply.id);
   }
 
   connection.markAuthenticated();
   const { sessionId, pairKey } = typeof secret === 'string' ? keys : secret;
-  const pairing = { sessionId, pairKey, displayId: reply.id, peerName: reply.name, lastAddress };
-  return { outcome: 'authenticated', link, pairing };
+  const pairing = { sessionId, pairKey, displayId: reply.id, peerName: authOk.name, lastAddress };
+  return {
+    outcome: 'authenticated',
+    link,
+    pairing,
+    copySummary: authOk.copy,
+    roundTripMs: time.getMonotonicTimeMs() - sentAt,
+  };
 }
 
 function parseRefusal(frame: LinkFrame | null, displayId: string | null): DialResult {

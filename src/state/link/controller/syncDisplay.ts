@@ -1,168 +1,95 @@
-import { buffers, channel, type Channel } from 'redux-saga';
-import {
-  call,
-  fork,
-  put,
-  race,
-  select,
-  take,
-  takeEvery,
-  type SagaGenerator,
-} from 'typed-redux-saga';
+import { call, fork, put, race, takeEvery, type SagaGenerator } from 'typed-redux-saga';
 
-import { splitPhoto } from '@data/link/photoParts';
-import {
-  displayMessageSchema,
-  type AckMessage,
-  type ControllerTime,
-  type PhotoMessage,
-  type StateMessage,
-} from '@domain/link/messages';
+import type { CopySummary } from '@domain/link/handshakeMessages';
 import { PING_INTERVAL_MS } from '@domain/link/protocol';
-import { listPhotoUris } from '@domain/match/match';
-import { getPhotoHash } from '@domain/match/team';
-import { appActivated, wallClockJumped } from '@state/app/appActions';
+import { displayMessageSchema } from '@domain/link/syncMessages';
+import { wallClockJumped } from '@state/app/appActions';
+import { selectIsInBackground } from '@state/app/appSlice';
 import type { AppContext } from '@state/context';
-import { waitFor, waitForChange } from '@state/effects';
-import { matchActionRequested, selectLinkedMatch } from '@state/scoring/scoringSlice';
+import { waitFor, waitForState } from '@state/effects';
 
 import type { SealedConnection } from '../connection';
-import { stateAcknowledged } from './controllerSlice';
+import { compareCopies } from './compareCopies';
+import { comparisonAdvanced, restoreNoticeExpired, selectPairIntent } from './comparisonSlice';
+import {
+  controllerLinkEventOccurred,
+  selectControllerStatus,
+  stateAcknowledged,
+} from './controllerSlice';
+import type { AuthenticatedDisplay } from './dialDisplay';
+import { DisplayPeer } from './displayPeer';
+import { sendReplica } from './sendReplica';
+import { getReleasedMatchId, raiseRevAboveAck, sendStates } from './sendStates';
 
-interface SyncSession {
-  context: AppContext;
-  link: SealedConnection;
-  /** The display answers each `state` and `photo` with one `ack`, in order. */
-  sentCount: number;
-  ackCount: number;
-  neededHashes: string[];
-  ackSignals: Channel<true>;
-  unreportedJumpMs: number;
-}
+const RESTORE_NOTICE_MS = 15_000;
 
-/** Keeps the display up to date over one connection. Returns why that ended. */
+/** Keeps the display up to date over one connection, until that ends. */
 export function* syncDisplay(
   context: AppContext,
-  link: SealedConnection,
-): SagaGenerator<'bye' | 'disconnected'> {
-  const session: SyncSession = {
-    context,
-    link,
-    sentCount: 0,
-    ackCount: 0,
-    neededHashes: [],
-    ackSignals: channel(buffers.sliding(1)),
-    unreportedJumpMs: 0,
-  };
-  const { hasReceivedBye } = yield* race({
-    sending: call(sendUpdates, session),
-    hasReceivedBye: call(receiveReplies, session),
-    // A socket can die in the background without an event, and a new one is quicker than a timeout.
-    activation: call(waitForReturnFromBackground),
-  });
-  return hasReceivedBye ? 'bye' : 'disconnected';
-}
-
-function* waitForReturnFromBackground(): SagaGenerator<void> {
-  let activation;
-  do {
-    activation = yield* take(appActivated);
-  } while (!activation.payload.wasInBackground);
-}
-
-function* sendUpdates(session: SyncSession): SagaGenerator<void> {
-  yield* takeEvery(wallClockJumped, action => {
-    session.unreportedJumpMs += action.payload.deltaMs;
-  });
-  yield* fork(sendStates, session);
-  yield* fork(sendPings, session);
-  yield* fork(sendPhotos, session);
-}
-
-function takeTimeFields(session: SyncSession): ControllerTime {
-  const jumpMs = session.unreportedJumpMs || undefined;
-  session.unreportedJumpMs = 0;
-  return { now: session.context.clock.getNowMs(), jumpMs };
-}
-
-/** Returns the number of the `ack` that will answer `message`. */
-function sendCounted(session: SyncSession, message: StateMessage | PhotoMessage): number {
-  session.link.send(message);
-  session.sentCount += 1;
-  return session.sentCount;
-}
-
-function* sendStates(session: SyncSession): SagaGenerator<void> {
-  while (true) {
-    const match = yield* select(selectLinkedMatch);
-    sendCounted(session, {
-      type: 'state',
-      match,
-      rev: match?.rev ?? 0,
-      ...takeTimeFields(session),
+  { link, pairing, copySummary, roundTripMs }: AuthenticatedDisplay,
+): SagaGenerator<void> {
+  const peer = new DisplayPeer(context, link, roundTripMs);
+  try {
+    yield* put(controllerLinkEventOccurred({ type: 'authenticated', pairing }));
+    // Unpairing comes first, so that Clear all data sends no `state` before its `bye`.
+    const { isUnpaired, isSleeping, hasReceivedBye } = yield* race({
+      isUnpaired: call(() => waitForState(state => selectControllerStatus(state) !== 'connected')),
+      isSleeping: call(waitForState, selectIsInBackground),
+      hasReceivedBye: call(receiveMessages, peer, link),
+      sending: call(sendMessages, peer, copySummary),
     });
-    yield* waitForChange(selectLinkedMatch, match);
-  }
-}
-
-function* sendPings(session: SyncSession): SagaGenerator<void> {
-  while (true) {
-    yield* waitFor(session.context, PING_INTERVAL_MS);
-    session.link.send({ type: 'ping', ...takeTimeFields(session) });
-  }
-}
-
-function* sendPhotos(session: SyncSession): SagaGenerator<void> {
-  // A photo that is still needed after one attempt is missing or corrupt, so it is not repeated.
-  let attemptedHashes: string[] = [];
-  while (true) {
-    attemptedHashes = attemptedHashes.filter(hash => session.neededHashes.includes(hash));
-    const nextHash = session.neededHashes.find(hash => !attemptedHashes.includes(hash));
-    if (nextHash === undefined) {
-      yield* take(session.ackSignals);
-    } else {
-      attemptedHashes.push(nextHash);
-      yield* sendPhoto(session, nextHash);
+    if (isUnpaired) {
+      peer.send({ type: 'bye', release: getReleasedMatchId(peer) });
+    } else if (isSleeping) {
+      peer.send({ type: 'sleep' });
+    } else if (hasReceivedBye) {
+      yield* put(controllerLinkEventOccurred({ type: 'byeReceived' }));
     }
+  } finally {
+    link.close();
+    yield* put(
+      controllerLinkEventOccurred({ type: 'disconnected', roundTripMs: peer.roundTripMs }),
+    );
   }
 }
 
-/** Waits for each part's `ack`, so that a point never queues behind more than one part. */
-function* sendPhoto(session: SyncSession, hash: string): SagaGenerator<void> {
-  const match = yield* select(selectLinkedMatch);
-  const photoUri = match && listPhotoUris(match).find(uri => getPhotoHash(uri) === hash);
-  const { photos } = session.context.storage;
-  const bytes = photoUri ? yield* call(() => photos.readPhoto(photoUri)) : null;
-  for (const part of bytes ? splitPhoto(hash, bytes) : []) {
-    const ackNumber = sendCounted(session, part);
-    while (session.ackCount < ackNumber) {
-      yield* take(session.ackSignals);
-    }
+function* sendMessages(peer: DisplayPeer, copySummary: CopySummary | null): SagaGenerator<void> {
+  yield* takeEvery(wallClockJumped, action => peer.recordClockJump(action.payload.deltaMs));
+  yield* fork(sendMatch, peer, copySummary);
+  // The first ping confirms a new pairing if the match is held back.
+  while (true) {
+    peer.sendPing();
+    yield* waitFor(peer.context, PING_INTERVAL_MS);
+  }
+}
+
+function* sendMatch(peer: DisplayPeer, copySummary: CopySummary | null): SagaGenerator<void> {
+  const { copy, outcome } = yield* compareCopies(peer, copySummary);
+  peer.copy = copy;
+  yield* put(comparisonAdvanced({ status: 'settled', outcome }));
+  yield* waitForState(state => selectPairIntent(state) === null);
+  yield* fork(sendStates, peer);
+  yield* fork(sendReplica, peer);
+  if (outcome === 'restored') {
+    yield* waitFor(peer.context, RESTORE_NOTICE_MS);
+    yield* put(restoreNoticeExpired());
   }
 }
 
 /** Returns true on `bye`, and false on a close, a timeout or an invalid message. */
-function* receiveReplies(session: SyncSession): SagaGenerator<boolean> {
-  let message = yield* session.link.receive(displayMessageSchema);
+function* receiveMessages(peer: DisplayPeer, link: SealedConnection): SagaGenerator<boolean> {
+  let message = yield* link.receive(displayMessageSchema);
   while (message && message.type !== 'bye') {
     if (message.type === 'ack') {
-      yield* receiveAck(session, message);
+      yield* put(stateAcknowledged(message));
+      yield* raiseRevAboveAck(message);
+      peer.recordAck(message);
+    } else if (message.type === 'pong') {
+      peer.recordPong();
+    } else {
+      yield* put(peer.replies, message);
     }
-    message = yield* session.link.receive(displayMessageSchema);
+    message = yield* link.receive(displayMessageSchema);
   }
   return message !== null;
-}
-
-function* receiveAck(session: SyncSession, ack: AckMessage): SagaGenerator<void> {
-  const { matchId, rev, need = [] } = ack;
-  session.ackCount += 1;
-  session.neededHashes = need;
-  session.ackSignals.put(true);
-  yield* put(stateAcknowledged(ack));
-
-  // After a failed save and a restart, the display can hold a higher `rev` than the controller.
-  const match = yield* select(selectLinkedMatch);
-  if (match?.id === matchId && rev > match.rev) {
-    yield* put(matchActionRequested({ type: 'raiseRev', aboveRev: rev }));
-  }
 }

@@ -9,16 +9,20 @@ import {
 } from '@data/link/handshakeCrypto';
 import { generateRandomHex } from '@data/randomHex';
 import { createWrongCodeRefusal, getPairingRefusal } from '@domain/link/admission';
-import { recordFailedAttempt, UNLOCKED } from '@domain/link/lock';
+import { findPairing } from '@domain/link/displayLink';
 import {
   authSchema,
   helloSchema,
-  helloVersionSchema,
+  otherVersionHelloSchema,
+  type AuthMessage,
   type HelloMessage,
+  type PairHello,
   type Refusal,
-} from '@domain/link/messages';
+  type ResumeHello,
+} from '@domain/link/handshakeMessages';
+import { recordFailedAttempt, UNLOCKED } from '@domain/link/lock';
 import type { Pairing } from '@domain/link/pairing';
-import { KEY_EXCHANGE_INTERVAL_MS, NONCE_BYTES, PROTOCOL_VERSION } from '@domain/link/protocol';
+import { NONCE_BYTES } from '@domain/link/protocol';
 import type { LinkFrame } from '@domain/ports/linkTransport';
 import { decodeHex } from '@domain/text/bytes';
 import { parseJson } from '@domain/text/json';
@@ -27,29 +31,35 @@ import { waitFor } from '@state/effects';
 
 import { SealedConnection, type Connection } from '../connection';
 import { selectLinkName } from '../deviceName';
-import type { DisplayRuntime } from './displayRuntime';
-import { displayLinkEventOccurred, lockChanged, selectDisplay } from './displaySlice';
+import {
+  displayLinkEventOccurred,
+  lockChanged,
+  selectDisplay,
+  selectDisplayLink,
+  selectPasscode,
+} from './displaySlice';
+import type { KeyExchangeLimiter } from './keyExchangeLimiter';
 
-export interface AuthenticatedController {
+interface AuthenticatedController {
   link: SealedConnection;
   pairing: Pairing;
+  version: number;
 }
 
 /** Null means that the peer broke the protocol or left, and gets no reply. */
 type HandshakeResult = AuthenticatedController | Refusal | null;
 
-interface Handshake {
+interface Handshake<Hello = HelloMessage> {
   context: AppContext;
-  runtime: DisplayRuntime;
   connection: Connection;
-  hello: HelloMessage;
+  hello: Hello;
   helloText: string;
 }
 
 /** The display's side of the handshake, up to but excluding `authOk` or `authFail`. */
 export function* acceptHandshake(
   context: AppContext,
-  runtime: DisplayRuntime,
+  limiter: KeyExchangeLimiter,
   connection: Connection,
 ): SagaGenerator<HandshakeResult> {
   const helloText = yield* connection.receiveFrame();
@@ -58,79 +68,81 @@ export function* acceptHandshake(
   }
   const hello = parseJson(helloText, helloSchema);
   if (!hello) {
-    const version = parseJson(helloText, helloVersionSchema)?.v ?? PROTOCOL_VERSION;
-    return version === PROTOCOL_VERSION ? null : { reason: 'version' };
+    return parseJson(helloText, otherVersionHelloSchema) && { reason: 'version' };
   }
-  const handshake = { context, runtime, connection, hello, helloText };
   if (hello.sessionId !== undefined) {
-    return yield* acceptResume(handshake, hello.sessionId);
+    return yield* acceptResume({ context, connection, hello, helloText });
   }
-  return (yield* waitForKeyExchangeSlot(handshake)) ?? (yield* trackVerification(handshake));
+  const handshake = { context, connection, hello, helloText };
+  return (
+    (yield* waitForKeyExchangeSlot(handshake, limiter)) ?? (yield* trackVerification(handshake))
+  );
 }
 
-/** Returns the current pairing, confirmed or not, if it has `sessionId`. */
-export function* findPairing(
-  { unconfirmed }: DisplayRuntime,
-  sessionId: string,
-): SagaGenerator<Pairing | null> {
-  const display = yield* select(selectDisplay);
-  const pairing =
-    unconfirmed?.passcode === display.passcode ? unconfirmed.pairing : display.pairing;
-  return pairing?.sessionId === sessionId ? pairing : null;
-}
-
-function* acceptResume(handshake: Handshake, sessionId: string): SagaGenerator<HandshakeResult> {
-  const { context, runtime, connection } = handshake;
+function* acceptResume(handshake: Handshake<ResumeHello>): SagaGenerator<HandshakeResult> {
+  const { context, connection, hello } = handshake;
   // Sent before a refusal too: its id tells the controller that its own display refused.
   const transcript = yield* sendNonce(handshake, undefined);
-  const pairing = yield* findPairing(runtime, sessionId);
+  const authFrame = (yield* selectPairing(hello)) ? yield* connection.receiveFrame() : null;
+  // The pairing may have ended while `auth` was on its way.
+  const pairing = yield* selectPairing(hello);
   if (!pairing) {
     return { reason: 'unknown' };
   }
   const credentials = createResumeCredentials(pairing.pairKey);
   const keys = deriveSocketKeys(context.services.crypto, 'display', credentials, transcript);
-  const link = verifyAuth(handshake, keys, yield* connection.receiveFrame());
-  return link ? { link, pairing } : { reason: 'unknown' };
+  const link = new SealedConnection(connection, keys.channel);
+  const auth = verifyAuth(context, link, keys, authFrame);
+  return auth
+    ? { link, pairing: { ...pairing, peerName: auth.name ?? pairing.peerName }, version: hello.v }
+    : { reason: 'unknown' };
+}
+
+function* selectPairing({ sessionId }: ResumeHello): SagaGenerator<Pairing | null> {
+  return findPairing(yield* select(selectDisplayLink), sessionId);
 }
 
 function* selectPairingRefusal(context: AppContext): SagaGenerator<Refusal | null> {
-  const { pairing, lock } = yield* select(selectDisplay);
-  return getPairingRefusal(pairing !== null, lock, context.clock.getNowMs());
+  const { link, lock } = yield* select(selectDisplay);
+  return getPairingRefusal('pairing' in link, lock, context.clock.getNowMs());
 }
 
-/** Paces key exchanges, so that a flood cannot stall the display. Returns early with a refusal. */
-function* waitForKeyExchangeSlot(handshake: Handshake): SagaGenerator<Refusal | null> {
-  const { context, runtime, connection } = handshake;
+/** Returns early with a refusal. */
+function* waitForKeyExchangeSlot(
+  { context, connection }: Handshake,
+  limiter: KeyExchangeLimiter,
+): SagaGenerator<Refusal | null> {
   while (true) {
     const refusal = yield* selectPairingRefusal(context);
-    const waitMs = runtime.nextKeyExchangeAt - context.services.time.getMonotonicTimeMs();
-    if (refusal || waitMs <= 0 || connection.isClosed) {
+    const waitMs = refusal || connection.isClosed ? 0 : limiter.requestSlot();
+    if (waitMs === 0) {
       return refusal;
     }
     yield* waitFor(context, waitMs);
   }
 }
 
-/** Shows Verifying while at least one passcode is being checked. */
-function* trackVerification(handshake: Handshake): SagaGenerator<HandshakeResult> {
-  const { context, runtime, connection } = handshake;
-  const { passcode } = yield* select(selectDisplay);
-  if (connection.isClosed || passcode === null) {
+/** Shows Verifying while the passcode is being checked. */
+function* trackVerification(handshake: Handshake<PairHello>): SagaGenerator<HandshakeResult> {
+  const passcode = yield* select(selectPasscode);
+  if (handshake.connection.isClosed || passcode === null) {
     return null;
   }
-  runtime.nextKeyExchangeAt = context.services.time.getMonotonicTimeMs() + KEY_EXCHANGE_INTERVAL_MS;
-  runtime.verificationCount += 1;
-  yield* put(displayLinkEventOccurred('verificationStarted'));
-  const result = yield* verifyPasscode(handshake, passcode);
-  runtime.verificationCount -= 1;
-  if (runtime.verificationCount === 0) {
-    yield* put(displayLinkEventOccurred('verificationEnded'));
+  yield* put(displayLinkEventOccurred({ type: 'verificationStarted' }));
+  try {
+    return yield* verifyPasscode(handshake, passcode);
+  } finally {
+    if ((yield* select(selectPasscode)) === passcode) {
+      yield* put(displayLinkEventOccurred({ type: 'verificationEnded' }));
+    }
   }
-  return result;
 }
 
-function* verifyPasscode(handshake: Handshake, passcode: string): SagaGenerator<HandshakeResult> {
-  const { context, runtime, connection, hello } = handshake;
+function* verifyPasscode(
+  handshake: Handshake<PairHello>,
+  passcode: string,
+): SagaGenerator<HandshakeResult> {
+  const { context, connection, hello } = handshake;
   const { crypto } = context.services;
   const exchange = startPasscodeExchange(crypto, 'display', passcode, hello.nonce);
   const credentials = exchange.deriveCredentials(hello.share);
@@ -149,37 +161,37 @@ function* verifyPasscode(handshake: Handshake, passcode: string): SagaGenerator<
   if (refusal) {
     return refusal;
   }
-  const display = yield* select(selectDisplay);
-  const link = display.passcode === passcode ? verifyAuth(handshake, keys, authFrame) : null;
-  if (!link) {
+  const link = new SealedConnection(connection, keys.channel);
+  if ((yield* select(selectPasscode)) !== passcode || !verifyAuth(context, link, keys, authFrame)) {
     const nowMs = context.clock.getNowMs();
-    const lock = recordFailedAttempt(display.lock, nowMs);
+    const lock = recordFailedAttempt((yield* select(selectDisplay)).lock, nowMs);
     yield* put(lockChanged(lock));
     return createWrongCodeRefusal(lock, nowMs);
   }
 
   const pairing = { sessionId: keys.sessionId, pairKey: keys.pairKey, peerName: hello.name };
-  runtime.unconfirmed = { pairing, passcode };
+  yield* put(displayLinkEventOccurred({ type: 'passcodeAccepted', pairing }));
   yield* put(lockChanged(UNLOCKED));
-  return { link, pairing };
+  return { link, pairing, version: hello.v };
 }
 
 function* sendNonce(handshake: Handshake, share: string | undefined): SagaGenerator<Transcript> {
-  const { context, connection, helloText } = handshake;
+  const { context, connection, hello, helloText } = handshake;
   const { displayId } = yield* select(selectDisplay);
-  const name = yield* select(selectLinkName);
+  const name = hello.v === 1 ? yield* select(selectLinkName) : undefined;
   const nonce = generateRandomHex(context.services.crypto, NONCE_BYTES);
   const nonceText = connection.sendPlain({ type: 'nonce', id: displayId, name, nonce, share });
   return { helloText, nonceText, displayNonce: nonce };
 }
 
 function verifyAuth(
-  { context, connection }: Handshake,
+  { services }: AppContext,
+  link: SealedConnection,
   keys: SocketKeys,
   authFrame: LinkFrame | null,
-): SealedConnection | null {
-  const link = new SealedConnection(connection, keys.channel);
+): AuthMessage | null {
   const auth = link.decodeFrame(authFrame, authSchema);
-  const { crypto } = context.services;
-  return auth && crypto.isTimingSafeEqual(decodeHex(auth.hash), keys.authHash) ? link : null;
+  return auth && services.crypto.isTimingSafeEqual(decodeHex(auth.hash), keys.authHash)
+    ? auth
+    : null;
 }

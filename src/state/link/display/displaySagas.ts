@@ -1,117 +1,88 @@
-import { call, fork, put, select, takeEvery, type SagaGenerator } from 'typed-redux-saga';
+import { fork, put, select, takeEvery, type SagaGenerator } from 'typed-redux-saga';
 
 import { generateRandomHex } from '@data/randomHex';
-import { shiftOffsetSamples } from '@domain/link/clockOffset';
-import { EMPTY_BOARD, getHornDueAt } from '@domain/link/displayBoard';
+import { EMPTY_BOARD } from '@domain/link/displayBoard';
 import { rebaseLock, UNLOCKED } from '@domain/link/lock';
-import { generatePasscode } from '@domain/link/passcode';
 import { ID_BYTES } from '@domain/link/protocol';
 import { wallClockJumped } from '@state/app/appActions';
 import { selectRole } from '@state/app/appSlice';
-import { signalTimeUpIfRecent } from '@state/app/feedbackSagas';
 import type { AppContext } from '@state/context';
-import { waitUntil, watchSelector } from '@state/effects';
-import type { RootState } from '@state/rootReducer';
+import { watchSelector } from '@state/effects';
+import { superviseTask } from '@state/supervisor';
 
-import { watchReconnectTimeout } from '../reconnectTimeout';
-import { createDisplayRuntime, type DisplayRuntime } from './displayRuntime';
+import { boardClosed, selectDisplayBoard } from './displayBoardSlice';
+import { loadStoredPhotos } from './displayPhotos';
 import { runServer } from './displayServer';
+import { watchSignals } from './displaySignals';
 import {
-  boardReceived,
-  displayClosed,
+  displayLeaveRequested,
   displayLinkEventOccurred,
   displayOpened,
-  displayUnpairRequested,
+  localScoringRequested,
   lockChanged,
-  passcodeIssued,
+  newCodeRequested,
   selectDisplay,
-  selectDisplayStatus,
 } from './displaySlice';
+import { endPairing } from './endPairing';
+import { activateCopy, archiveCopy, replaceCopy, restoreCopy, saveBoard } from './replica';
 
 export function* runDisplaySagas(context: AppContext): SagaGenerator<void> {
   yield* watchSelector(
     state => selectRole(state) === 'display',
-    isOpen => (isOpen ? runDisplay(context) : put(displayClosed())),
+    isOpen => (isOpen ? runDisplay(context) : closeDisplay()),
   );
+}
+
+function* closeDisplay(): SagaGenerator<void> {
+  yield* put(displayLinkEventOccurred({ type: 'closed' }));
+  yield* put(boardClosed());
 }
 
 function* runDisplay(context: AppContext): SagaGenerator<void> {
-  const runtime = createDisplayRuntime();
-  yield* call(restoreDisplay, context);
+  yield* restoreDisplay(context);
   yield* takeEvery(lockChanged, action => context.storage.displayLock.write(action.payload));
-  yield* takeEvery(displayUnpairRequested, () => unpairController(context, runtime));
-  yield* takeEvery(wallClockJumped, action =>
-    compensateClockJump(context, runtime, action.payload.deltaMs),
-  );
-  yield* fork(watchReconnectTimeout, context, selectDisplayStatus, displayLinkEventOccurred);
-  yield* fork(watchHorn, context);
-  yield* fork(runServer, context, runtime);
+  yield* takeEvery(wallClockJumped, action => compensateClockJump(context, action.payload.deltaMs));
+  yield* takeEvery(newCodeRequested, () => endPairing(context));
+  yield* takeEvery(displayLeaveRequested, () => clearDisplay(context, archiveCopy));
+  yield* takeEvery(localScoringRequested, () => clearDisplay(context, activateCopy));
+  yield* fork(superviseTask, context, 'loadStoredPhotos', loadStoredPhotos);
+  yield* fork(superviseTask, context, 'watchSignals', watchSignals);
+  yield* fork(superviseTask, context, 'runServer', runServer);
 }
 
-function* restoreDisplay({ storage, services, clock }: AppContext): SagaGenerator<void> {
+function* restoreDisplay(context: AppContext): SagaGenerator<void> {
+  const { storage, services, clock } = context;
   const displayId = storage.displayId.read() ?? generateRandomHex(services.crypto, ID_BYTES);
   storage.displayId.write(displayId);
-  const pairing = storage.displayPairing.read();
   const nowMs = clock.getNowMs();
   yield* put(
     displayOpened({
       displayId,
-      pairing,
       lock: rebaseLock(storage.displayLock.read() ?? UNLOCKED, nowMs, nowMs),
-      board: storage.displayBoard.read() ?? EMPTY_BOARD,
     }),
   );
-  yield* put(
-    pairing
-      ? displayLinkEventOccurred('pairingRestored')
-      : passcodeIssued(generatePasscode(services.crypto)),
-  );
+  yield* restoreCopy(context);
+  const pairing = storage.displayPairing.read();
+  if (pairing) {
+    yield* put(displayLinkEventOccurred({ type: 'pairingRestored', pairing }));
+  } else {
+    yield* endPairing(context);
+  }
 }
 
-function* unpairController(context: AppContext, runtime: DisplayRuntime): SagaGenerator<void> {
-  const link = runtime.activeLink;
-  runtime.activeLink = null;
-  link?.send({ type: 'bye' });
-  link?.close();
-  context.storage.displayPairing.write(null);
-  context.storage.displayBoard.write(null);
-  yield* put(passcodeIssued(generatePasscode(context.services.crypto)));
-}
-
-function* compensateClockJump(
-  { clock, storage }: AppContext,
-  runtime: DisplayRuntime,
-  deltaMs: number,
+function* clearDisplay(
+  context: AppContext,
+  keepCopy: (context: AppContext) => SagaGenerator<void>,
 ): SagaGenerator<void> {
-  const display = yield* select(selectDisplay);
-  const board = { ...display.board, clockOffsetMs: display.board.clockOffsetMs + deltaMs };
-  const nowMs = clock.getNowMs();
-  runtime.offsetSamples = shiftOffsetSamples(runtime.offsetSamples, deltaMs);
-  storage.displayBoard.write(board);
-  yield* put(boardReceived(board));
-  yield* put(lockChanged(rebaseLock(display.lock, nowMs - deltaMs, nowMs)));
+  yield* keepCopy(context);
+  yield* replaceCopy(context, EMPTY_BOARD);
+  yield* endPairing(context);
 }
 
-/** In the controller's time, which identifies a time-up however the offset changes. */
-function selectHornDueAt(state: RootState): number | null {
-  const { board, status } = selectDisplay(state);
-  return board.match && getHornDueAt(board.match, status === 'connected');
-}
-
-function selectLocalHornDueAt(state: RootState): number | null {
-  const dueAt = selectHornDueAt(state);
-  return dueAt === null ? null : dueAt + selectDisplay(state).board.clockOffsetMs;
-}
-
-/** Signals each time-up once, whether the display or the controller notices it first. */
-function* watchHorn(context: AppContext): SagaGenerator<void> {
-  let signalledDueAt: number | null = null;
-  yield* watchSelector(selectLocalHornDueAt, function* (localDueAt) {
-    yield* waitUntil(context, localDueAt);
-    const dueAt = yield* select(selectHornDueAt);
-    if (dueAt !== signalledDueAt) {
-      signalledDueAt = dueAt;
-      yield* signalTimeUpIfRecent(context, localDueAt);
-    }
-  });
+function* compensateClockJump(context: AppContext, deltaMs: number): SagaGenerator<void> {
+  const board = yield* select(selectDisplayBoard);
+  yield* saveBoard(context, { ...board, clockOffsetMs: board.clockOffsetMs + deltaMs });
+  const { lock } = yield* select(selectDisplay);
+  const nowMs = context.clock.getNowMs();
+  yield* put(lockChanged(rebaseLock(lock, nowMs - deltaMs, nowMs)));
 }

@@ -1,19 +1,27 @@
 import { buffers, eventChannel } from 'redux-saga';
-import { call, fork, put, select, take, type SagaGenerator } from 'typed-redux-saga';
+import { call, fork, put, race, select, take, type SagaGenerator } from 'typed-redux-saga';
 
-import { REDIAL_INTERVAL_MS } from '@domain/link/protocol';
+import { PhotoAssembler } from '@data/link/photoAssembler';
+import { appActivated } from '@state/app/appActions';
 import type { AppContext } from '@state/context';
-import { waitFor, watchSelector } from '@state/effects';
+import { waitForChange, watchSelector } from '@state/effects';
+import type { RootState } from '@state/rootReducer';
+import { superviseTask } from '@state/supervisor';
 
 import { Connection } from '../connection';
 import { selectLinkName } from '../deviceName';
 import { selectNetworkGeneration } from '../network/networkSlice';
-import type { DisplayRuntime } from './displayRuntime';
-import { portChanged, selectDisplay } from './displaySlice';
+import { portChanged, selectDisplay, selectDisplayPairing } from './displaySlice';
+import { KeyExchangeLimiter } from './keyExchangeLimiter';
 import { serveConnection } from './serveConnection';
 
 /** Listens, advertises and serves every incoming connection until cancelled. */
-export function* runServer(context: AppContext, runtime: DisplayRuntime): SagaGenerator<void> {
+export function* runServer(context: AppContext): SagaGenerator<void> {
+  const { time, crypto } = context.services;
+  const resources = {
+    limiter: new KeyExchangeLimiter(time),
+    photoAssembler: new PhotoAssembler(crypto),
+  };
   // Each Connection is created in the status callback, so it cannot miss its first frame.
   const connections = eventChannel<Connection>(
     emit =>
@@ -23,38 +31,62 @@ export function* runServer(context: AppContext, runtime: DisplayRuntime): SagaGe
     buffers.expanding(),
   );
   try {
-    yield* fork(() => watchSelector(selectNetworkGeneration, () => keepListening(context)));
+    yield* fork(() =>
+      watchSelector(selectNetworkGeneration, () =>
+        superviseTask(context, 'runListener', runListener),
+      ),
+    );
     while (true) {
-      yield* fork(serveConnection, context, runtime, yield* take(connections));
+      const connection = yield* take(connections);
+      // A socket can die during sleep without an event, and its clock samples go stale.
+      yield* fork(() =>
+        race([call(serveConnection, context, resources, connection), call(waitForWakeUp)]),
+      );
     }
   } finally {
     connections.close();
   }
 }
 
-function* keepListening(context: AppContext): SagaGenerator<void> {
-  while (true) {
-    yield* call(listenUntilFailure, context);
-    yield* put(portChanged(null));
-    yield* waitFor(context, REDIAL_INTERVAL_MS);
-  }
+function* waitForWakeUp(): SagaGenerator<void> {
+  let activation;
+  do {
+    activation = yield* take(appActivated);
+  } while (!activation.payload.wasInBackground);
 }
 
-function* listenUntilFailure({ transport }: AppContext): SagaGenerator<void> {
-  const name = yield* select(selectLinkName);
-  const { displayId } = yield* select(selectDisplay);
-  const failures = eventChannel<true>(
-    emit => transport.onStatus(status => status.type === 'listenerFailed' && emit(true)),
+function* runListener(context: AppContext): SagaGenerator<void> {
+  const { transport } = context;
+  const failures = eventChannel<Error>(
+    emit => transport.onStatus(status => status.type === 'listenerFailed' && emit(status.error)),
     buffers.sliding(1),
   );
   try {
-    const port = yield* call(() => transport.listen(name, displayId).catch(() => null));
-    if (port !== null) {
-      yield* put(portChanged(port));
-      yield* take(failures);
-    }
+    const port = yield* call(() => transport.listen());
+    yield* put(portChanged(port));
+    yield* fork(advertiseDisplay, context, port);
+    throw yield* take(failures);
   } finally {
     failures.close();
     transport.stopListening();
+    yield* put(portChanged(null));
+  }
+}
+
+function selectIsInUse(state: RootState): boolean {
+  return selectDisplayPairing(state) !== null;
+}
+
+function* advertiseDisplay({ transport }: AppContext, port: number): SagaGenerator<void> {
+  const { displayId: id } = yield* select(selectDisplay);
+  const name = yield* select(selectLinkName);
+  while (true) {
+    const isInUse = yield* select(selectIsInUse);
+    const stopAdvertising = transport.advertise({ id, name, isInUse }, port);
+    try {
+      yield* waitForChange(selectIsInUse, isInUse);
+    } finally {
+      stopAdvertising();
+    }
   }
 }

@@ -1,63 +1,45 @@
-import { createAction, createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { EMPTY_BOARD, listPhotoHashes, type DisplayBoard } from '@domain/link/displayBoard';
-import { getNextLinkStatus, type LinkEvent, type LinkStatus } from '@domain/link/linkStatus';
+import {
+  applyDisplayLinkEvent,
+  type DisplayLink,
+  type DisplayLinkEvent,
+} from '@domain/link/displayLink';
 import { UNLOCKED, type PairingLock } from '@domain/link/lock';
-import type { Pairing } from '@domain/link/pairing';
 
 export interface DisplayState {
   displayId: string;
-  status: LinkStatus;
-  /** Null while paired. It is never written to storage. */
-  passcode: string | null;
-  pairing: Pairing | null;
+  link: DisplayLink;
   lock: PairingLock;
   /** Null while the server is not listening. */
   port: number | null;
-  board: DisplayBoard;
-  /** Data URIs of the board's photos, by hash. They are never written to storage. */
-  photos: Record<string, string>;
 }
-
-type StoredDisplayState = Pick<DisplayState, 'displayId' | 'pairing' | 'lock' | 'board'>;
 
 const initialState: DisplayState = {
   displayId: '',
-  status: 'waiting',
-  passcode: null,
-  pairing: null,
+  link: { status: 'closed' },
   lock: UNLOCKED,
   port: null,
-  board: EMPTY_BOARD,
-  photos: {},
 };
 
-/** New code, or Leave: forgets the controller, if there is one, and tells it so. */
-export const displayUnpairRequested = createAction('display/unpairRequested');
+// Each of these ends the pairing, and tells the controller so if it is connected.
+/** Keeps the board up beside the new passcode. */
+export const newCodeRequested = createAction('display/newCodeRequested');
+/** Moves the board's match to this device's History. */
+export const displayLeaveRequested = createAction('display/leaveRequested');
+/** Makes the board's match this device's active one. */
+export const localScoringRequested = createAction('display/localScoringRequested');
 
 const displaySlice = createSlice({
   name: 'display',
   initialState,
   reducers: {
-    displayOpened: (_state, { payload }: PayloadAction<StoredDisplayState>) => ({
-      ...initialState,
-      ...payload,
-    }),
-    displayClosed: () => initialState,
-    displayLinkEventOccurred(state, action: PayloadAction<LinkEvent>) {
-      state.status = getNextLinkStatus(state.status, action.payload);
-    },
-    passcodeIssued(state, action: PayloadAction<string>) {
-      state.passcode = action.payload;
-      state.status = getNextLinkStatus(state.status, 'unpaired');
-      state.pairing = null;
-      state.board = EMPTY_BOARD;
-      state.photos = {};
-    },
-    controllerAuthenticated(state, action: PayloadAction<Pairing>) {
-      state.pairing = action.payload;
-      state.status = getNextLinkStatus(state.status, 'authenticated');
-      state.passcode = null;
+    displayOpened: (
+      state,
+      { payload }: PayloadAction<Pick<DisplayState, 'displayId' | 'lock'>>,
+    ) => ({ ...state, ...payload }),
+    displayLinkEventOccurred(state, action: PayloadAction<DisplayLinkEvent>) {
+      state.link = applyDisplayLinkEvent(state.link, action.payload);
     },
     lockChanged(state, action: PayloadAction<PairingLock>) {
       state.lock = action.payload;
@@ -65,42 +47,28 @@ const displaySlice = createSlice({
     portChanged(state, action: PayloadAction<number | null>) {
       state.port = action.payload;
     },
-    boardReceived(state, { payload: board }: PayloadAction<DisplayBoard>) {
-      // A shallow freeze stops Immer from traversing the match on every point.
-      state.board = freeze(board);
-      const usedHashes = listPhotoHashes(board.match);
-      Object.keys(state.photos)
-        .filter(hash => !usedHashes.includes(hash))
-        .forEach(hash => delete state.photos[hash]);
-    },
-    clockOffsetChanged(state, action: PayloadAction<number>) {
-      state.board.clockOffsetMs = action.payload;
-    },
-    photoReceived(state, { payload }: PayloadAction<{ hash: string; dataUri: string }>) {
-      state.photos[payload.hash] = payload.dataUri;
-    },
   },
   selectors: {
     selectDisplay: state => state,
-    selectDisplayStatus: state => state.status,
-    selectDisplayMatch: state => state.board.match,
-    selectMissingPhotoHashes: state =>
-      listPhotoHashes(state.board.match).filter(hash => !(hash in state.photos)),
+    selectDisplayLink: state => state.link,
+    selectDisplayStatus: state => state.link.status,
+    selectPasscode: ({ link }) => ('passcode' in link ? link.passcode : null),
+    selectDisplayPairing: ({ link }) => ('pairing' in link ? link.pairing : null),
+    selectActiveConnectionId: ({ link }) =>
+      link.status === 'connected' ? link.connectionId : null,
+    selectIsControllerAsleep: ({ link }) => 'isControllerAsleep' in link && link.isControllerAsleep,
   },
 });
 
 export const displayReducer = displaySlice.reducer;
+export const { displayOpened, displayLinkEventOccurred, lockChanged, portChanged } =
+  displaySlice.actions;
 export const {
-  displayOpened,
-  displayClosed,
-  displayLinkEventOccurred,
-  passcodeIssued,
-  controllerAuthenticated,
-  lockChanged,
-  portChanged,
-  boardReceived,
-  clockOffsetChanged,
-  photoReceived,
-} = displaySlice.actions;
-export const { selectDisplay, selectDisplayStatus, selectDisplayMatch, selectMissingPhotoHashes } =
-  displaySlice.selectors;
+  selectDisplay,
+  selectDisplayLink,
+  selectDisplayStatus,
+  selectPasscode,
+  selectDisplayPairing,
+  selectActiveConnectionId,
+  selectIsControllerAsleep,
+} = displaySlice.selectors;

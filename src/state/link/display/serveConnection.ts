@@ -1,135 +1,117 @@
-import { put, select, type SagaGenerator } from 'typed-redux-saga';
+import { call, put, race, select, type SagaGenerator } from 'typed-redux-saga';
 
-import { PhotoAssembler } from '@data/link/photoParts';
-import { addOffsetSample, estimateOffsetMs } from '@domain/link/clockOffset';
-import { isOutdatedState } from '@domain/link/displayBoard';
-import {
-  controllerMessageSchema,
-  type ControllerMessage,
-  type ControllerTime,
-  type PhotoMessage,
-  type StateMessage,
-} from '@domain/link/messages';
+import type { PhotoAssembler } from '@data/link/photoAssembler';
+import { logError } from '@data/logError';
+import { EMPTY_BOARD, isValidRelease } from '@domain/link/displayBoard';
+import type { Pairing } from '@domain/link/pairing';
+import { controllerMessageSchema } from '@domain/link/syncMessages';
 import type { AppContext } from '@state/context';
+import { waitForChange } from '@state/effects';
 
-import type { Connection, SealedConnection } from '../connection';
-import { acceptHandshake, findPairing, type AuthenticatedController } from './acceptHandshake';
-import type { DisplayRuntime } from './displayRuntime';
+import type { Connection } from '../connection';
+import { selectLinkName } from '../deviceName';
+import { acceptHandshake } from './acceptHandshake';
+import { ControllerPeer } from './controllerPeer';
+import { selectDisplayBoard } from './displayBoardSlice';
 import {
-  boardReceived,
-  clockOffsetChanged,
-  controllerAuthenticated,
   displayLinkEventOccurred,
-  displayUnpairRequested,
-  photoReceived,
-  selectDisplayMatch,
-  selectMissingPhotoHashes,
+  selectActiveConnectionId,
+  selectDisplayPairing,
 } from './displaySlice';
+import { endPairing } from './endPairing';
+import type { KeyExchangeLimiter } from './keyExchangeLimiter';
+import { receiveMessages } from './receiveMessages';
+import { archiveCopy, replaceCopy, summarizeCopy } from './replica';
 
-interface DisplaySession {
-  context: AppContext;
-  runtime: DisplayRuntime;
-  link: SealedConnection;
+/** What a server's connections share. */
+export interface SharedResources {
+  limiter: KeyExchangeLimiter;
   photoAssembler: PhotoAssembler;
 }
 
-/** Serves one incoming connection from its `hello` to its close. */
+/** Serves one incoming connection from its `hello` to its close. An exception ends only that one. */
 export function* serveConnection(
   context: AppContext,
-  runtime: DisplayRuntime,
+  resources: SharedResources,
   connection: Connection,
 ): SagaGenerator<void> {
   try {
-    const result = yield* acceptHandshake(context, runtime, connection);
+    const result = yield* acceptHandshake(context, resources.limiter, connection);
     if (result && 'reason' in result) {
       connection.sendPlain({ type: 'authFail', ...result });
     } else if (result) {
       connection.markAuthenticated();
-      result.link.send({ type: 'authOk' });
-      yield* serveController(context, runtime, result);
+      const peer = new ControllerPeer(
+        context,
+        result.link,
+        result.version,
+        resources.photoAssembler,
+      );
+      yield* sendAuthOk(peer);
+      yield* serveController(peer, result.pairing, connection);
     }
+  } catch (error) {
+    logError(context.services.logger, 'serveConnection', error);
   } finally {
     connection.close();
+    if ((yield* select(selectActiveConnectionId)) === connection.id) {
+      yield* put(displayLinkEventOccurred({ type: 'disconnected' }));
+    }
   }
+}
+
+function* sendAuthOk({ context, link, version }: ControllerPeer): SagaGenerator<void> {
+  if (version === 1) {
+    link.send({ type: 'authOk' });
+    return;
+  }
+  // A late message on the controller's previous socket would outdate the summary.
+  yield* put(displayLinkEventOccurred({ type: 'disconnected' }));
+  link.send({
+    type: 'authOk',
+    name: yield* select(selectLinkName),
+    copy: yield* summarizeCopy(context),
+  });
 }
 
 function* serveController(
-  context: AppContext,
-  runtime: DisplayRuntime,
-  { link, pairing }: AuthenticatedController,
+  peer: ControllerPeer,
+  pairing: Pairing,
+  { id: connectionId }: Connection,
 ): SagaGenerator<void> {
   // The first message proves that the controller has its key, and only then is the code spent.
-  let message = yield* link.receive(controllerMessageSchema);
-  if (!message || !(yield* findPairing(runtime, pairing.sessionId))) {
+  const firstMessage = yield* peer.link.receive(controllerMessageSchema);
+  if (!firstMessage) {
     return;
   }
-  const replacedLink = runtime.activeLink;
-  runtime.activeLink = link;
-  runtime.offsetSamples = [];
-  runtime.unconfirmed = null;
-  replacedLink?.close();
-  context.storage.displayPairing.write(pairing);
-  yield* put(controllerAuthenticated(pairing));
-
-  const photoAssembler = new PhotoAssembler(context.services.crypto);
-  while (message) {
-    yield* handleMessage({ context, runtime, link, photoAssembler }, message);
-    message = yield* link.receive(controllerMessageSchema);
-  }
-  if (runtime.activeLink === link) {
-    runtime.activeLink = null;
-    yield* put(displayLinkEventOccurred('disconnected'));
-  }
-}
-
-function* handleMessage(session: DisplaySession, message: ControllerMessage): SagaGenerator<void> {
-  switch (message.type) {
-    case 'state':
-      yield* receiveState(session, message);
-      yield* sendAck(session);
-      break;
-    case 'photo':
-      yield* receivePhotoPart(session, message);
-      yield* sendAck(session);
-      break;
-    case 'ping':
-      yield* put(clockOffsetChanged(sampleClockOffset(session, message)));
-      session.link.send({ type: 'pong' });
-      break;
-    case 'bye':
-      yield* put(displayUnpairRequested());
-      break;
-  }
-}
-
-function sampleClockOffset({ context, runtime }: DisplaySession, time: ControllerTime): number {
-  runtime.offsetSamples = addOffsetSample(runtime.offsetSamples, time, context.clock.getNowMs());
-  return estimateOffsetMs(runtime.offsetSamples);
-}
-
-function* receiveState(session: DisplaySession, message: StateMessage): SagaGenerator<void> {
-  const board = { match: message.match, clockOffsetMs: sampleClockOffset(session, message) };
-  if (!isOutdatedState(message.match, yield* select(selectDisplayMatch))) {
-    session.context.storage.displayBoard.write(board);
-    yield* put(boardReceived(board));
-  }
-}
-
-function* receivePhotoPart(session: DisplaySession, part: PhotoMessage): SagaGenerator<void> {
-  const missingHashes = yield* select(selectMissingPhotoHashes);
-  const dataUri = missingHashes.includes(part.hash) ? session.photoAssembler.addPart(part) : null;
-  if (dataUri !== null) {
-    yield* put(photoReceived({ hash: part.hash, dataUri }));
-  }
-}
-
-function* sendAck({ link }: DisplaySession): SagaGenerator<void> {
-  const match = yield* select(selectDisplayMatch);
-  const missingHashes = yield* select(selectMissingPhotoHashes);
-  link.send({
-    type: 'ack',
-    matchId: match?.id ?? null,
-    rev: match?.rev ?? 0,
-    need: missingHashes.length > 0 ? missingHashes : undefined,
+  yield* put(displayLinkEventOccurred({ type: 'authenticated', pairing, connectionId }));
+  const { closingMessage } = yield* race({
+    isInactive: call(() => waitForChange(selectActiveConnectionId, connectionId)),
+    closingMessage: call(function* () {
+      peer.context.storage.displayPairing.write(pairing);
+      return yield* receiveMessages(peer, firstMessage);
+    }),
   });
+  if (closingMessage?.type === 'bye') {
+    yield* receiveBye(peer, closingMessage.release);
+  } else if (closingMessage?.type === 'sleep' && peer.holdsBoard) {
+    yield* put(displayLinkEventOccurred({ type: 'controllerSlept' }));
+  } else if ((yield* select(selectDisplayPairing))?.sessionId !== pairing.sessionId) {
+    peer.link.send({ type: 'bye' });
+  }
+}
+
+/** A controller takes its own match off the board, and leaves up one that it never took over. */
+function* receiveBye(
+  { context, holdsBoard }: ControllerPeer,
+  release: string | undefined,
+): SagaGenerator<void> {
+  const board = yield* select(selectDisplayBoard);
+  if (isValidRelease(board, release, holdsBoard === true)) {
+    yield* replaceCopy(context, EMPTY_BOARD);
+  } else if (holdsBoard) {
+    yield* archiveCopy(context);
+    yield* replaceCopy(context, EMPTY_BOARD);
+  }
+  yield* endPairing(context);
 }

@@ -10,7 +10,8 @@ import type { AppContext } from '@state/context';
 import { waitFor, watchSelector, watchSubscription } from '@state/effects';
 import type { RootState } from '@state/rootReducer';
 
-import { selectIsRedialling } from '../controller/controllerSlice';
+import { selectShouldDial } from '../controller/dialDemand';
+import { selectPasscode } from '../display/displaySlice';
 import {
   accessChecked,
   connectivityReported,
@@ -22,19 +23,21 @@ import {
 /** Android before version 14 refreshes a service's address only when a scan restarts. */
 const RESCAN_INTERVAL_MS = 10_000;
 
-export function* runNetworkSagas(context: AppContext): SagaGenerator<void> {
-  yield* fork(() =>
-    watchSubscription<NetworkState>(
-      listener => context.services.network.subscribe(listener),
-      connectivity => put(connectivityReported(connectivity)),
-    ),
+export function* watchConnectivity({ services }: AppContext): SagaGenerator<void> {
+  yield* watchSubscription<NetworkState>(
+    listener => services.network.subscribe(listener),
+    connectivity => put(connectivityReported(connectivity)),
   );
-  yield* fork(() =>
-    watchSelector(
-      state => isPairingScreenOpen(state) || null,
-      () => watchAccess(context),
-    ),
+}
+
+export function* watchNetworkAccess(context: AppContext): SagaGenerator<void> {
+  yield* watchSelector(
+    state => isPairingScreenOpen(state) || null,
+    () => checkAccessOnActivation(context),
   );
+}
+
+export function* watchDiscovery(context: AppContext): SagaGenerator<void> {
   yield* watchSelector(selectScanKey, () => scanForDisplays(context));
 }
 
@@ -46,14 +49,15 @@ function isPairingScreenOpen(state: RootState): boolean {
 /** Null while no scan is needed. Any other change of the key restarts the scan. */
 function selectScanKey(state: RootState): number | null {
   const screen = selectLiveScreen(state);
-  // A display that is a hotspot learns its address only from its own advertisement.
-  const needsOwnAddress = screen === 'Display' && selectIpAddress(state) === null;
-  const isScanNeeded = screen === 'Pair' || needsOwnAddress || selectIsRedialling(state);
+  // Only its own advertisement tells a display its listed name and, on its own hotspot, its address.
+  const needsOwnListing =
+    screen === 'Display' && (selectPasscode(state) !== null || selectIpAddress(state) === null);
+  const isScanNeeded = screen === 'Pair' || needsOwnListing || selectShouldDial(state);
   return isScanNeeded ? selectNetworkGeneration(state) : null;
 }
 
 /** Checks again on each activation: the user may have answered the prompt or changed the setting. */
-function* watchAccess(context: AppContext): SagaGenerator<void> {
+function* checkAccessOnActivation(context: AppContext): SagaGenerator<void> {
   while (true) {
     const check = yield* fork(checkAccess, context);
     yield* take(appActivated);

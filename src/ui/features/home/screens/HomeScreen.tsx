@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectController } from '@state/link/controller/controllerSlice';
 import { selectUnfinishedMatch } from '@state/scoring/scoringSlice';
+import { PairingLine } from '@ui/features/pairing';
 import { IconButton } from '@ui/shared/components/IconButton';
 import { Screen } from '@ui/shared/components/Screen';
 import { useAppSelector } from '@ui/shared/hooks/store';
@@ -18,7 +18,6 @@ export function HomeScreen(): ReactElement {
   const navigation = useAppNavigation();
   const enterRole = useEnterRole();
   const unfinishedMatch = useAppSelector(selectUnfinishedMatch);
-  const displayName = useAppSelector(state => selectController(state).pairing?.peerName);
   return (
     <Screen
       title="Scorelark"
@@ -47,11 +46,10 @@ export function HomeScreen(): ReactElement {
       <ModeButton
         icon="remote"
         label={t('home.beController')}
-        hint={
-          displayName ? t('home.pairedWith', { name: displayName }) : t('home.beControllerHint')
-        }
+        hint={t('home.beControllerHint')}
         onPress={() => navigation.navigate('Setup', { mode: 'paired' })}
       />
+      <PairingLine />
       <RecentMatches excludedId={unfinishedMatch?.id ?? null} />
     </Screen>
   );

@@ -28,10 +28,7 @@ export function AddressField({ form }: { form: PairForm }): ReactElement {
         value={form.addressText ?? ''}
         hasError={hasError}
         onChangeText={form.setAddressText}
-        onBlur={() => {
-          setHasBlurred(true);
-          form.commitAddress();
-        }}
+        onBlur={() => setHasBlurred(true)}
       />
       <ErrorText message={hasError ? t('pair.addressError') : null} />
     </>

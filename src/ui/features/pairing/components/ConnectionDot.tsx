@@ -2,16 +2,18 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { selectDisplayStatus } from '@state/link/display/displaySlice';
-import { BoardText, useBoardMetrics } from '@ui/features/board';
-import { LinkStatusIcon } from '@ui/shared/components/LinkStatusIcon';
+import { selectIsControllerAsleep } from '@state/link/display/displaySlice';
+import { useBoardMetrics } from '@ui/features/board';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { useAppSelector } from '@ui/shared/hooks/store';
+
+import { selectShownDisplayStatus } from '../shownStatus';
+import { LinkStatusIcon } from './LinkStatusIcon';
 
 const HOLD_MS = 2000;
 
 interface ConnectionDotProps {
-  controllerName: string;
+  controllerName: string | null;
   onTap(): void;
   onHold(): void;
 }
@@ -21,14 +23,18 @@ const styles = StyleSheet.create({ dot: { alignItems: 'center', justifyContent: 
 function ConnectionDotView({ controllerName, onTap, onHold }: ConnectionDotProps): ReactElement {
   const { t } = useTranslation();
   const { scale } = useBoardMetrics();
-  const status = useAppSelector(selectDisplayStatus);
-  const statusText = t(`linkStatus.${status}`);
+  const status = useAppSelector(selectShownDisplayStatus);
+  const detailKey = useAppSelector(selectIsControllerAsleep) ? 'controllerAsleep' : 'controlledBy';
+  const labelParts = [
+    t(`linkStatus.${status}`),
+    controllerName !== null && t(`display.${detailKey}`, { name: controllerName }),
+  ];
   return (
     <Touchable
       role="button"
       testID="link-status"
       aria-live="polite"
-      label={`${statusText}, ${t('display.controlledBy', { name: controllerName })}`}
+      label={labelParts.filter(Boolean).join(', ')}
       accessibilityActions={[{ name: 'options', label: t('display.options') }]}
       delayLongPress={HOLD_MS}
       style={styles.dot}
@@ -37,7 +43,6 @@ function ConnectionDotView({ controllerName, onTap, onHold }: ConnectionDotProps
       onLongPress={onHold}
     >
       <LinkStatusIcon status={status} size={20 * scale} />
-      {status !== 'connected' && <BoardText size={13 * scale}>{statusText}</BoardText>}
     </Touchable>
   );
 }

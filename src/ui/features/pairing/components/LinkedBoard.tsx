@@ -1,8 +1,9 @@
-import { useReducer, type ReactElement } from 'react';
+import { useMemo, useReducer, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { selectDisplayAddress } from '@state/link/display/displayAddress';
+import { selectDisplayStatus } from '@state/link/display/displaySlice';
 import { BoardText, DisplayBoard, useBoardMetrics } from '@ui/features/board';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { useAppSelector } from '@ui/shared/hooks/store';
@@ -10,16 +11,21 @@ import { useHasElapsed } from '@ui/shared/hooks/timing';
 import { RADIUS, SPACING } from '@ui/shared/theme/metrics';
 import { BOARD_COLOURS } from '@ui/shared/theme/palette';
 
+import { AddressLine, BoardStrip, selectStripKind } from './BoardStrip';
 import { ConnectionDot } from './ConnectionDot';
 
-const TOAST_VISIBLE_MS = 3000;
+const NAME_VISIBLE_MS = 3000;
+/** Long enough to copy the address. */
+const HINT_VISIBLE_MS = 15_000;
 
-export interface LinkedDisplayProps {
-  controllerName: string;
+interface LinkedBoardProps {
+  /** Null while the display shows a passcode. */
+  controllerName: string | null;
   onOpenOptions(): void;
 }
 
 const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: BOARD_COLOURS.panel },
   toastLayer: {
     position: 'absolute',
     left: SPACING.lg,
@@ -32,43 +38,74 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.card,
-    backgroundColor: BOARD_COLOURS.panel,
+    backgroundColor: BOARD_COLOURS.control,
   },
 });
 
-/** The board of a paired display. Its only control is the connection dot. */
-export function LinkedBoard({ controllerName, onOpenOptions }: LinkedDisplayProps): ReactElement {
+/** The display's board, with the link's dot and notices. */
+export function LinkedBoard({ controllerName, onOpenOptions }: LinkedBoardProps): ReactElement {
   const { t } = useTranslation();
-  const address = useAppSelector(selectDisplayAddress);
+  const stripKind = useAppSelector(selectStripKind);
   const [dotTapCount, countDotTap] = useReducer((count: number) => count + 1, 0);
-
-  const connectionDot = (
-    <ConnectionDot controllerName={controllerName} onTap={countDotTap} onHold={onOpenOptions} />
+  const insets = useSafeAreaInsets();
+  const boardInsets = useMemo(
+    () => (stripKind ? { ...insets, bottom: 0 } : insets),
+    [insets, stripKind],
   );
-
   return (
-    <>
-      <DisplayBoard statusControl={connectionDot} />
-      <Toast
-        key={dotTapCount}
-        message={
-          dotTapCount === 0
-            ? t('display.controlledBy', { name: controllerName })
-            : [t('display.holdHint'), address].filter(Boolean).join('\n')
-        }
-      />
-    </>
+    <View style={styles.page}>
+      <View style={layoutStyles.fill}>
+        <SafeAreaInsetsContext value={boardInsets}>
+          <DisplayBoard
+            statusControl={
+              <ConnectionDot
+                controllerName={controllerName}
+                onTap={countDotTap}
+                onHold={onOpenOptions}
+              />
+            }
+          />
+        </SafeAreaInsetsContext>
+        {controllerName !== null && (
+          <Toast
+            key={controllerName}
+            message={t('display.controlledBy', { name: controllerName })}
+            visibleMs={NAME_VISIBLE_MS}
+          />
+        )}
+        {dotTapCount > 0 && <DotHint key={dotTapCount} />}
+      </View>
+      {stripKind && <BoardStrip kind={stripKind} />}
+    </View>
   );
 }
 
-function Toast({ message }: { message: string }): ReactElement | null {
+function DotHint(): ReactElement {
+  const { t } = useTranslation();
+  const status = useAppSelector(selectDisplayStatus);
+  const isAddressInStrip = status !== 'connected' && status !== 'reconnecting';
+  return (
+    <Toast message={t('display.holdHint')} visibleMs={HINT_VISIBLE_MS}>
+      {!isAddressInStrip && <AddressLine />}
+    </Toast>
+  );
+}
+
+interface ToastProps {
+  message: string;
+  visibleMs: number;
+  children?: ReactNode;
+}
+
+function Toast({ message, visibleMs, children }: ToastProps): ReactElement | null {
   const { scale } = useBoardMetrics();
-  return useHasElapsed(TOAST_VISIBLE_MS) ? null : (
-    <View style={[styles.toastLayer, { bottom: 88 * scale }]}>
+  return useHasElapsed(visibleMs) ? null : (
+    <View style={[styles.toastLayer, { bottom: 64 * scale }]}>
       <View style={styles.toast}>
-        <BoardText variant="control" size={18 * scale} style={layoutStyles.centredText}>
+        <BoardText variant="control" size={16 * scale} style={layoutStyles.centredText}>
           {message}
         </BoardText>
+        {children}
       </View>
     </View>
   );

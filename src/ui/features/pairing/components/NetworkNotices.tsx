@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { selectIsAccessDenied, selectIsWifiMissing } from '@state/link/network/networkSlice';
+import { selectIsAccessDenied } from '@state/link/network/networkSlice';
+import { selectHasNoNetwork } from '@state/link/network/wifiNotice';
 import { Notice } from '@ui/shared/components/Notice';
 import { OpenSettingsButton } from '@ui/shared/components/OpenSettingsButton';
 import { useAppSelector } from '@ui/shared/hooks/store';
@@ -10,7 +11,7 @@ import { useSecondsUntil } from '@ui/shared/hooks/timing';
 export function NetworkNotice(): ReactElement | null {
   const { t } = useTranslation();
   const isAccessDenied = useAppSelector(selectIsAccessDenied);
-  const isWifiMissing = useAppSelector(selectIsWifiMissing);
+  const hasNoNetwork = useAppSelector(selectHasNoNetwork);
   if (isAccessDenied) {
     return (
       <Notice
@@ -23,7 +24,7 @@ export function NetworkNotice(): ReactElement | null {
       </Notice>
     );
   }
-  return isWifiMissing ? (
+  return hasNoNetwork ? (
     <Notice icon="wifi-off" title={t('network.noWifiTitle')} message={t('network.noWifiMessage')} />
   ) : null;
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -7,9 +7,10 @@ import { Typography } from '@ui/shared/components/Typography';
 import { RADIUS, SPACING } from '@ui/shared/theme/metrics';
 import { createThemedStyles } from '@ui/shared/theme/themedStyles';
 
+import { spellPasscode } from '../passcodeText';
+
 interface PasscodeInputProps {
-  value: string;
-  shownDigits: string;
+  digits: string;
   hasError: boolean;
   isEditable: boolean;
   onChangeText(text: string): void;
@@ -36,8 +37,7 @@ const useStyles = createThemedStyles(palette => ({
 
 /** Six cells over one invisible text field, so that pasting and Backspace work as usual. */
 export function PasscodeInput({
-  value,
-  shownDigits,
+  digits,
   hasError,
   isEditable,
   onChangeText,
@@ -45,6 +45,9 @@ export function PasscodeInput({
   const { t } = useTranslation();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const value = digits.length === PASSCODE_LENGTH ? spellPasscode(digits) : digits;
+  // The caret is invisible, so a tap must not leave it in the middle.
+  const selection = useMemo(() => ({ start: value.length, end: value.length }), [value.length]);
   return (
     <View>
       <View aria-hidden style={styles.cells}>
@@ -53,12 +56,12 @@ export function PasscodeInput({
             key={index}
             style={[
               styles.cell,
-              isFocused && index === value.length && styles.activeCell,
+              isFocused && index === digits.length && styles.activeCell,
               hasError && styles.invalidCell,
             ]}
           >
             <Typography variant="digits" allowFontScaling={false} style={styles.digit}>
-              {shownDigits[index]}
+              {digits[index]}
             </Typography>
           </View>
         ))}
@@ -71,6 +74,7 @@ export function PasscodeInput({
         autoComplete="off"
         readOnly={!isEditable}
         value={value}
+        selection={selection}
         style={styles.input}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}

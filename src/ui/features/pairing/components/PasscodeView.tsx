@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { selectLinkName } from '@state/link/deviceName';
-import { selectDisplayAddress } from '@state/link/display/displayAddress';
-import { displayUnpairRequested, selectDisplay } from '@state/link/display/displaySlice';
+import { newCodeRequested, selectDisplay, selectPasscode } from '@state/link/display/displaySlice';
+import { selectDisplayAddress, selectListedName } from '@state/link/display/ownListing';
 import { Button } from '@ui/shared/components/Button';
 import { Card } from '@ui/shared/components/Card';
 import { Icon } from '@ui/shared/components/Icon';
@@ -15,6 +14,7 @@ import { useAppDispatch, useAppSelector } from '@ui/shared/hooks/store';
 import { useIsWindowShort } from '@ui/shared/hooks/windowSpace';
 import { MAX_CONTENT_WIDTH, SPACING } from '@ui/shared/theme/metrics';
 
+import { formatPasscode, spellPasscode } from '../passcodeText';
 import { LockNotice, NetworkNotice } from './NetworkNotices';
 import { StatusPill } from './StatusPill';
 
@@ -31,8 +31,9 @@ const styles = StyleSheet.create({
 export function PasscodeView({ onBack }: { onBack(): void }): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { passcode, status, lock } = useAppSelector(selectDisplay);
-  const deviceName = useAppSelector(selectLinkName);
+  const passcode = useAppSelector(selectPasscode);
+  const { lock } = useAppSelector(selectDisplay);
+  const deviceName = useAppSelector(selectListedName);
   const address = useAppSelector(selectDisplayAddress);
   const { width } = useWindowDimensions();
   const isSideBySide = useIsWindowShort();
@@ -55,7 +56,7 @@ export function PasscodeView({ onBack }: { onBack(): void }): ReactElement {
         icon="refresh"
         label={t('display.newCode')}
         isCompact={isSideBySide}
-        onPress={() => dispatch(displayUnpairRequested())}
+        onPress={() => dispatch(newCodeRequested())}
       />
     </>
   );
@@ -81,7 +82,7 @@ export function PasscodeView({ onBack }: { onBack(): void }): ReactElement {
           {passcode !== null && (
             <PasscodeCard passcode={passcode} fontSize={cardWidth * PASSCODE_SIZE_RATIO} />
           )}
-          <StatusPill status={status} />
+          <StatusPill />
         </View>
       </View>
     </Screen>
@@ -100,14 +101,14 @@ function PasscodeCard({
     <Card
       accessible
       role="group"
-      aria-label={`${t('display.passcode')} ${[...passcode].join(' ')}`}
+      aria-label={`${t('display.passcode')} ${spellPasscode(passcode)}`}
       style={styles.card}
     >
       <Typography variant="overline" tone="muted">
         {t('display.passcode')}
       </Typography>
       <Typography testID="passcode" variant="digits" allowFontScaling={false} style={{ fontSize }}>
-        {`${passcode.slice(0, 3)} ${passcode.slice(3)}`}
+        {formatPasscode(passcode)}
       </Typography>
     </Card>
   );

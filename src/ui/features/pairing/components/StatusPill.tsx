@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { LinkStatus } from '@domain/link/linkStatus';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
-import { LinkStatusIcon } from '@ui/shared/components/LinkStatusIcon';
 import { Typography } from '@ui/shared/components/Typography';
+import { useAppSelector } from '@ui/shared/hooks/store';
 import { RADIUS, SPACING } from '@ui/shared/theme/metrics';
 import { createThemedStyles } from '@ui/shared/theme/themedStyles';
+
+import { selectShownDisplayStatus } from '../shownStatus';
+import { LinkStatusIcon } from './LinkStatusIcon';
 
 const useStyles = createThemedStyles(palette => ({
   pill: {
@@ -18,9 +20,10 @@ const useStyles = createThemedStyles(palette => ({
   },
 }));
 
-export function StatusPill({ status }: { status: LinkStatus }): ReactElement {
+export function StatusPill(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const status = useAppSelector(selectShownDisplayStatus);
   const statusText = t(`linkStatus.${status}`);
   return (
     <View

@@ -1,102 +1,115 @@
 import { useEffect, useState } from 'react';
 
-import { formatAddress, parseAddress } from '@domain/link/address';
-import { normalizePasscode, PASSCODE_LENGTH } from '@domain/link/passcode';
+import { parseAddress } from '@domain/link/address';
+import { editPasscode, PASSCODE_LENGTH } from '@domain/link/passcode';
 import type { DiscoveredDisplay } from '@domain/ports/linkTransport';
 import type { SocketAddress } from '@domain/ports/sockets';
 import {
   addressTyped,
+  attemptDiscarded,
   pairingRequested,
-  selectController,
-  type PairingFailure,
+  selectPairingAttempt,
+  type PairingAttempt,
 } from '@state/link/controller/controllerSlice';
-import { selectDiscoveredDisplays } from '@state/link/network/networkSlice';
-import { useAppDispatch, useAppSelector } from '@ui/shared/hooks/store';
+import { useAppContext, useAppDispatch, useAppSelector } from '@ui/shared/hooks/store';
+import { useOnChange } from '@ui/shared/hooks/useOnChange';
+
+import { useDisplayChoice } from './useDisplayChoice';
+
+/** "192.168.1.2" is an address too, on the way to "192.168.1.24". */
+const TYPING_PAUSE_MS = 400;
 
 interface PairTarget {
-  key: string;
   name: string;
   addresses: SocketAddress[];
 }
 
 export interface PairForm {
   displays: DiscoveredDisplay[];
-  target: PairTarget | null;
+  /** Null while an address is being typed instead. */
+  chosenDisplay: DiscoveredDisplay | null;
   /** Null unless the user chose to type an address. */
   addressText: string | null;
-  /** The digits being typed. */
+  target: PairTarget | null;
   digits: string;
-  /** The last complete passcode. It stays visible until typing starts again. */
-  completedPasscode: string | null;
-  /** The last failure, if it concerns the current target. */
-  failure: PairingFailure | null;
-  isPairing: boolean;
-  selectDisplay(display: DiscoveredDisplay): void;
+  /** Null until these digits have been sent to this target. */
+  attempt: PairingAttempt | null;
+  chooseDisplay(display: DiscoveredDisplay): void;
   setAddressText(text: string): void;
-  /** Lets an existing pairing resume at the typed address. */
-  commitAddress(): void;
   setPasscodeText(text: string): void;
   submitAgain(): void;
 }
 
-function createDisplayTarget({ id, name, addresses }: DiscoveredDisplay): PairTarget {
-  return { key: id, name, addresses };
-}
-
 function createAddressTarget(text: string): PairTarget | null {
   const address = parseAddress(text);
-  return address && { key: formatAddress(address), name: address.host, addresses: [address] };
+  return address && { name: address.host, addresses: [address] };
 }
 
 export function usePairForm(): PairForm {
   const dispatch = useAppDispatch();
-  const displays = useAppSelector(selectDiscoveredDisplays);
-  const { isPairing, pairingFailure } = useAppSelector(selectController);
-  const [chosenDisplay, setChosenDisplay] = useState<DiscoveredDisplay | null>(null);
+  const attempt = useAppSelector(selectPairingAttempt);
+  const choice = useDisplayChoice();
   const [addressText, setAddressText] = useState<string | null>(null);
   const [digits, setDigits] = useState('');
-  const [completedPasscode, setCompletedPasscode] = useState<string | null>(null);
+  const chosenDisplay = addressText === null ? choice.display : null;
+  const target = addressText === null ? chosenDisplay : createAddressTarget(addressText);
 
-  // Stored rather than derived, so that a second display appearing does not change the target.
-  useEffect(() => {
-    if (displays.length === 1) {
-      setChosenDisplay(current => current ?? displays[0] ?? null);
-    }
-  }, [displays]);
+  useResumeAtAddress(addressText);
+  useEffect(
+    () => () => {
+      dispatch(attemptDiscarded());
+    },
+    [dispatch],
+  );
+  // A display is advertised afresh when it is taken, so a pending attempt outlives its listing.
+  useOnChange(
+    chosenDisplay?.name,
+    () => attempt?.status !== 'pending' && dispatch(attemptDiscarded()),
+  );
 
-  const display = displays.find(({ id }) => id === chosenDisplay?.id) ?? chosenDisplay;
-  const target =
-    addressText === null
-      ? display && createDisplayTarget(display)
-      : createAddressTarget(addressText);
-
-  function submitPasscode(passcode: string | null): void {
-    if (target && passcode !== null) {
-      dispatch(pairingRequested({ targetKey: target.key, addresses: target.addresses, passcode }));
-    }
+  function submitPasscode(passcode: string, to: PairTarget | null): void {
+    const isComplete = to !== null && passcode.length === PASSCODE_LENGTH;
+    dispatch(
+      isComplete ? pairingRequested({ addresses: to.addresses, passcode }) : attemptDiscarded(),
+    );
   }
 
   return {
-    displays,
-    target,
+    displays: choice.displays,
+    chosenDisplay,
     addressText,
+    target,
     digits,
-    completedPasscode,
-    failure: pairingFailure?.targetKey === target?.key ? pairingFailure : null,
-    isPairing,
-    selectDisplay(nextDisplay) {
-      setChosenDisplay(nextDisplay);
+    attempt,
+    chooseDisplay(display) {
+      choice.chooseDisplay(display);
       setAddressText(null);
+      // Digits that one display has seen go to another only on request, since each counts tries.
+      if (display !== chosenDisplay) {
+        submitPasscode(digits, attempt === null && !display.isInUse ? display : null);
+      }
     },
-    setAddressText,
-    commitAddress: () => dispatch(addressTyped(parseAddress(addressText ?? ''))),
+    setAddressText(text) {
+      setAddressText(text);
+      dispatch(attemptDiscarded());
+    },
     setPasscodeText(text) {
-      const passcode = normalizePasscode(text);
-      const completed = passcode.length === PASSCODE_LENGTH ? passcode : null;
-      setDigits(completed === null ? passcode : '');
-      setCompletedPasscode(completed);
-      submitPasscode(completed);
+      const nextDigits = editPasscode(digits, text);
+      setDigits(nextDigits);
+      submitPasscode(nextDigits, target);
     },
-    submitAgain: () => submitPasscode(completedPasscode),
+    submitAgain: () => submitPasscode(digits, target),
   };
+}
+
+/** Lets an existing pairing resume at the typed address. */
+function useResumeAtAddress(addressText: string | null): void {
+  const dispatch = useAppDispatch();
+  const { time } = useAppContext().services;
+  useEffect(() => {
+    const address = parseAddress(addressText ?? '');
+    return address
+      ? time.startTimer(() => dispatch(addressTyped(address)), TYPING_PAUSE_MS)
+      : undefined;
+  }, [addressText, dispatch, time]);
 }

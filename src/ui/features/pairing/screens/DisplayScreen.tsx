@@ -1,53 +1,52 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { displayUnpairRequested, selectDisplay } from '@state/link/display/displaySlice';
-import { Button } from '@ui/shared/components/Button';
-import { Confirmation } from '@ui/shared/components/Confirmation';
-import { Sheet } from '@ui/shared/components/Sheet';
+import { selectDisplayMatch } from '@state/link/display/displayBoardSlice';
+import { displayLeaveRequested, selectDisplayPairing } from '@state/link/display/displaySlice';
 import { useAppDispatch, useAppSelector } from '@ui/shared/hooks/store';
 import { useBackButton } from '@ui/shared/hooks/useBackButton';
 import { useOnChange } from '@ui/shared/hooks/useOnChange';
 import { useEnterRole } from '@ui/shared/navigation/useEnterRole';
 
-import { LinkedDisplay } from '../components/LinkedDisplay';
+import { DisplayOptionsSheet } from '../components/DisplayOptionsSheet';
+import { LinkedBoard } from '../components/LinkedBoard';
 import { PasscodeView } from '../components/PasscodeView';
+import { WaitingForMatch } from '../components/WaitingForMatch';
 
-/** Shows the passcode until a controller pairs, and the board after that. */
+/** Shows the board if there is a match, and otherwise what the display is waiting for. */
 export function DisplayScreen(): ReactElement {
-  const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const enterRole = useEnterRole();
-  const controllerName = useAppSelector(state => selectDisplay(state).pairing?.peerName ?? null);
-  const [isPromptOpen, setIsPromptOpen] = useState(false);
-  const openPrompt = useCallback(() => setIsPromptOpen(true), []);
-  const closePrompt = (): void => setIsPromptOpen(false);
+  const controllerName = useAppSelector(state => selectDisplayPairing(state)?.peerName ?? null);
+  const hasMatch = useAppSelector(state => selectDisplayMatch(state) !== null);
+  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  const openOptions = useCallback(() => setAreOptionsOpen(true), []);
+  const closeOptions = (): void => setAreOptionsOpen(false);
+  const isUnused = controllerName === null && !hasMatch;
 
   const leaveDisplay = useCallback(() => {
-    dispatch(displayUnpairRequested());
+    dispatch(displayLeaveRequested());
     enterRole(null);
   }, [dispatch, enterRole]);
 
-  useBackButton(controllerName === null ? leaveDisplay : openPrompt);
-  useOnChange(controllerName, closePrompt);
+  useBackButton(isUnused ? leaveDisplay : openOptions);
+  useOnChange(controllerName, closeOptions);
 
-  if (controllerName === null) {
+  if (isUnused) {
     return <PasscodeView onBack={leaveDisplay} />;
   }
   return (
     <>
-      <LinkedDisplay controllerName={controllerName} onOpenOptions={openPrompt} />
-      {isPromptOpen && (
-        <Sheet title={t('display.unpairTitle')} onClose={closePrompt}>
-          <Confirmation
-            message={t('display.unpairMessage', { name: controllerName })}
-            confirmLabel={t('display.newCode')}
-            onConfirm={() => dispatch(displayUnpairRequested())}
-            onCancel={closePrompt}
-          >
-            <Button icon="logout" label={t('display.leave')} onPress={leaveDisplay} />
-          </Confirmation>
-        </Sheet>
+      {hasMatch ? (
+        <LinkedBoard controllerName={controllerName} onOpenOptions={openOptions} />
+      ) : (
+        <WaitingForMatch controllerName={controllerName} onOpenOptions={openOptions} />
+      )}
+      {areOptionsOpen && (
+        <DisplayOptionsSheet
+          controllerName={controllerName}
+          onLeave={leaveDisplay}
+          onClose={closeOptions}
+        />
       )}
     </>
   );

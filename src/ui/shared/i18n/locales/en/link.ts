@@ -28,10 +28,14 @@ export const linkText = {
     waitingForMatch: 'Waiting for the match',
     waitingForMatchHint: 'Start or resume a match on {{name}}.',
     controlledBy: 'Controlled by {{name}}',
+    address: 'This display’s address:',
+    controllerAsleep: '{{name}} is asleep',
     holdHint: 'Hold the dot for 2 seconds for a new code, or to leave.',
     options: 'New code or leave',
-    unpairTitle: 'Unpair this display?',
-    unpairMessage: '{{name}} keeps the match, but needs a new code to show it here again.',
+    optionsTitle: 'This display',
+    endsPairing: 'Each of these ends the pairing with {{name}}.',
+    keepsMatch:
+      'A new code keeps the match up, for another phone to continue. Leaving saves it in History.',
     leave: 'Leave',
   },
   pair: {
@@ -40,6 +44,7 @@ export const linkText = {
     searching: 'Searching for displays…',
     noneFoundMessage:
       'On the other phone, tap Be the display. Both need the same Wi-Fi. Some networks hide displays: enter the address that it shows.',
+    ownDisplay: 'Your display',
     inUse: 'In use',
     otherVersion: 'Other version',
     enterAddress: 'Enter an address',
@@ -68,14 +73,40 @@ export const linkText = {
       },
     },
     pairWith: 'Pair with {{name}}',
+    pairAnother: 'It’s another display: enter its passcode',
+    connectingTo: 'Connecting to {{name}}…',
+    pairedWith: 'Paired with {{name}}',
     pairLater: 'Start now, pair later',
     pairedMessage: 'Your matches show on this display until you unpair.',
     redialMessage:
       'Keep scoring. The display catches up by itself when both phones are back on the same Wi-Fi. If it doesn’t, tap the dot on the display and enter its address below.',
-    rejectedMessage:
+    revokedMessage:
       'The display has ended this pairing. Enter its new code below. Your match is safe.',
     unpair: 'Unpair',
     unpairTitle: 'Unpair from {{name}}?',
     unpairMessage: 'You keep the match. The display goes back to showing a code.',
+    unpairOfflineMessage:
+      'You keep the match. The display is out of reach, so it keeps its last board. To free it, hold its dot for 2 seconds and choose New code.',
+  },
+  handover: {
+    lostHint: 'Controller gone? Hold the dot to score here, or to continue on another phone.',
+    scoreHere: 'Score on this device',
+    instructions:
+      'On the spare phone, tap Be the controller, then Continue a match, and choose {{name}}',
+    offerTitle: 'Continue this match?',
+    lastChange: 'last change at {{time}}',
+    continueMatch: 'Continue match',
+    startNew: 'Start a new match',
+    noMatchTitle: 'No match to continue',
+    noMatchMessage: 'This display holds no match from another phone.',
+    approvalTitle: 'Confirm on the display',
+    approvalMessage: 'On the display, tap “{{button}}”.',
+    handOverTo: 'Hand over to {{name}}',
+    waitingForApproval: 'Waiting for the display…',
+    receiving: 'Receiving the match…',
+    restored: 'Restored from the display',
+    divergedTitle: 'The scores differ',
+    divergedMessage: 'Which is right? The other stays in History.',
+    keepCopy: { own: 'Keep this phone’s score', display: 'Keep the display’s score' },
   },
 };

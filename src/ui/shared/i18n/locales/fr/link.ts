@@ -6,8 +6,8 @@ export const linkText = {
     reconnecting: 'Reconnexion',
     lost: 'Liaison perdue',
     notPaired: 'Non associé',
-    tapToPair: 'Touchez pour associer',
-    pairAgain: 'Associer à nouveau',
+    tapToPair: 'Associer',
+    pairAgain: 'Réassocier',
     unacknowledged: 'Pas encore à l’écran',
   },
   network: {
@@ -29,10 +29,14 @@ export const linkText = {
     waitingForMatch: 'En attente du match',
     waitingForMatchHint: 'Commencez ou reprenez un match sur {{name}}.',
     controlledBy: 'Piloté par {{name}}',
+    address: 'Adresse de cet écran :',
+    controllerAsleep: '{{name}} est en veille',
     holdHint: 'Maintenez le point 2 secondes pour un nouveau code, ou pour quitter.',
     options: 'Nouveau code ou quitter',
-    unpairTitle: 'Dissocier cet écran ?',
-    unpairMessage: '{{name}} garde le match, mais il faudra un nouveau code pour l’afficher ici.',
+    optionsTitle: 'Cet écran',
+    endsPairing: 'Chacun de ces choix met fin à l’association avec {{name}}.',
+    keepsMatch:
+      'Un nouveau code laisse le match affiché, pour le continuer sur un autre téléphone. Quitter l’enregistre dans l’historique.',
     leave: 'Quitter',
   },
   pair: {
@@ -41,6 +45,7 @@ export const linkText = {
     searching: 'Recherche des écrans…',
     noneFoundMessage:
       'Sur l’autre téléphone, touchez Servir d’écran. Il faut le même Wi-Fi. Certains réseaux masquent les écrans : saisissez l’adresse affichée.',
+    ownDisplay: 'Votre écran',
     inUse: 'Occupé',
     otherVersion: 'Autre version',
     enterAddress: 'Saisir une adresse',
@@ -69,14 +74,41 @@ export const linkText = {
       },
     },
     pairWith: 'Associer à {{name}}',
+    pairAnother: 'C’est un autre écran : saisir son code',
+    connectingTo: 'Connexion à {{name}}…',
+    pairedWith: 'Associé à {{name}}',
     pairLater: 'Commencer, associer plus tard',
     pairedMessage: 'Vos matchs s’affichent sur cet écran jusqu’à la dissociation.',
     redialMessage:
       'Continuez à marquer. L’écran se mettra à jour dès que les deux téléphones seront sur le même Wi-Fi. Sinon, touchez le point sur l’écran et saisissez son adresse ci-dessous.',
-    rejectedMessage:
+    revokedMessage:
       'L’écran a mis fin à cette association. Saisissez son nouveau code ci-dessous. Votre match est conservé.',
     unpair: 'Dissocier',
     unpairTitle: 'Se dissocier de {{name}} ?',
     unpairMessage: 'Vous gardez le match. L’écran affichera de nouveau un code.',
+    unpairOfflineMessage:
+      'Vous gardez le match. L’écran est injoignable et garde son dernier score. Pour le libérer, maintenez son point 2 secondes et choisissez Nouveau code.',
+  },
+  handover: {
+    lostHint:
+      'Plus de télécommande ? Maintenez le point pour marquer ici, ou continuer sur un autre téléphone.',
+    scoreHere: 'Marquer sur cet appareil',
+    instructions:
+      'Sur l’autre téléphone, touchez Servir de télécommande, puis Continuer un match, et choisissez {{name}}',
+    offerTitle: 'Continuer ce match ?',
+    lastChange: 'modifié à {{time}}',
+    continueMatch: 'Continuer le match',
+    startNew: 'Commencer un autre match',
+    noMatchTitle: 'Aucun match à continuer',
+    noMatchMessage: 'Cet écran n’a aucun match d’un autre téléphone.',
+    approvalTitle: 'Confirmez sur l’écran',
+    approvalMessage: 'Sur l’écran, touchez « {{button}} ».',
+    handOverTo: 'Passer la main à {{name}}',
+    waitingForApproval: 'En attente de l’écran…',
+    receiving: 'Réception du match…',
+    restored: 'Restauré depuis l’écran',
+    divergedTitle: 'Les scores diffèrent',
+    divergedMessage: 'Lequel est le bon ? L’autre reste dans l’historique.',
+    keepCopy: { own: 'Garder le score du téléphone', display: 'Garder le score de l’écran' },
   },
 };

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import type { LinkStatus } from '@domain/link/linkStatus';
+import { Icon, type IconName } from '@ui/shared/components/Icon';
+import { BOARD_COLOURS } from '@ui/shared/theme/palette';
 
-import { BOARD_COLOURS } from '../theme/palette';
-import { Icon, type IconName } from './Icon';
+import type { ShownStatus } from '../shownStatus';
 
 /** Each status has its own shape as well as its colour. */
-const STATUS_ICONS: Record<LinkStatus, { name: IconName; colour: string }> = {
+const STATUS_ICONS: Record<ShownStatus, { name: IconName; colour: string }> = {
+  notPaired: { name: 'circle-outline', colour: BOARD_COLOURS.reconnecting },
   waiting: { name: 'circle-outline', colour: BOARD_COLOURS.reconnecting },
   verifying: { name: 'dots-horizontal-circle', colour: BOARD_COLOURS.reconnecting },
   connected: { name: 'circle', colour: BOARD_COLOURS.connected },
@@ -18,7 +19,7 @@ export function LinkStatusIcon({
   status,
   size,
 }: {
-  status: LinkStatus;
+  status: ShownStatus;
   size: number;
 }): ReactElement {
   return <Icon size={size} {...STATUS_ICONS[status]} />;

@@ -2,16 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { selectDisplayMatch, selectDisplayStatus } from '@state/link/display/displaySlice';
 import { Button } from '@ui/shared/components/Button';
 import { Icon } from '@ui/shared/components/Icon';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { Screen } from '@ui/shared/components/Screen';
 import { Typography } from '@ui/shared/components/Typography';
-import { useAppSelector } from '@ui/shared/hooks/store';
 import { SPACING } from '@ui/shared/theme/metrics';
 
-import { LinkedBoard, type LinkedDisplayProps } from './LinkedBoard';
 import { NetworkNotice } from './NetworkNotices';
 import { StatusPill } from './StatusPill';
 
@@ -19,14 +16,16 @@ const styles = StyleSheet.create({
   waiting: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.md },
 });
 
-export function LinkedDisplay(props: LinkedDisplayProps): ReactElement {
-  const match = useAppSelector(selectDisplayMatch);
-  return match ? <LinkedBoard {...props} /> : <WaitingForMatch {...props} />;
+interface WaitingForMatchProps {
+  controllerName: string | null;
+  onOpenOptions(): void;
 }
 
-function WaitingForMatch({ controllerName, onOpenOptions }: LinkedDisplayProps): ReactElement {
+export function WaitingForMatch({
+  controllerName,
+  onOpenOptions,
+}: WaitingForMatchProps): ReactElement {
   const { t } = useTranslation();
-  const status = useAppSelector(selectDisplayStatus);
   return (
     <Screen
       title={t('home.beDisplay')}
@@ -42,7 +41,7 @@ function WaitingForMatch({ controllerName, onOpenOptions }: LinkedDisplayProps):
         <Typography tone="muted" style={layoutStyles.centredText}>
           {t('display.waitingForMatchHint', { name: controllerName })}
         </Typography>
-        <StatusPill status={status} />
+        <StatusPill />
       </View>
     </Screen>
   );

@@ -1,0 +1,71 @@
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Match } from '@domain/match/match';
+
+import { controllerLinkEventOccurred } from './controllerSlice';
+
+/** Why Pair is open without a match of its own. Until it closes, no `state` is sent. */
+export type PairIntent = 'startMatch' | 'continueMatch';
+
+/** `continued` follows an accepted offer. `restored` means that the display's copy was later. */
+export type ComparisonOutcome = 'unchanged' | 'declined' | 'continued' | 'restored';
+
+/** How far a connection has come in comparing this device's matches with the display's copy. */
+export type Comparison =
+  | { status: 'pending' }
+  | { status: 'offered'; match: Match; clockOffsetMs: number; changedAt: number | null }
+  | { status: 'awaitingApproval' }
+  | { status: 'receiving' }
+  | { status: 'diverged'; ownMatch: Match; displayMatch: Match }
+  | { status: 'settled'; outcome: ComparisonOutcome };
+
+export interface ComparisonState {
+  pairIntent: PairIntent | null;
+  progress: Comparison;
+  /** The match was just restored from the display, and the user is being told. */
+  isRestoreRecent: boolean;
+}
+
+const initialState: ComparisonState = {
+  pairIntent: null,
+  progress: { status: 'pending' },
+  isRestoreRecent: false,
+};
+
+export const offerAnswered = createAction<{ isAccepted: boolean }>('comparison/offerAnswered');
+export const copyChosen = createAction<'own' | 'display'>('comparison/copyChosen');
+
+const comparisonSlice = createSlice({
+  name: 'comparison',
+  initialState,
+  reducers: {
+    pairIntentChanged(state, action: PayloadAction<PairIntent | null>) {
+      state.pairIntent = action.payload;
+    },
+    comparisonAdvanced(state, { payload }: PayloadAction<Comparison>) {
+      state.progress = payload;
+      state.isRestoreRecent = payload.status === 'settled' && payload.outcome === 'restored';
+    },
+    restoreNoticeExpired(state) {
+      state.isRestoreRecent = false;
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(controllerLinkEventOccurred, (state, { payload }) => {
+      if (['disconnected', 'byeReceived', 'unpaired'].includes(payload.type)) {
+        state.progress = initialState.progress;
+        state.isRestoreRecent = false;
+      }
+    }),
+  selectors: {
+    selectPairIntent: state => state.pairIntent,
+    selectIsRestoreRecent: state => state.isRestoreRecent,
+    selectComparison: state => state.progress,
+  },
+});
+
+export const comparisonReducer = comparisonSlice.reducer;
+export const { pairIntentChanged, comparisonAdvanced, restoreNoticeExpired } =
+  comparisonSlice.actions;
+export const { selectPairIntent, selectIsRestoreRecent, selectComparison } =
+  comparisonSlice.selectors;
