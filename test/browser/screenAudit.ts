@@ -23,7 +23,11 @@ const BROWSER_ONLY_RULES = [
 
 export async function resizeViewport({ page }, viewport) {
   await page.setViewportSize(viewport);
-  // Measured layouts take a few frames to settle.
+  await waitForLayout(page);
+}
+
+/** Measured layouts take a few frames to settle. */
+export async function waitForLayout(page) {
   await page.evaluate(async () => {
     for (let frame = 0; frame < 8; frame++) {
       await new Promise(requestAnimationFrame);

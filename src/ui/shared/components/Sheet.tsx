@@ -112,7 +112,13 @@ function SheetPanel({ title, onClose, isForm = false, children }: SheetProps): R
         style={styles.scrim}
       >
         {!isForm && (
-          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <Pressable
+            testID="sheet-backdrop"
+            aria-hidden
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPress={onClose}
+          />
         )}
         <View
           style={[

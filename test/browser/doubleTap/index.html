@@ -1,0 +1,6 @@
+<!doctype html>
+<meta charset="utf-8" />
+<meta name="viewport" content="width=device-width, initial-scale=1" />
+<link rel="icon" href="data:," />
+<div id="root"></div>
+<script type="module" src="./main.ts"></script>
