@@ -33,6 +33,13 @@ export const ENDINGS = {
   /** Home wins 3–2 with 100 points against 109. */
   normal: () =>
     playScores(startMatch('volleyball'), [25, 23], [17, 25], [25, 23], [18, 25], [15, 13]),
+  secondOvertime() {
+    const player = startMatch('basketball');
+    for (let period = 1; period <= 5; period++) {
+      applyActions(playScores(player, [10, 10]), 'endPeriod');
+    }
+    return applyActions(playScores(player, [12, 10]), 'endMatch');
+  },
   retired: () => forfeitToAway(playScores(startMatch('badminton'), [21, 15], [3, 5]), 'retired'),
   walkover: () => forfeitToAway(playScores(startMatch('badminton'), [1, 0]), 'walkover'),
   abandoned: () => applyActions(playScores(startMatch('football'), [1, 0]), 'abandonMatch'),

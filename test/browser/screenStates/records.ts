@@ -1,5 +1,13 @@
-import { endMatch } from '../steps/scoring';
-import { LONG_NAMES, openEmptyInstall, openTapBoard, openWithSampleMatches } from './devices';
+import { ENDINGS, renameTeams } from '../../support/finishedMatches';
+import { openWithMatches } from '../steps/records';
+import {
+  LONG_NAMES,
+  openEmptyInstall,
+  openLinkedDevices,
+  openTapBoard,
+  openWithSampleMatches,
+  SIMILAR_NAMES,
+} from './devices';
 
 async function openWithUnfinishedMatch(openDevice) {
   const phone = await openWithSampleMatches(openDevice);
@@ -8,6 +16,39 @@ async function openWithUnfinishedMatch(openDevice) {
   return phone;
 }
 
+function openWithSimilarNames(openDevice) {
+  return openWithMatches(openDevice, [renameTeams(ENDINGS.secondOvertime(), ...SIMILAR_NAMES)]);
+}
+
+function openSummary(phone) {
+  return phone.getById('recent-match').first().tap();
+}
+
+const SIMILAR_NAME_STATES = [
+  {
+    name: 'history-similar-names',
+    prepare: openWithSimilarNames,
+    show: phone => phone.tapButton('History'),
+  },
+  { name: 'summary-similar-names', prepare: openWithSimilarNames, show: openSummary },
+  {
+    name: 'board-similar-names',
+    async prepare(openDevice) {
+      const phone = await openTapBoard(openDevice, { names: SIMILAR_NAMES });
+      await phone.tapId('half-home');
+      return phone;
+    },
+  },
+  {
+    name: 'controller-similar-names',
+    async prepare(openDevice) {
+      const { controller } = await openLinkedDevices(openDevice, { names: SIMILAR_NAMES });
+      await controller.tapId('add-1-home');
+      return controller;
+    },
+  },
+];
+
 export const RECORD_STATES = [
   { name: 'home-empty', prepare: openEmptyInstall },
   { name: 'history-empty', prepare: openEmptyInstall, show: phone => phone.tapButton('History') },
@@ -15,26 +56,22 @@ export const RECORD_STATES = [
   { name: 'history', prepare: openWithUnfinishedMatch, show: phone => phone.tapButton('History') },
   {
     name: 'history-export',
-    prepare: openWithUnfinishedMatch,
-    show: phone => phone.tapButton('History', 'Export results'),
-  },
-  {
-    name: 'summary',
-    prepare: openWithUnfinishedMatch,
-    async show(phone) {
-      await phone.tapButton('History');
-      await phone.getById('match-row').filter({ hasText: 'Falcons' }).first().tap();
-    },
+    prepare: openWithSimilarNames,
+    show: phone => phone.tapButton('History', /^Export this day/),
   },
   {
     name: 'summary-long-names',
-    async prepare(openDevice) {
-      const phone = await openTapBoard(openDevice, { names: LONG_NAMES });
-      await phone.playScores([12, 9]);
-      await endMatch(phone);
-      await phone.tapButton('Menu', 'Back to Home');
-      return phone;
-    },
-    show: phone => phone.tapId('recent-match'),
+    prepare: openDevice =>
+      openWithMatches(openDevice, [renameTeams(ENDINGS.retired(), ...LONG_NAMES)]),
+    show: openSummary,
   },
+  {
+    name: 'summary-reopen',
+    prepare: openWithUnfinishedMatch,
+    async show(phone) {
+      await openSummary(phone);
+      await phone.tapButton('Reopen');
+    },
+  },
+  ...SIMILAR_NAME_STATES,
 ];
