@@ -42,6 +42,11 @@ function listPeriodColumns(
   });
 }
 
+/** A total would only repeat the period of a match that has just one. */
+function needsTotal({ match, periods }: MatchReport): boolean {
+  return periods.length > (match.rules.periods === 1 ? 1 : 0);
+}
+
 /** A side that led and then lost, as by retiring, is not emphasised. */
 function createResultColumn(match: Match, heading: ColumnHeading, counts: SideCounts): TableColumn {
   const leader = getLeader(counts);
@@ -49,7 +54,8 @@ function createResultColumn(match: Match, heading: ColumnHeading, counts: SideCo
 }
 
 /** Lists each period's score, then the result: games won in a match of games, else the total. */
-export function listScoreColumns({ match, periods, points }: MatchReport): TableColumn[] {
+export function listScoreColumns(report: MatchReport): TableColumn[] {
+  const { match, periods, points } = report;
   const { rules, games, penalties } = match;
   // The scores of games come from the match itself, so a handover loses none.
   const columns = listPeriodColumns(periods, 'scores', hasGames(rules) ? [] : points).map(
@@ -60,15 +66,16 @@ export function listScoreColumns({ match, periods, points }: MatchReport): Table
   );
   if (getResultUnit(match) !== 'points') {
     columns.push(createResultColumn(match, 'gamesWon', countGamesWon(match)));
-  } else if (columns.length > 1) {
+  } else if (!hasGames(rules) && needsTotal(report)) {
     columns.push(createResultColumn(match, 'total', getScores(match)));
   }
   return penalties ? [...columns, createResultColumn(match, 'penalties', penalties)] : columns;
 }
 
-export function listFoulColumns({ periods, fouls }: MatchReport): TableColumn[] {
+export function listFoulColumns(report: MatchReport): TableColumn[] {
+  const { periods, fouls } = report;
   const columns = listPeriodColumns(periods, 'fouls', fouls);
-  return columns.length > 1
+  return needsTotal(report)
     ? [...columns, { heading: 'total', counts: sumPeriods(periods, 'fouls'), winner: null }]
     : columns;
 }

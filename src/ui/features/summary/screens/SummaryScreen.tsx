@@ -78,7 +78,6 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactElement {
       onBack={navigation.goBack}
     >
       <Timeline report={report} header={<SummaryOverview report={report} actions={actions} />} />
-      {/* Outside the list, which would take a form's first tap to dismiss the keyboard. */}
       {openSheet === 'editTeams' && <EditTeamsSheet match={match} onClose={closeSheet} />}
       {openSheet === 'reopen' && liveMatch && (
         <ReopenMatchSheet match={match} liveMatch={liveMatch} onCancel={closeSheet} />
