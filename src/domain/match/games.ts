@@ -22,7 +22,7 @@ export function isDecidingGame({ rules, period, games }: Match): boolean {
   );
 }
 
-export function getGamesToWin(rules: Rules): number {
+function getGamesToWin(rules: Rules): number {
   return Math.floor(rules.periods / 2) + 1;
 }
 
@@ -70,15 +70,10 @@ export function getGameWinner(match: Match, scores: SideCounts): Side | null {
   return hasMargin || hasReachedCap ? leader : null;
 }
 
-/** The points that a tap on the board adds. */
-export function getSmallestPointStep(rules: Rules): number {
-  return Math.min(...rules.pointSteps);
-}
-
 /** Tells whether the next point by `side` would win the game or the match. */
 export function getPointStake(match: Match, side: Side): 'gamePoint' | 'matchPoint' | null {
   const scores = getScores(match);
-  const nextScores = { ...scores, [side]: scores[side] + getSmallestPointStep(match.rules) };
+  const nextScores = { ...scores, [side]: scores[side] + Math.min(...match.rules.pointSteps) };
   if (!isInPlay(match) || getGameWinner(match, nextScores) !== side) {
     return null;
   }

@@ -11,12 +11,10 @@ const serveChoiceSchema = z.object({
 /** The operator's statement that `side` serves after `rallyCount` rallies of `period`. */
 export type ServeChoice = z.infer<typeof serveChoiceSchema>;
 
+/** The part of a snapshot that undo restores. A field added here or to `Match` is covered. */
 export const playStateSchema = z.object({
   match: consistentMatchSchema,
   /** Who won each rally of the open game, as `H` or `A`. Empty in sports without a serve. */
   rallyWinners: z.string().regex(/^[HA]*$/),
   serveChoices: z.array(serveChoiceSchema),
 });
-
-/** The part of a snapshot that undo restores. A field added here or to `Match` is covered. */
-export type PlayState = z.infer<typeof playStateSchema>;

@@ -7,6 +7,7 @@ import type { Services } from '@domain/ports/services';
 import type { AppContext } from '../context';
 import { pointRejected, matchUpdated } from '../scoring/scoringSlice';
 import { selectSettings } from '../settings/settingsSlice';
+import { superviseTask } from '../supervisor';
 import { timeUpSignalled } from './appActions';
 
 /** A later horn would interrupt whatever is happening by then, such as after a restart. */
@@ -37,8 +38,9 @@ function playHaptics({ haptics, logger }: Services, pattern: HapticPattern): voi
   }
 }
 
-export function* runFeedbackSagas({ services }: AppContext): SagaGenerator<void> {
-  yield* fork(watchScoreFeedback, services);
+export function* runFeedbackSagas(context: AppContext): SagaGenerator<void> {
+  const { services } = context;
+  yield* fork(superviseTask, context, 'watchScoreFeedback', watchScoreFeedback);
 
   yield* takeEvery(pointRejected, function* () {
     const { feedback } = yield* select(selectSettings);
@@ -53,7 +55,7 @@ export function* runFeedbackSagas({ services }: AppContext): SagaGenerator<void>
   });
 }
 
-function* watchScoreFeedback(services: Services): SagaGenerator<void> {
+function* watchScoreFeedback({ services }: AppContext): SagaGenerator<void> {
   while (true) {
     const { events } = (yield* take(matchUpdated)).payload;
     const scoreEvent = events.find(event => event.type === 'point' || event.type === 'penalty');

@@ -81,6 +81,11 @@ it('makes a single-device match a paired one for Show on a display', () => {
   expect(loadMatch(app.match.id).mode).toBe('paired');
 });
 
+it('remembers edited rules as the last used ones', () => {
+  app.applyAction({ type: 'editRules', rules: { ...app.match.rules, periodSeconds: 480 } });
+  expect(app.storage.lastRules.read('basketball').periodSeconds).toBe(480);
+});
+
 describe('starting another match', () => {
   function startRematch() {
     app.applyAction({ type: 'endMatch' });

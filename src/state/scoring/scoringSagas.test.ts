@@ -177,6 +177,32 @@ describe('when a port throws', () => {
     expect(board.outputs.haptics).toEqual(['rejected', 'score', 'timeUp']);
   });
 
+  it('a failing timer loses no point, and the horn sounds once it works again', async () => {
+    const { app, advance } = startBoard();
+    const startTimer = jest.spyOn(app.services.time, 'startTimer');
+    const failOnce = () =>
+      startTimer.mockImplementationOnce(() => {
+        throw new Error('startTimer failed');
+      });
+    failOnce();
+    app.applyAction(TIMEOUT);
+    failOnce();
+    app.addPoints('home');
+    app.addPoints('home');
+    await advance(60_000);
+    expect([app.match.homeScore, app.hornCount]).toEqual([2, 1]);
+  });
+
+  it('the live match comes back once the store can be read again', async () => {
+    const { app, advance } = startBoard();
+    app.addPoints('home', 2);
+    const getString = makeThrow(app.services.keyValueStore, 'getString');
+    app.restart();
+    getString.mockRestore();
+    await advance(5000);
+    expect(app.match.homeScore).toBe(2);
+  });
+
   it('a failed start is logged, and the next point counts', () => {
     const { app, outputs } = startBoard();
     makeThrow(app.services.crypto, 'generateRandomBytes');

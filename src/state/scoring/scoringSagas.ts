@@ -15,6 +15,7 @@ import { selectRole } from '../app/appSlice';
 import { signalTimeUpIfRecent } from '../app/feedbackSagas';
 import type { AppContext } from '../context';
 import { waitUntil, watchSelector } from '../effects';
+import { superviseTask } from '../supervisor';
 import {
   matchActionRequested,
   matchReloadRequested,
@@ -43,28 +44,16 @@ export function* runScoringSagas(context: AppContext): SagaGenerator<void> {
     teamsEditRequested.type,
     wallClockJumped.type,
   ]);
-  try {
-    yield* logFailure(context, 'restoreActiveMatch', restoreActiveMatch(context));
-    yield* fork(watchSignals, context);
-    while (true) {
-      const request = yield* take(requests);
-      yield* logFailure(context, request.type, handleRequest(context, request));
+  // No exception may end this saga: requests would be lost until it was started again.
+  yield* fork(superviseTask, context, 'restoreActiveMatch', restoreActiveMatch);
+  yield* fork(superviseTask, context, 'watchSignals', watchSignals);
+  while (true) {
+    const request = yield* take(requests);
+    try {
+      yield* handleRequest(context, request);
+    } catch (error) {
+      logError(context.services.logger, request.type, error);
     }
-  } finally {
-    requests.close();
-  }
-}
-
-/** Restarting the whole saga instead would lose the queued requests and those made meanwhile. */
-function* logFailure(
-  { services }: AppContext,
-  operation: string,
-  task: SagaGenerator<void>,
-): SagaGenerator<void> {
-  try {
-    yield* task;
-  } catch (error) {
-    logError(services.logger, operation, error);
   }
 }
 
@@ -171,7 +160,7 @@ function* applyRequestedAction(context: AppContext, action: MatchAction): SagaGe
 function* restoreActiveMatch(context: AppContext): SagaGenerator<void> {
   const { storage } = context;
   const matchId = storage.activeMatchId.read();
-  // After a restart of this saga, the store holds the match already.
+  // If an earlier attempt failed, the user may have opened a match since.
   if (matchId === null || (yield* select(selectSnapshot)) !== null) {
     return;
   }

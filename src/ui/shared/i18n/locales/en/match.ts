@@ -84,7 +84,7 @@ export const matchText = {
     endMatch: 'Match end',
     forfeitMatch: 'Match end',
     abandonMatch: 'Match end',
-    startTimeout: 'Time-out',
+    startTimeout: 'time-out',
     startBreak: 'Period end',
     correctEntry: 'Correction',
     editRules: 'Rule change',

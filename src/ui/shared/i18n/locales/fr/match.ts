@@ -85,7 +85,7 @@ export const matchText = {
     endMatch: 'Fin du match',
     forfeitMatch: 'Fin du match',
     abandonMatch: 'Fin du match',
-    startTimeout: 'Temps mort',
+    startTimeout: 'temps mort',
     startBreak: 'Fin de période',
     correctEntry: 'Correction',
     editRules: 'Règles modifiées',
