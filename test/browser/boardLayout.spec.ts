@@ -170,8 +170,7 @@ test("a tap on a game's winning score counts in the next game", async ({ openDev
 test('a tap on the gesture hints scores for the team below them', async ({ openDevice }) => {
   const phone = await openTapBoard(openDevice);
   const { x, y, width, height } = await phone.getById('gesture-hints').boundingBox();
-  // Start was near this point, and a tap that follows it at once counts as a double tap.
-  await phone.page.waitForTimeout(500);
+  await phone.waitForTouchGuard();
   await phone.page.touchscreen.tap(x + width / 2, y + height / 2);
   await expectScore(phone, 0, 1);
 });

@@ -1,4 +1,5 @@
 import { useCallback, type ReactElement } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { getPhotoHash } from '@domain/match/team';
 import {
@@ -27,7 +28,7 @@ export function DisplayBoard({
 }): ReactElement | null {
   const matchId = useAppSelector(state => selectDisplayMatch(state)?.id);
   // The controller's `photoUri` is only a key into the verified photos, and is never opened.
-  const photos = useAppSelector(selectDisplayPhotos);
+  const photos = useAppSelector(selectDisplayPhotos, shallowEqual);
   const resolvePhoto = useCallback(
     (photoUri: string) => photos[getPhotoHash(photoUri)] ?? null,
     [photos],

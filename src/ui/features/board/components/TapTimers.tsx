@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useClockButton, useCountdownControls } from '@ui/features/scoring';
@@ -22,7 +21,6 @@ const styles = StyleSheet.create({
 });
 
 export function TapClock(): ReactElement {
-  const { t } = useTranslation();
   const clock = useBoardClock();
   const { kind, label, icon, onPress, touchProps } = useClockButton();
   // A tap that comes too late for a countdown must not start the clock that has replaced it.
@@ -31,9 +29,7 @@ export function TapClock(): ReactElement {
   const caption = (timeUpText !== null || kind !== 'pause') && (
     <>
       {timeUpText !== null && <Caption text={timeUpText} colour={BOARD_COLOURS.highlight} />}
-      {kind !== 'pause' && (
-        <Caption icon={icon} text={kind === 'start' ? t('board.tapToStart') : label} />
-      )}
+      {kind !== 'pause' && <Caption icon={icon} text={label} />}
     </>
   );
   return (
@@ -58,7 +54,7 @@ export function TapCountdown(): ReactElement {
       <Touchable
         {...end}
         role="button"
-        label={[label, text, end.label].join(', ')}
+        label={[text, label, end.label].join(', ')}
         style={layoutStyles.fill}
       >
         <CountdownReadout label={label} text={text} />

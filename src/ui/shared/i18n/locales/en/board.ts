@@ -20,7 +20,6 @@ export const boardText = {
     penalties_other: '{{count}} penalties scored',
     stopped: 'Stopped',
     addedTime: 'Added time',
-    tapToStart: 'Tap to start',
     timeRanOut: 'Time ran out at {{time}}',
     serve: 'Serve',
     serving: 'Serving',

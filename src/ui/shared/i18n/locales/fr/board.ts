@@ -20,7 +20,6 @@ export const boardText = {
     penalties_other: '{{count}} tirs au but marqués',
     stopped: 'Arrêté',
     addedTime: 'Temps additionnel',
-    tapToStart: 'Touchez pour lancer',
     timeRanOut: 'Temps écoulé à {{time}}',
     serve: 'Service',
     serving: 'Au service',
