@@ -3,6 +3,9 @@
  * shortened, without the last letter that tells it from the other.
  */
 export function findIndistinctTeams() {
+  if (!/Riverside Juniors [AB]\b/.test(document.body.innerHTML)) {
+    return [];
+  }
   const root = document.querySelector('[aria-modal]') ?? document.body;
 
   function isLetterClipped(node, index) {

@@ -6,7 +6,6 @@ export const homeText = {
     beDisplayHint: 'Show the score from another phone',
     beController: 'Be the controller',
     beControllerHint: 'Run the board from the sideline',
-    pairedWith: 'Paired with {{name}}',
     openGame: '{{period}}: {{score}}',
     resume: 'Resume',
     recentMatches: 'Recent matches',

@@ -6,7 +6,6 @@ export const homeText = {
     beDisplayHint: 'Affichez le score d’un autre téléphone',
     beController: 'Servir de télécommande',
     beControllerHint: 'Pilotez le tableau depuis la touche',
-    pairedWith: 'Associé à {{name}}',
     openGame: '{{period}} : {{score}}',
     resume: 'Reprendre',
     recentMatches: 'Matchs récents',
