@@ -4,5 +4,6 @@ export interface ControlProps {
   label: string;
   disabled?: boolean;
   isRepeatable?: boolean;
+  meaningChangedAt?: number | null;
   onPress(): void;
 }

@@ -35,6 +35,7 @@ export function useUndo(): Undo {
   const expiresAt = step && getUndoExpiry(step);
   useRenderAfter(expiresAt === null ? null : expiresAt - nowMs);
 
+  const lastStep = snapshot.undoSteps.at(-1);
   const side = step && TEAM_ACTIONS.includes(step.action) ? step.team : null;
   const target = step && {
     teamName: side && getShortTeamName(match, side),
@@ -48,6 +49,8 @@ export function useUndo(): Undo {
         .filter(Boolean)
         .join(' '),
       isRepeatable: true,
+      // An Undo that comes just too late for a clock start must not remove the point before it.
+      meaningChangedAt: lastStep && getUndoExpiry(lastStep),
       disabled: target === null,
       onPress: () => dispatch(matchActionRequested({ type: 'undo' })),
     },
