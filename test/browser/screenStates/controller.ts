@@ -1,6 +1,6 @@
-import { endMatch, setClock } from '../steps/scoring';
+import { endMatch, openEndMatch, setClock } from '../steps/scoring';
 import { pickPhoto } from '../steps/setup';
-import { LONG_NAMES, openLinkedDevices, openTapBoard } from './devices';
+import { LONG_NAMES, openLinkedDevices, openTapBoard, SIMILAR_NAMES } from './devices';
 
 async function openController(openDevice) {
   const { controller } = await openLinkedDevices(openDevice, { names: LONG_NAMES });
@@ -13,9 +13,18 @@ async function openController(openDevice) {
 async function openFrenchController(openDevice) {
   const phone = await openDevice('Téléphone', { locale: 'fr-FR' });
   await phone.tapButton('Servir de télécommande');
-  await phone.fillSetup({ sport: 'tableTennis' });
+  await phone.fillSetup({ sport: 'tableTennis', names: SIMILAR_NAMES });
   await phone.tapButton('Commencer', 'Commencer, associer plus tard');
   await phone.playScores([11, 5], [10, 9]);
+  return phone;
+}
+
+async function openLevelFootball(openDevice) {
+  const phone = await openDevice();
+  await phone.startMatch('Be the controller', { sport: 'football', names: SIMILAR_NAMES });
+  await phone.tapButton('Start now, pair later');
+  await phone.playScores([1, 1]);
+  await phone.tapButton('Next period');
   return phone;
 }
 
@@ -42,6 +51,32 @@ export const CONTROLLER_STATES = [
   },
   { name: 'controller', prepare: openController },
   { name: 'controller-final', prepare: openController, show: endMatch },
+  {
+    name: 'controller-half-time',
+    prepare: openLevelFootball,
+    show: phone => phone.tapButton('Half-time'),
+  },
+  {
+    name: 'controller-timeline',
+    prepare: openLevelFootball,
+    show: phone => phone.tapButton('Timeline'),
+  },
+  {
+    name: 'controller-correction',
+    prepare: openLevelFootball,
+    show: phone => phone.tapButton('Timeline', /A \+1/),
+  },
+  { name: 'controller-end-match', prepare: openLevelFootball, show: openEndMatch },
+  {
+    name: 'controller-retired',
+    prepare: openLevelFootball,
+    show: phone => phone.tapButton('End match', 'Retired'),
+  },
+  {
+    name: 'controller-penalties',
+    prepare: openLevelFootball,
+    show: phone => phone.tapButton('End match', 'Penalties'),
+  },
   { name: 'french-controller', prepare: openFrenchController },
   {
     name: 'french-controller-game-end',

@@ -86,6 +86,11 @@ function useMenuRows(match: Match): ListRowProps[] {
       label: t('actions.editTeams'),
       onPress: () => openSheet({ name: 'editTeams' }),
     },
+    isInPlay(match) && {
+      icon: 'tune-variant',
+      label: t('actions.editRules'),
+      onPress: () => openSheet({ name: 'editRules' }),
+    },
     isTapMode &&
       isLive && {
         icon: 'monitor-share',

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EditTeamsForm } from '@ui/features/setup';
+import { EditRulesForm, EditTeamsForm } from '@ui/features/setup';
 import { Sheet } from '@ui/shared/components/Sheet';
 import { describeUndoAction, isolateName } from '@ui/shared/i18n/matchText';
 
@@ -41,6 +41,17 @@ function useSheetPage(sheet: SheetRoute): SheetPage {
           <EditTeamsForm
             match={match}
             onSave={teams => applyAndCloseSheet({ type: 'editTeams', ...teams })}
+          />
+        ),
+        isForm: true,
+      };
+    case 'editRules':
+      return {
+        title: t('actions.editRules'),
+        content: (
+          <EditRulesForm
+            match={match}
+            onSave={rules => applyAndCloseSheet({ type: 'editRules', rules })}
           />
         ),
         isForm: true,

@@ -8,7 +8,7 @@ export type ForfeitEnding = Extract<MatchAction, { type: 'forfeitMatch' }>['endi
 
 export type SheetRoute =
   | {
-      name: 'menu' | 'setClock' | 'editTeams' | 'timeline' | 'endMatch' | 'levelGame';
+      name: 'menu' | 'setClock' | 'editTeams' | 'editRules' | 'timeline' | 'endMatch' | 'levelGame';
     }
   | { name: 'team'; side: Side }
   | { name: 'correction'; entry: Entry }
