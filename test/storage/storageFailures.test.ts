@@ -2,6 +2,7 @@ import { clearAllData, deleteMatch } from '@state/records/recordsThunks';
 
 import {
   dumpDisk,
+  failReads,
   failWrites,
   fillDisk,
   listStoredFiles,
@@ -118,17 +119,6 @@ describe('on a disk so full that removals fail', () => {
 });
 
 describe('while reads throw', () => {
-  function failReads({ keyValueStore, deviceOnlyStore }) {
-    const spies = [keyValueStore, deviceOnlyStore].flatMap(store =>
-      ['getString', 'getAllKeys'].map(name =>
-        jest.spyOn(store, name).mockImplementation(() => {
-          throw new Error('EIO');
-        }),
-      ),
-    );
-    return () => spies.forEach(spy => spy.mockRestore());
-  }
-
   async function restartWithFailingReads() {
     const running = await startPopulatedApp();
     const diskBefore = dumpDisk(running);

@@ -123,6 +123,18 @@ export function fillDisk({ keyValueStore, deviceOnlyStore, fileStore }) {
   return () => spies.forEach(spy => spy.mockRestore());
 }
 
+/** Makes every read of either store throw, and returns a function that ends that. */
+export function failReads({ keyValueStore, deviceOnlyStore }) {
+  const spies = [keyValueStore, deviceOnlyStore].flatMap(store =>
+    ['getString', 'getAllKeys'].map(name =>
+      jest.spyOn(store, name).mockImplementation(() => {
+        throw new Error('EIO');
+      }),
+    ),
+  );
+  return () => spies.forEach(spy => spy.mockRestore());
+}
+
 /** Makes write number `index` to the disk throw if `shouldFail(index)`. Returns a write counter. */
 export function failWritesWhere({ keyValueStore, deviceOnlyStore, fileStore }, shouldFail) {
   const counter = { writeCount: 0 };
