@@ -57,5 +57,5 @@ it('resumes the pairing', async () => {
   expect(display.shownMatch.awayScore).toBe(1);
   await openFixture('controller', simulation);
   await simulation.advance(5000);
-  expect(display.state.display.status).toBe('connected');
+  expect(display.displayLink.status).toBe('connected');
 });

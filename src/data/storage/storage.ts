@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { roleSchema, type Role } from '@domain/app/role';
 import { displayBoardSchema, type DisplayBoard } from '@domain/link/displayBoard';
+import { displayIdSchema } from '@domain/link/handshakeMessages';
 import { pairingLockSchema, type PairingLock } from '@domain/link/lock';
-import { displayIdSchema } from '@domain/link/messages';
 import {
   controllerPairingSchema,
   pairingSchema,
