@@ -118,6 +118,13 @@ describe('on a disk so full that removals fail', () => {
   });
 });
 
+it('keeps the photos if the store reads as empty and refuses writes', async () => {
+  const { files } = await startPopulatedApp();
+  const running = openStorageOnDisk({ files }, fillDisk);
+  await running.storage.photos.runPendingCleanup();
+  expect(listStoredFiles(running)).toHaveLength(2);
+});
+
 describe('while reads throw', () => {
   async function restartWithFailingReads() {
     const running = await startPopulatedApp();

@@ -30,7 +30,7 @@ export class PhotoRepository {
   private readonly runExclusively = createTaskQueue();
 
   constructor(
-    private readonly stores: RecordStores & { readonly isOpen: boolean },
+    private readonly stores: RecordStores & { readonly isReadable: boolean },
     private readonly services: Pick<Services, 'files' | 'crypto' | 'logger'>,
   ) {
     this.directory = `${services.files.documentsDirectory}/photos`;
@@ -146,7 +146,7 @@ export class PhotoRepository {
 
   private async deleteUnusedPhotos(): Promise<void> {
     const { files } = this.services;
-    if (!this.stores.isOpen || !this.pendingCleanup.read()) {
+    if (!this.stores.isReadable || !this.pendingCleanup.read()) {
       return;
     }
     // Repeats because another match can be deleted while files are being removed.

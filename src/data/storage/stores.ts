@@ -25,6 +25,7 @@ export class Stores implements RecordStores {
   private readonly guard: StoreGuard;
   private readonly queue: WriteQueue;
   private readonly dismissedDamage: StoredRecord<string[]>;
+  private wasEmptyAtStart = false;
 
   constructor(services: Pick<Services, 'keyValueStore' | 'deviceOnlyStore' | 'logger'>) {
     const { emit } = this.statusChanges;
@@ -37,8 +38,9 @@ export class Stores implements RecordStores {
     this.dismissedDamage = this.main.openRecord(MAIN_KEYS.dismissedDamage, z.array(z.string()));
   }
 
-  get isOpen(): boolean {
-    return this.guard.access === 'open';
+  /** True if a missing record is truly missing. A file that MMKV cannot open reads as empty. */
+  get isReadable(): boolean {
+    return this.guard.access === 'open' && !(this.wasEmptyAtStart && this.queue.isFailing);
   }
 
   /** Brings the stores to the current format. If a read fails, they stay closed until `retry`. */
@@ -75,17 +77,19 @@ export class Stores implements RecordStores {
     this.statusChanges.emit();
   }
 
-  /** Throws if a store cannot be cleared. The matches go last, so that they show a failure. */
+  /** Throws if a store cannot be cleared. The main store goes last, so a failure keeps every match. */
   clearAll(): void {
     this.deviceOnly.clearAll();
     this.main.clearAll();
     this.open();
+    this.wasEmptyAtStart = false;
     this.statusChanges.emit();
   }
 
   /** Returns false if a newer release wrote the stores. */
   private upgradeFormat(): boolean {
     if (!this.main.store.hasKey(MAIN_KEYS.format)) {
+      this.wasEmptyAtStart = true;
       // An empty store may be one that was cleared just before the app stopped.
       this.main.write(MAIN_KEYS.pendingPhotoCleanup, true);
       this.main.write(MAIN_KEYS.format, FORMAT_VERSION);
