@@ -7,9 +7,11 @@ export function setPlatform(platform: 'ios' | 'android') {
   jest.replaceProperty(Platform, 'OS', platform);
 }
 
-export function setAndroidApiLevel(apiLevel: number) {
+export function setAndroidApiLevel(apiLevel: number, model = 'Pixel 8') {
   setPlatform('android');
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel);
+  const constants = { ...Platform.constants, Model: model };
+  jest.spyOn(Platform, 'constants', 'get').mockReturnValue(constants);
 }
 
 /** Returns a list that receives each later entry of the device's log. */

@@ -31,9 +31,11 @@ function createState() {
 }
 
 export const zeroconfState = createState();
+export const checkLocalNetworkAccess = jest.fn();
 
 export function resetZeroconfState() {
   Object.assign(zeroconfState, createState());
+  checkLocalNetworkAccess.mockResolvedValue('granted');
 }
 
 export function getPublishedNames() {
@@ -126,8 +128,6 @@ function waitForDelay(delayMs: number) {
 function createRejection(userInfo: { message: string; domain: string; code: string | number }) {
   return Object.assign(new Error(userInfo.message), { userInfo });
 }
-
-export const checkLocalNetworkAccess = jest.fn();
 
 NativeModules.RNZeroconf = {
   checkLocalNetworkAccess,

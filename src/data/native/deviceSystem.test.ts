@@ -1,12 +1,7 @@
-import {
-  Linking,
-  Platform,
-  type PlatformAndroidStatic,
-  type PlatformIOSStatic,
-} from 'react-native';
+import { Linking, Platform, type PlatformIOSStatic } from 'react-native';
 
 import { localizeModule } from '../../../test/nativeFakes/deviceModules';
-import { setPlatform } from '../../../test/nativeFakes/reactNative';
+import { setAndroidApiLevel, setPlatform } from '../../../test/nativeFakes/reactNative';
 import { deviceSystem } from './deviceSystem';
 
 it('lists language tags in order of preference', () => {
@@ -41,10 +36,7 @@ it.each([
   ['moto g stylus 5G (2022) XT2215', 'moto g stylus 5G (2022)'],
   ['', 'Android'],
 ])('names Android model "%s" as "%s"', (model, expectedName) => {
-  setPlatform('android');
-  const androidPlatform = Platform as PlatformAndroidStatic;
-  const constants = { ...androidPlatform.constants, Model: model };
-  jest.spyOn(androidPlatform, 'constants', 'get').mockReturnValue(constants);
+  setAndroidApiLevel(34, model);
   expect(deviceSystem.getDefaultDeviceName()).toBe(expectedName);
 });
 
