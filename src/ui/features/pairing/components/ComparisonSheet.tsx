@@ -14,6 +14,7 @@ import { controllerLinkEventOccurred } from '@state/link/controller/controllerSl
 import { selectLinkName } from '@state/link/deviceName';
 import { BusyText } from '@ui/shared/components/BusyText';
 import { Button } from '@ui/shared/components/Button';
+import { Card } from '@ui/shared/components/Card';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { Sheet, SheetBody } from '@ui/shared/components/Sheet';
 import { Typography } from '@ui/shared/components/Typography';
@@ -108,15 +109,16 @@ function DivergenceSheet(matches: { own: Match; display: Match }): ReactElement 
   const [shownAt] = useState(useAppContext().clock.getNowMs);
   const [isPostponed, setIsPostponed] = useState(false);
   const options = (['own', 'display'] as const).map(copy => (
-    <View key={copy} style={[layoutStyles.stack, isWindowShort && layoutStyles.fill]}>
+    <Card key={copy} style={[layoutStyles.stack, isWindowShort && layoutStyles.fill]}>
       <MatchPreview match={matches[copy]} scoreSize={40} />
       <Button
         isCompact
+        variant="primary"
         meaningChangedAt={shownAt}
         label={t(`handover.keepCopy.${copy}`)}
         onPress={() => dispatch(copyChosen(copy))}
       />
-    </View>
+    </Card>
   ));
   return isPostponed ? null : (
     <Sheet isForm title={t('handover.divergedTitle')} onClose={() => setIsPostponed(true)}>

@@ -5,9 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { hasClock } from '@domain/match/clock';
 import { getScores, getSideOrder, type Match } from '@domain/match/match';
 import { formatBoardScore } from '@domain/match/outcome';
-import { getOpponent } from '@domain/match/team';
 import { getTextColourOn } from '@domain/match/teamColours';
-import { shortenName } from '@domain/text/distinctNames';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { Typography } from '@ui/shared/components/Typography';
 import { useClockText } from '@ui/shared/hooks/useClockText';
@@ -15,8 +13,6 @@ import { formatDate } from '@ui/shared/i18n/dateText';
 import { formatPeriod } from '@ui/shared/i18n/matchText';
 import { RADIUS, SPACING } from '@ui/shared/theme/metrics';
 import { usePalette } from '@ui/shared/theme/themedStyles';
-
-const MAX_NAME_LENGTH = 12;
 
 interface MatchPreviewProps {
   match: Match;
@@ -78,7 +74,7 @@ export function MatchPreview({
                 maxFontSizeMultiplier={1.2}
                 style={[layoutStyles.centredText, { color }]}
               >
-                {shortenName(name, match[getOpponent(side)].name, MAX_NAME_LENGTH)}
+                {name}
               </Typography>
               <Typography
                 variant="digits"

@@ -1,1 +1,0 @@
-export { displayIdSchema } from './handshakeMessages';
