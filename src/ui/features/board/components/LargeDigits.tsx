@@ -15,6 +15,8 @@ import type { Size } from '../hooks/useMeasuredSize';
 const FIRST_SKIA_API_LEVEL = 28;
 /** Round digits overshoot the cap height. */
 const INK_HEIGHT = CAP_HEIGHT + 0.02;
+/** Glyphs are rounded to whole pixels, and a digit that did not fit would wrap out of view. */
+const ROUNDING_MARGIN = 4;
 
 interface LargeDigitsProps {
   testID: string;
@@ -38,7 +40,9 @@ export function LargeDigits({
   area,
   colour,
 }: LargeDigitsProps): ReactElement {
-  const fontSize = Math.min(area.height / INK_HEIGHT, area.width / (DIGIT_WIDTH * digitCount));
+  const sizeForWidth = (area.width - ROUNDING_MARGIN) / (DIGIT_WIDTH * digitCount);
+  // Android rejects a font size of zero.
+  const fontSize = Math.max(1, Math.min(area.height / INK_HEIGHT, sizeForWidth));
   const baseline = (area.height + fontSize * CAP_HEIGHT) / 2;
   if (Platform.OS === 'android' && Platform.Version < FIRST_SKIA_API_LEVEL) {
     // react-native-svg converts text to paths, which bypass the glyph cache.

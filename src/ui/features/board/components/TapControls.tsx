@@ -41,12 +41,7 @@ export function UndoButton(): ReactElement {
     fontSize: 0.28 * controlSize,
   };
   return (
-    <BoardButton
-      {...buttonProps}
-      isRepeatable
-      icon="undo"
-      style={{ width: controlSize * UNDO_WIDTH_FACTOR }}
-    >
+    <BoardButton {...buttonProps} icon="undo" style={{ width: controlSize * UNDO_WIDTH_FACTOR }}>
       {target && <UndoCaption target={target} textStyle={captionStyle} />}
     </BoardButton>
   );

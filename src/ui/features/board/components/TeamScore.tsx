@@ -27,16 +27,12 @@ interface TeamScoreProps {
   showsLastGame?: boolean;
 }
 
-/** The view is this much wider on each side, so that rounding can never wrap a digit. */
-const OVERHANG = 8;
-/** Too small to see, but not zero, which Android rejects as a font size. */
-const UNMEASURED_AREA: Size = { width: 2, height: 2 };
+const UNMEASURED_AREA: Size = { width: 1, height: 1 };
 
 const styles = StyleSheet.create({
   area: {
     flex: 1,
     alignSelf: 'stretch',
-    marginHorizontal: -OVERHANG,
     alignItems: 'center',
     justifyContent: 'center',
   },
@@ -48,8 +44,7 @@ export function TeamScore({
   hasPulse = true,
   showsLastGame = false,
 }: TeamScoreProps): ReactElement {
-  const [size, handleLayout] = useMeasuredSize();
-  const area = size ? { ...size, width: Math.max(1, size.width - 2 * OVERHANG) } : UNMEASURED_AREA;
+  const [area, handleLayout] = useMeasuredSize();
   const rejectionCount = useAppSelector(state => selectRejectionCounts(state)[side]);
   const pulseScale = useSharedValue(1);
   const shakeOffset = useSharedValue(0);
@@ -72,7 +67,7 @@ export function TeamScore({
     <Animated.View style={[styles.area, animatedStyle]} onLayout={handleLayout}>
       <ScoreValue
         side={side}
-        area={area}
+        area={area ?? UNMEASURED_AREA}
         showsLastGame={showsLastGame}
         onIncrease={hasPulse ? startPulse : undefined}
       />
