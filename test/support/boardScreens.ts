@@ -1,37 +1,30 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { advanceTime, renderApp } from './renderApp';
-import { createPairedDevices, Simulation } from './simulation';
+import { applyActions, playScores, renderMatch } from './scoringScreens';
+import { createPairedDevices } from './simulation';
 
 /** Long enough for a state to reach the display. */
 const DELIVERY_MS = 100;
 
 function createBoardDriver(scorer) {
-  async function applyActions(...actions) {
-    act(() => actions.forEach(action => scorer.applyAction(action)));
-    await advanceTime(scorer, DELIVERY_MS);
-  }
-
-  /** Plays each [home, away] score from 0–0, alternating points so that no game ends early. */
-  async function playScores(...scores) {
-    for (const [home, away] of scores) {
-      const sides = Array.from({ length: Math.max(home, away) }, (_, index) => [
-        ...(index < home ? ['home'] : []),
-        ...(index < away ? ['away'] : []),
-      ]).flat();
-      await applyActions(...sides.map(side => ({ type: 'point', side, delta: 1 })));
-    }
-  }
-
-  return { scorer, applyActions, playScores, advance: ms => advanceTime(scorer, ms) };
+  const advance = durationMs => advanceTime(scorer, durationMs);
+  const deliverAfter =
+    step =>
+    (...args) => {
+      step(scorer, ...args);
+      return advance(DELIVERY_MS);
+    };
+  return {
+    scorer,
+    advance,
+    applyActions: deliverAfter(applyActions),
+    playScores: deliverAfter(playScores),
+  };
 }
 
-export async function renderTapBoard(sport) {
-  const device = new Simulation().addDevice();
-  device.startMatch(sport, { mode: 'single' });
-  device.openScreen('Board');
-  await renderApp(device);
-  return createBoardDriver(device);
+export async function renderTapBoard(sport, options) {
+  return createBoardDriver(await renderMatch('Board', sport, options));
 }
 
 export async function renderDisplayBoard(sport) {

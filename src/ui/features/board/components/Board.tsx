@@ -68,7 +68,7 @@ export function Board({ HalfView, children, ...panelProps }: BoardProps): ReactE
 
   return (
     <BoardLayoutContext value={layout}>
-      <View style={styles.board} onLayout={handleLayout}>
+      <View testID="board" style={styles.board} onLayout={handleLayout}>
         <HiddenSystemBars />
         <View style={[styles.teams, !isStacked && styles.sideBySide]}>
           {renderHalf(firstSide, isStacked ? 'bottom' : 'right')}
