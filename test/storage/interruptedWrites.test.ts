@@ -6,6 +6,7 @@ import {
   failWritesWhere,
   listKillOutcomes,
   loadRecords,
+  openStorageOnDisk,
   playRecord,
   readUserData,
   startAppOnDisk,
@@ -92,13 +93,12 @@ describe('after a full disk, a partial flush and a kill', () => {
 
   it('History lists every stored match', () => {
     const matchIds = ['third', 'second', 'first'];
-    const outcomes = listKillOutcomes({}, ({ matches }) =>
-      matchIds
-        .toReversed()
-        .forEach((matchId, index) =>
-          matches.addMatch(playRecord('H', matchId, SAMPLE_START_MS + index)),
-        ),
-    );
+    const disk = openStorageOnDisk();
+    disk.storage.matches.addMatch(playRecord('H', 'first'));
+    const outcomes = listKillOutcomes(disk, ({ matches }) => {
+      matches.addMatch(playRecord('H', 'second', SAMPLE_START_MS + 1));
+      matches.addMatch(playRecord('H', 'third', SAMPLE_START_MS + 2));
+    });
 
     for (const { storage, entries } of outcomes) {
       expect(storage.matches.listEntries(null).map(entry => entry.id)).toEqual(
