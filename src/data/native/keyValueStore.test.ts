@@ -148,6 +148,12 @@ describe('after an update from format 1', () => {
     expect(mmkvState.files.has('scorelark')).toBe(false);
   });
 
+  it('backs up again if the app stopped right after clearAll', () => {
+    openUpdatedStore().clearAll();
+    openMainStore().set('match/c', 'Rovers');
+    expect(getMainFile().content).toContain('Rovers');
+  });
+
   it.each([0, 1, 2, 3])('loses nothing if the disk is full after %i copied entries', count => {
     const store = openUpdatedStore();
     failAppendsAfter(count, () => false);

@@ -46,9 +46,6 @@ function createMainStore(): KeyValueStore {
   if (!legacyMmkv) {
     // Format 1 excluded the directory, and iOS keeps that flag across updates.
     updateBackupExclusion(MAIN_DIRECTORY, false);
-  } else if (legacyMmkv.length === 0 || legacyMmkv.contains(PADDING_KEY)) {
-    // The app stopped while Clear all data was erasing it.
-    retireLegacyMmkv(legacyMmkv);
   }
 
   return {
@@ -90,16 +87,19 @@ function openMmkv(id: string, path?: string): MMKV {
   return createMMKV({ id, path, recoveryStrategy: 'recover-on-error' });
 }
 
-/** Returns null if there is no legacy file, or if it was copied, in which case it is deleted. */
+/** Returns null if no legacy file holds data, after deleting or erasing one that is left over. */
 function openLegacyMmkv(mainMmkv: MMKV): MMKV | null {
   if (!existsMMKV(LEGACY_ID)) {
     return null;
   }
-  if (mainMmkv.length === 0 || mainMmkv.contains(INCOMPLETE_COPY_KEY)) {
-    return openMmkv(LEGACY_ID);
+  if (mainMmkv.length > 0 && !mainMmkv.contains(INCOMPLETE_COPY_KEY)) {
+    deleteMMKV(LEGACY_ID);
+    return null;
   }
-  deleteMMKV(LEGACY_ID);
-  return null;
+  const mmkv = openMmkv(LEGACY_ID);
+  const isEmpty = mmkv.length === 0 || mmkv.contains(PADDING_KEY);
+  // A file that MMKV cannot open reads as empty too, but erasing it fails.
+  return isEmpty && eraseMmkv(mmkv) ? null : mmkv;
 }
 
 /** Removing INCOMPLETE_COPY_KEY commits the copy. Throws, and empties `destination`, on failure. */
