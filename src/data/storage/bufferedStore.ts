@@ -65,7 +65,7 @@ export class BufferedStore {
     this.queue.enqueue(perform);
   }
 
-  /** Skips the queue, because removals may free the space that it needs. Keeps the order of `keys`. */
+  /** Removes `keys` in order. Skips the queue, because that may free the space that it needs. */
   removeImmediately(keys: string[]): void {
     for (const [index, key] of keys.entries()) {
       try {
