@@ -6,7 +6,7 @@ import { createTaskQueue } from '../taskQueue';
 
 export type ExportFormat = 'csv' | 'pdf';
 
-export interface ExportDocument {
+interface ExportDocument {
   format: ExportFormat;
   fileStem: string;
   /** CSV text, or the HTML of a PDF. */
@@ -67,10 +67,6 @@ export async function shareDocument(
 }
 
 /** Not called right after sharing, because the receiving app may not have read the file yet. */
-export async function deleteExportedFiles(files: FileSystem): Promise<void> {
-  try {
-    await runExclusively(() => removeIfPresent(files, getExportDirectory(files)));
-  } catch {
-    // The next start-up tries again.
-  }
+export function deleteExportedFiles(files: FileSystem): Promise<void> {
+  return runExclusively(() => removeIfPresent(files, getExportDirectory(files)));
 }

@@ -21,6 +21,7 @@ export interface TableRow {
 
 /** Overestimates the number of lines that `text` takes in a cell that is `width` wide. */
 export function estimateLineCount(text: string, width: number): number {
+  // Digits and lower-case letters other than m and w.
   const narrowCount = text.match(/[a-ln-vx-z\d\s.,:–]/g)?.length ?? 0;
   const widthInEms = 0.65 * narrowCount + 1.1 * (text.length - narrowCount);
   return Math.ceil((widthInEms * FONT_SIZE) / width);

@@ -19,7 +19,7 @@ export interface PeriodTotals {
   fouls: SideCounts;
 }
 
-export interface LeadSample {
+interface LeadSample {
   period: number;
   /** Home's score minus Away's. */
   lead: number;

@@ -2,13 +2,26 @@ import type { i18n, TFunction } from 'i18next';
 
 import type { ResultsFilter } from '@data/export/resultsFilter';
 import { hasGames, hasSeveralGames } from '@domain/match/games';
-import type { Match } from '@domain/match/match';
-import { formatGameScores, getEnding, getResultUnit, hasResultScore } from '@domain/match/outcome';
+import { getScores, type Match } from '@domain/match/match';
+import {
+  formatGameScores,
+  formatScore,
+  getEnding,
+  getResultUnit,
+  hasResultScore,
+} from '@domain/match/outcome';
+import { formatResultScore } from '@domain/match/report';
 import type { ColumnHeading } from '@domain/match/reportTables';
 import type { Rules } from '@domain/match/rules';
 
 import { formatDate } from './dateText';
-import { describeEnding, describeResult, formatResult, formatShortPeriod } from './matchText';
+import {
+  describeEnding,
+  describeResult,
+  formatResult,
+  formatShortPeriod,
+  isolateName,
+} from './matchText';
 
 export function formatScoresTitle(t: TFunction, rules: Rules): string {
   return t(`report.scoresBy.${hasGames(rules) ? rules.gameName : 'period'}`);
@@ -20,6 +33,13 @@ export function formatColumnHeading(t: TFunction, rules: Rules, heading: ColumnH
     return periods.map(period => formatShortPeriod(t, rules, period)).join('–');
   }
   return t(heading === 'gamesWon' ? `report.gamesWon.${rules.gameName}` : `report.${heading}`);
+}
+
+/** Returns both names around the score, which is the games won once a game has finished. */
+export function describeMatch(match: Match): string {
+  const isInFirstGame = match.state !== 'finished' && match.games.length === 0;
+  const score = isInFirstGame ? formatScore(getScores(match)) : formatResultScore(match);
+  return `${isolateName(match.home.name)} ${score} ${isolateName(match.away.name)}`;
 }
 
 /** Returns the result in full, or null if the score and `describeResult` already say it all. */

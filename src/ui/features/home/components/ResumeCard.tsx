@@ -1,10 +1,9 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { hasClock } from '@domain/match/clock';
-import { countGamesWon } from '@domain/match/games';
 import { getScores, type Match } from '@domain/match/match';
 import { formatScore } from '@domain/match/outcome';
 import { Button } from '@ui/shared/components/Button';
@@ -12,10 +11,12 @@ import { Card, useCardStyles } from '@ui/shared/components/Card';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { Typography } from '@ui/shared/components/Typography';
 import { useClockText } from '@ui/shared/hooks/useClockText';
-import { formatPeriod, isolateName } from '@ui/shared/i18n/matchText';
+import { formatPeriod } from '@ui/shared/i18n/matchText';
+import { describeMatch } from '@ui/shared/i18n/reportText';
 import { useOpenMatch } from '@ui/shared/navigation/useOpenMatch';
 
-const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 } });
+/** With less room, the button moves under the text. */
+const MIN_TEXT_WIDTH = 150;
 
 function describeStage(t: TFunction, match: Match): string {
   if (match.penalties) {
@@ -34,11 +35,11 @@ export function ResumeCard({ match }: { match: Match }): ReactElement {
   const clockText = useClockText(match);
   const isClockShown = hasClock(match.rules) && match.penalties === null;
   const details = [t('result.inProgress'), describeStage(t, match), isClockShown && clockText];
-  const score = match.games.length > 0 ? countGamesWon(match) : getScores(match);
+  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
     <Card style={[layoutStyles.wrappingRow, cardStyles.highlighted]}>
-      <View style={styles.text}>
-        <Typography variant="label">{`${isolateName(match.home.name)} ${formatScore(score)} ${isolateName(match.away.name)}`}</Typography>
+      <View style={[layoutStyles.grow, { flexBasis }]}>
+        <Typography variant="label">{describeMatch(match)}</Typography>
         <Typography variant="caption" tone="muted">
           {details.filter(Boolean).join(' · ')}
         </Typography>

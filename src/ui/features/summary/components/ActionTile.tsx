@@ -19,6 +19,7 @@ interface ActionTileProps {
 const useStyles = createThemedStyles(palette => ({
   tile: {
     flexGrow: 1,
+    alignSelf: 'stretch',
     alignItems: 'center',
     gap: 2,
     paddingHorizontal: 2,

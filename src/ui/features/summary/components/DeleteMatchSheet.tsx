@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Match } from '@domain/match/match';
-import { getResultScore } from '@domain/match/outcome';
 import { deleteMatch } from '@state/records/recordsThunks';
 import { Confirmation } from '@ui/shared/components/Confirmation';
 import { Sheet } from '@ui/shared/components/Sheet';
 import { useAppDispatch } from '@ui/shared/hooks/store';
-import { describeScore } from '@ui/shared/i18n/matchText';
+import { describeMatch } from '@ui/shared/i18n/reportText';
 
 interface DeleteMatchSheetProps {
   match: Match;
@@ -32,7 +31,7 @@ export function DeleteMatchSheet({
     <Sheet title={t('deletion.title')} onClose={onCancel}>
       <Confirmation
         isDestructive
-        message={t('deletion.message', { score: describeScore(match, getResultScore(match)) })}
+        message={t('deletion.message', { score: describeMatch(match) })}
         confirmLabel={t('common.delete')}
         onConfirm={confirmDeletion}
         onCancel={onCancel}

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getScores, type Match } from '@domain/match/match';
+import type { Match } from '@domain/match/match';
 import { Confirmation } from '@ui/shared/components/Confirmation';
 import { Sheet } from '@ui/shared/components/Sheet';
-import { describeScore } from '@ui/shared/i18n/matchText';
+import { describeMatch } from '@ui/shared/i18n/reportText';
 
 import { useReopenMatch } from '../hooks/useReopenMatch';
 
@@ -22,11 +22,10 @@ export function ReopenMatchSheet({
 }: ReopenMatchSheetProps): ReactElement {
   const { t } = useTranslation();
   const reopenMatch = useReopenMatch(match);
-  const score = describeScore(liveMatch, getScores(liveMatch));
   return (
     <Sheet title={t('summary.reopenTitle')} onClose={onCancel}>
       <Confirmation
-        message={t('summary.reopenMessage', { score })}
+        message={t('summary.reopenMessage', { score: describeMatch(liveMatch) })}
         confirmLabel={t('summary.reopen')}
         onConfirm={reopenMatch}
         onCancel={onCancel}

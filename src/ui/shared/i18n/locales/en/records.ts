@@ -21,7 +21,7 @@ export const recordsText = {
     reopen: 'Reopen',
     reopenTitle: 'Reopen this match?',
     reopenMessage:
-      'Another match is in progress: {{score}}. It will be paused, and you can resume it from History.',
+      'Another match is in progress: {{score}}. Anything scored in it stays in History, ready to resume.',
     lead: 'Lead',
     largestLead: '{{team}} led by up to {{lead}}',
     neverLed: '{{team}} never led',

@@ -21,7 +21,7 @@ export const recordsText = {
     reopen: 'Rouvrir',
     reopenTitle: 'Rouvrir ce match ?',
     reopenMessage:
-      'Un autre match est en cours : {{score}}. Il sera mis en pause, et vous pourrez le reprendre depuis l’historique.',
+      'Un autre match est en cours : {{score}}. Ce qui y a été marqué reste dans l’historique, où vous pourrez le reprendre.',
     lead: 'Écart',
     largestLead: '{{team}} : jusqu’à {{lead}} d’avance',
     neverLed: '{{team}} : jamais en tête',
