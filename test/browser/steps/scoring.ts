@@ -1,14 +1,15 @@
-/** The controller shows controls that tap mode keeps in its menu. */
-async function openMenuOnBoard(device) {
+/** Taps the controller's control `testId`, or in tap mode the menu's row `label`. */
+async function tapControl(device, testId, label) {
   await device.getById('menu').waitFor();
-  if ((await device.getById('controller').count()) === 0) {
-    await device.tapButton('Menu');
+  if ((await device.getById('controller').count()) > 0) {
+    await device.tapId(testId);
+  } else {
+    await device.tapButton('Menu', label);
   }
 }
 
-export async function openEndMatch(device) {
-  await openMenuOnBoard(device);
-  await device.tapButton('End match');
+export function openEndMatch(device) {
+  return tapControl(device, 'end-match', 'End match');
 }
 
 export async function endMatch(device) {
@@ -17,8 +18,7 @@ export async function endMatch(device) {
 }
 
 export async function setClock(device, minutes, seconds) {
-  await openMenuOnBoard(device);
-  await device.tapButton('Set clock');
+  await tapControl(device, 'clock', 'Set clock');
   await device.getField('Minutes').fill(minutes);
   await device.getField('Seconds').fill(seconds);
   await device.tapId('confirm');

@@ -25,7 +25,7 @@ it('ignores a tap on Reset just after it has replaced the buttons of a countdown
 
 it('ignores a tap on the digits just after a countdown has run out', async () => {
   await renderTimeout(60_500);
-  tapButton('Set clock');
+  tapButton(/Set clock/);
   expect(screen.queryByLabelText('Minutes')).toBeNull();
 });
 

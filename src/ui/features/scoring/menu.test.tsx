@@ -24,7 +24,7 @@ describe("Android's Back", () => {
     [['Menu']],
     [['Menu', 'Edit teams']],
     [['Menu', 'Edit rules']],
-    [['Set clock']],
+    [[/Set clock/]],
     [['Timeline']],
     [['Timeline', /Falcons \+1/]],
     [['End match']],

@@ -1,15 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../../../test/support/renderApp';
-import {
-  applyActions,
-  pressControl,
-  pressId,
-  renderMatch,
-} from '../../../../test/support/scoringScreens';
+import { applyActions, pressId, renderMatch } from '../../../../test/support/scoringScreens';
 
 async function submitClock(minutes, seconds) {
-  await pressControl('Set clock');
+  await (screen.queryByTestId('controller') ? pressId('clock') : pressButton('Menu', 'Set clock'));
   fireEvent.changeText(screen.getByLabelText('Minutes'), minutes);
   fireEvent.changeText(screen.getByLabelText('Seconds'), seconds);
   await pressId('confirm');
@@ -60,6 +55,6 @@ it('withdraws its message once the text is edited', async () => {
 
 it('applies each nudge at once', async () => {
   await renderMatch('Controller');
-  await pressButton('Set clock', '−1 s', '−1 s', '+1 s', 'Save');
+  await pressButton(/Set clock/, '−1 s', '−1 s', '+1 s', 'Save');
   expect(screen.getByTestId('clock')).toHaveTextContent('9:59');
 });

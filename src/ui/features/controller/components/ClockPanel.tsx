@@ -57,20 +57,22 @@ function ClockDigits({ meaningChangedAt }: { meaningChangedAt: number | null }):
     target: getCurrentTarget(match),
   }));
   const { text, isTimeUp } = useBoardClock();
-  const periodText = formatPeriod(t, rules, period);
   const footerText = useTimeUpText() ?? (target === null ? null : t('board.target', { target }));
   return (
     <TimerButton
       label={t('actions.setClock')}
-      accessibilityValue={{ text: [periodText, text, footerText].filter(Boolean).join(', ') }}
       meaningChangedAt={meaningChangedAt}
       heading={
         <FixedText testID="period" variant="overline" tone="muted" size={labelSize - 2}>
-          {periodText}
+          {formatPeriod(t, rules, period)}
         </FixedText>
       }
       reading={{ testID: 'clock', text, tone: isTimeUp ? 'danger' : 'text' }}
-      footer={footerText !== null && <FixedText size={labelSize - 1}>{footerText}</FixedText>}
+      footer={
+        <FixedText tone={footerText === null ? 'muted' : 'text'} size={labelSize - 1}>
+          {footerText ?? t('actions.setClock')}
+        </FixedText>
+      }
       onPress={() => openSheet({ name: 'setClock' })}
     />
   );

@@ -39,7 +39,6 @@ export function CountdownPanel({ countdown }: { countdown: Countdown }): ReactEl
       </View>
       <TimerButton
         {...end}
-        accessibilityValue={{ text: `${title}, ${text}` }}
         heading={
           <FixedText tone="accentText" size={captionSize}>
             {title}

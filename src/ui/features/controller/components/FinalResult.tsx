@@ -12,24 +12,29 @@ import { Typography } from '@ui/shared/components/Typography';
 import { describeEnding, describeResult } from '@ui/shared/i18n/matchText';
 import { SPACING } from '@ui/shared/theme/metrics';
 
+import { useControllerMetrics } from '../hooks/useControllerMetrics';
 import { useControllerSides } from '../hooks/useControllerSides';
 
 const styles = StyleSheet.create({
   card: { flex: 1, padding: 0, overflow: 'hidden' },
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm, padding: SPACING.md },
-  title: { fontSize: 24, textAlign: 'center' },
 });
 
 export function FinalResult(): ReactElement {
   const { t } = useTranslation();
   const match = useActiveMatch();
+  const { isLandscape, labelSize } = useControllerMetrics();
   const sides = useControllerSides();
   const report = useMatchReport(match.id);
   const endingText = describeEnding(t, match, sides);
   return (
     <Card testID="final-result" style={styles.card}>
       <ScrollView contentContainerStyle={styles.content}>
-        <Typography role="heading" variant="title" style={styles.title}>
+        <Typography
+          role="heading"
+          variant="title"
+          style={[layoutStyles.centredText, { fontSize: (isLandscape ? 1.35 : 1.6) * labelSize }]}
+        >
           {describeResult(t, match)}
         </Typography>
         {endingText !== null && (

@@ -17,8 +17,9 @@ import { FoulsBadge, SecondaryScore, ServeMarker, TileFooter } from './MirrorBad
 const MIN_HEIGHT_FOR_FOOTER = 92;
 /** The size at which `scale` is 1. */
 const REFERENCE_SIZE = { width: 150, height: 120 };
-/** In em. It only decides when to abbreviate: a name that still overflows is cut in its middle. */
-const AVERAGE_LETTER_WIDTH = 0.41;
+/** In em. A name of wider letters is cut in its middle. */
+const AVERAGE_LETTER_WIDTH = 0.44;
+const MIN_NAME_SIZE = 14;
 
 interface MirrorTileProps {
   side: Side;
@@ -45,10 +46,11 @@ export function MirrorTile({
   );
   const hasFooter = size.height >= MIN_HEIGHT_FOR_FOOTER;
   const photoSize = hasFooter && team.photoUri !== null ? 22 * scale : 0;
-  const nameSize = (hasFooter ? 17 : 15) * scale;
-  const maxNameLength = Math.floor(
-    (size.width - photoSize - 16) / (nameSize * AVERAGE_LETTER_WIDTH),
-  );
+  const nameWidth = size.width - photoSize - 16;
+  const longestLength = Math.max(name.length, opponentName.length);
+  const fittedSize = nameWidth / (longestLength * AVERAGE_LETTER_WIDTH);
+  const nameSize = Math.max(MIN_NAME_SIZE, Math.min(hasFooter ? 17 * scale : 15, fittedSize));
+  const maxNameLength = Math.floor(nameWidth / (MIN_NAME_SIZE * AVERAGE_LETTER_WIDTH));
   const badgeProps = { side, scale: hasFooter ? scale : 0.85, colour: textColour };
   const spacing = hasFooter ? 5 * scale : 2;
   return (

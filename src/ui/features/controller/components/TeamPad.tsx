@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getPointSteps } from '@domain/match/penalties';
 import type { Side } from '@domain/match/team';
-import { PointButton, useMatchSelector, useTeamControls } from '@ui/features/scoring';
+import { PointButton, useMatchSelector, useTeam, useTeamControls } from '@ui/features/scoring';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { formatDelta } from '@ui/shared/i18n/matchText';
 import { MIN_TARGET_SIZE } from '@ui/shared/theme/metrics';
@@ -55,6 +55,8 @@ function SecondaryControls({ side }: { side: Side }): ReactElement {
   const { subtractPoint, addFoul, removeFoul, timeout } = useTeamControls(side);
   const hasFoulLimit = useMatchSelector(match => match.rules.foulLimit !== null);
   const timeouts = useMatchSelector(match => match.timeouts[side]);
+  const team = useTeam(side);
+  const takenText = timeouts > 0 ? t('controller.timeoutsTaken', { timeouts }) : null;
   const smallLabelSize = labelSize - 2;
 
   const foulRow = (
@@ -84,13 +86,17 @@ function SecondaryControls({ side }: { side: Side }): ReactElement {
         <FixedText size={1.7 * labelSize}>{formatDelta(-1)}</FixedText>
       </ControlButton>
       {timeout && (
-        <ControlButton {...timeout} style={layoutStyles.fill}>
+        <ControlButton
+          {...timeout}
+          label={[t('countdowns.timeout'), takenText, team.label].filter(Boolean).join(' ')}
+          style={layoutStyles.fill}
+        >
           <FixedText variant="label" size={isLandscape ? smallLabelSize : labelSize}>
             {t('countdowns.timeout')}
           </FixedText>
-          {timeouts > 0 && (
+          {takenText !== null && (
             <FixedText variant="caption" tone="muted" size={labelSize - 3}>
-              {t('controller.timeoutsTaken', { timeouts })}
+              {takenText}
             </FixedText>
           )}
         </ControlButton>

@@ -23,8 +23,9 @@ const styles = StyleSheet.create({
   button: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });
 
-/** The large digits of the clock or the countdown, between two captions. */
+/** The digits of the clock or the countdown. Screen readers say its text, then `label` as a hint. */
 export function TimerButton({
+  label,
   heading,
   reading,
   footer,
@@ -35,7 +36,14 @@ export function TimerButton({
   const widthEm = CHARACTER_WIDTH * Math.max(USUAL_READING_LENGTH, reading.text.length);
   const fontSize = Math.min(0.54 * toggleHeight, (size?.width ?? Infinity) / widthEm);
   return (
-    <Touchable role="button" style={styles.button} onLayout={handleLayout} {...touchableProps}>
+    <Touchable
+      role="button"
+      label={null}
+      accessibilityHint={label}
+      style={styles.button}
+      onLayout={handleLayout}
+      {...touchableProps}
+    >
       {heading}
       <FixedText testID={reading.testID} tone={reading.tone} size={fontSize}>
         {reading.text}

@@ -23,7 +23,7 @@ import { useShowOnDisplay } from '../hooks/useShowOnDisplay';
 // Two columns where the sheet is wide enough, so that more of the menu fits a phone in landscape.
 const styles = StyleSheet.create({
   rows: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  row: { flexGrow: 1, flexBasis: 200, minHeight: 48 },
+  row: { flexGrow: 1, flexBasis: 200, minHeight: 46 },
 });
 
 function isOfferedOnController(match: Match, kind: Offer['kind']): boolean {
@@ -65,11 +65,12 @@ function useMenuRows(match: Match): ListRowProps[] {
       label: t('actions.setClock'),
       onPress: () => openSheet({ name: 'setClock' }),
     },
-    hasClockRows && {
-      icon: 'restore',
-      label: t('actions.resetClock'),
-      onPress: () => applyAndCloseSheet({ type: 'resetClock' }),
-    },
+    hasClockRows &&
+      (match.clockRunning || match.clockMs > 0) && {
+        icon: 'restore',
+        label: t('actions.resetClock'),
+        onPress: () => applyAndCloseSheet({ type: 'resetClock' }),
+      },
     isTapMode &&
       isLive && {
         icon: 'format-list-bulleted',
@@ -112,7 +113,7 @@ export function MatchMenu(): ReactElement {
   return (
     <SheetBody>
       {hasServerChoice && (
-        <View style={layoutStyles.stack}>
+        <View style={layoutStyles.wrappingRow}>
           <Typography variant="overline" tone="muted">
             {t('board.serving')}
           </Typography>

@@ -140,11 +140,12 @@ function ServerButton({ side, ...appearance }: OfferAppearance & { side: Side })
   const styles = useStyles();
   const team = useTeam(side);
   const { applyAction } = useScoringActions();
+  const shortName = shortenName(team.name, team.opponentName, appearance.isCompact ? 8 : 12);
   return (
     <Touchable
       role="button"
       testID={`server-${side}`}
-      label={`${t('offers.whoServes')} ${team.name}`}
+      label={`${t('offers.whoServes')} ${shortName}`}
       style={[
         styles.button,
         styles.serverButton,
@@ -157,7 +158,7 @@ function ServerButton({ side, ...appearance }: OfferAppearance & { side: Side })
         {...TEXT_PROPS}
         style={{ fontSize: getFontSize(appearance), color: team.textColour }}
       >
-        {shortenName(team.name, team.opponentName, appearance.isCompact ? 8 : 12)}
+        {shortName}
       </Typography>
     </Touchable>
   );

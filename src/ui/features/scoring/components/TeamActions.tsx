@@ -60,14 +60,7 @@ export function TeamActions({ side }: { side: Side }): ReactElement {
       </View>
       {match.penalties === null && (
         <View style={layoutStyles.wrappingRow}>
-          {timeout && (
-            <Button
-              {...timeout}
-              icon="timer-sand"
-              label={t('countdowns.timeout')}
-              style={layoutStyles.grow}
-            />
-          )}
+          {timeout && <Button {...timeout} icon="timer-sand" style={layoutStyles.grow} />}
           <Button
             icon="skip-next-outline"
             label={hasGames(match.rules) ? getEndPeriodLabel(t, match) : t('actions.endPeriod')}

@@ -51,7 +51,7 @@ export function useTeamControls(side: Side): TeamControls {
     timeout: showsTimeout
       ? {
           testID: `timeout-${side}`,
-          label: `${t('countdowns.timeout')} ${team.label}`,
+          label: t('countdowns.timeout'),
           disabled: !isTimeoutAllowed,
           onPress: () => applyAndCloseSheet({ type: 'startTimeout', side }),
         }

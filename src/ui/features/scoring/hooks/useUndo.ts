@@ -45,7 +45,7 @@ export function useUndo(): Undo {
     target,
     buttonProps: {
       testID: 'undo',
-      label: [t('actions.undoLast'), side && match[side].name, target?.actionText]
+      label: [t('actions.undoLast'), target?.teamName, target?.actionText]
         .filter(Boolean)
         .join(' '),
       isRepeatable: true,
