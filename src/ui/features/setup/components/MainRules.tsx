@@ -16,7 +16,7 @@ const styles = StyleSheet.create({
 });
 
 /** The fields side by side. Their errors are below them all, so each names its field. */
-export function MainRules({ names, ...inputProps }: RuleListProps): ReactElement {
+export function MainRules({ names, submitCount, ...inputProps }: RuleListProps): ReactElement {
   const { t } = useTranslation();
   const { rules, errors } = inputProps.evaluation;
   return (
@@ -41,7 +41,7 @@ export function MainRules({ names, ...inputProps }: RuleListProps): ReactElement
         const error = getRuleError(t, errors, name);
         const message =
           error && t('setup.fieldError', { field: getRuleLabel(t, rules, name), error });
-        return <ErrorText key={name} message={message} />;
+        return <ErrorText key={name} message={message} revealKey={submitCount} />;
       })}
     </>
   );

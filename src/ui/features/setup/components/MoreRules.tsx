@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
 });
 
 /** One row for each rule: its label, and its control beside it or, without room, below it. */
-export function MoreRules({ names, ...inputProps }: RuleListProps): ReactElement {
+export function MoreRules({ names, submitCount, ...inputProps }: RuleListProps): ReactElement {
   const { t } = useTranslation();
   const { rules, errors } = inputProps.evaluation;
   return (
@@ -39,7 +39,7 @@ export function MoreRules({ names, ...inputProps }: RuleListProps): ReactElement
                 <RuleInput name={name} {...inputProps} />
               </View>
             </View>
-            <ErrorText message={getRuleError(t, errors, name)} />
+            <ErrorText message={getRuleError(t, errors, name)} revealKey={submitCount} />
           </View>
         );
       })}

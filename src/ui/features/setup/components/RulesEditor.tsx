@@ -8,6 +8,7 @@ import type { RuleErrors, RuleFields } from '@domain/match/setup/ruleFields';
 import { editDraft, evaluateDraft, type RulesDraft } from '@domain/match/setup/rulesDraft';
 import { Button } from '@ui/shared/components/Button';
 import { Card } from '@ui/shared/components/Card';
+import { useScrollIntoView } from '@ui/shared/components/FormScrollView';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { Typography } from '@ui/shared/components/Typography';
 import { useOnChange } from '@ui/shared/hooks/useOnChange';
@@ -36,6 +37,8 @@ export function RulesEditor({
 }: RulesEditorProps): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const [wasJustExpanded, setWasJustExpanded] = useState(false);
+  const moreRulesRef = useScrollIntoView(wasJustExpanded || null);
   // Other fields' errors wait for the next submission, so that typing never scrolls the form.
   const [submittedErrors, setSubmittedErrors] = useState<RuleErrors>({});
   const evaluation = evaluateDraft(draft);
@@ -51,6 +54,7 @@ export function RulesEditor({
 
   useOnChange(submitCount, () => {
     setSubmittedErrors(errors);
+    setWasJustExpanded(false);
     if (otherNames.some(name => name in errors)) {
       setIsExpanded(true);
     }
@@ -58,6 +62,7 @@ export function RulesEditor({
 
   function toggleMoreRules(): void {
     setIsExpanded(!isExpanded);
+    setWasJustExpanded(!isExpanded);
   }
 
   return (
@@ -85,7 +90,7 @@ export function RulesEditor({
         </View>
       </Card>
       {isExpanded && (
-        <View>
+        <View ref={moreRulesRef}>
           <MoreRules names={otherNames} {...listProps} />
         </View>
       )}

@@ -56,7 +56,7 @@ export function TeamEditor({
   const otherSlot = getOtherSlot(slot);
   const { control, setValue } = useFormContext<TeamsFormValues>();
   const [team, opponent] = useWatch({ control, name: [slot, otherSlot] });
-  const { field, fieldState } = useController({
+  const { field, fieldState, formState } = useController({
     control,
     name: `${slot}.name`,
     rules: { deps: `${otherSlot}.name` },
@@ -117,7 +117,10 @@ export function TeamEditor({
           </Typography>
         )}
       </View>
-      <ErrorText message={translateFormError(t, fieldState.error)} />
+      <ErrorText
+        message={translateFormError(t, fieldState.error)}
+        revealKey={formState.submitCount}
+      />
       {isPanelOpen && (
         <>
           <ColourPicker selected={team.colour} onSelect={changeColour} />
