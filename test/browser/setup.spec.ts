@@ -12,8 +12,8 @@ test('errors appear at their fields, and nothing typed is lost', async ({ phone 
   await phone.tapButton('Start');
   await expect(phone.page.getByRole('alert')).toContainText([
     'different names',
-    'from 1 to 99',
     'from 10 seconds to 120 minutes',
+    'from 1 to 99',
   ]);
   await expect(phone.getById('name-away')).toHaveValue(' ZOË');
 });

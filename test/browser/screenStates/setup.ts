@@ -1,15 +1,13 @@
 import { openEmptyInstall, openTapBoard, SIMILAR_NAMES } from './devices';
 
-/** Leaves two recent teams and last used rules behind. */
-function openEditedMatch(openDevice) {
-  return openTapBoard(openDevice, { names: SIMILAR_NAMES, fields: { Periods: '2' } });
-}
-
 export const SETUP_STATES = [
   {
     name: 'setup',
     async prepare(openDevice) {
-      const phone = await openEditedMatch(openDevice);
+      const phone = await openTapBoard(openDevice, {
+        names: SIMILAR_NAMES,
+        fields: { Periods: '2' },
+      });
       await phone.tapButton('Menu', 'Back to Home');
       return phone;
     },
@@ -33,6 +31,19 @@ export const SETUP_STATES = [
       await phone.tapButton('Servir de télécommande');
       await phone.tapId('sport-tableTennis');
       await phone.tapButton('Autres règles');
+    },
+  },
+  {
+    name: 'edit-rules-refused',
+    async prepare(openDevice) {
+      const phone = await openTapBoard(openDevice, { sport: 'badminton' });
+      await phone.playScores([5, 1]);
+      return phone;
+    },
+    async show(phone) {
+      await phone.tapButton('Menu', 'Edit rules');
+      await phone.getField('Target score').fill('3');
+      await phone.tapButton('Save');
     },
   },
 ];

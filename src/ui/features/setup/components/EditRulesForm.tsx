@@ -48,14 +48,8 @@ export function EditRulesForm({ match, onSave }: EditRulesFormProps): ReactEleme
   }
 
   return (
-    <SheetBody
-      footer={
-        <>
-          <ErrorText message={refusalMessage} />
-          <SaveButton onPress={submitRules} />
-        </>
-      }
-    >
+    <SheetBody footer={<SaveButton onPress={submitRules} />}>
+      <ErrorText message={refusalMessage} revealKey={submitCount} />
       <RulesEditor
         draft={draft}
         presets={presets}

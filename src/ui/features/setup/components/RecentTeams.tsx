@@ -1,23 +1,18 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { TeamsFormValues } from '@domain/match/setup/setupForm';
 import type { Team } from '@domain/match/team';
 import { getInitials } from '@domain/text/names';
-import { Chip } from '@ui/shared/components/Chip';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
-import { TeamAvatar } from '@ui/shared/components/TeamAvatar';
 import { Typography } from '@ui/shared/components/Typography';
-import { SPACING } from '@ui/shared/theme/metrics';
 
 import { useFillSlot } from '../hooks/useFillSlot';
 import { useRecentTeams } from '../hooks/useRecentTeams';
 import type { TeamSlot } from '../teamSlots';
-
-/** From this window width, at the default text size, half a row holds a long word unbroken. */
-const MIN_TWO_COLUMN_WIDTH = 360;
+import { RecentTeamButton } from './RecentTeamButton';
 
 interface RecentTeamsProps {
   /** The slot that the next tap fills. */
@@ -28,9 +23,6 @@ interface RecentTeamsProps {
 const styles = StyleSheet.create({
   heading: { justifyContent: 'space-between', rowGap: 0, marginTop: 2 },
   list: { gap: 6 },
-  chip: { flexGrow: 1, justifyContent: 'flex-start', paddingHorizontal: SPACING.sm },
-  // A long name wraps instead of being cut, since two names can differ in their last letter alone.
-  halfWidth: { maxWidth: '49%' },
 });
 
 function findSimilarName(team: Team, teams: Team[]): string | undefined {
@@ -40,9 +32,9 @@ function findSimilarName(team: Team, teams: Team[]): string | undefined {
 
 export function RecentTeams({ slot, onSlotFilled }: RecentTeamsProps): ReactElement | null {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
   const { control } = useFormContext<TeamsFormValues>();
   const side = useWatch({ control, name: `${slot}.side` });
+  const namesInForm = useWatch({ control, name: ['first.name', 'second.name'] });
   const teams = useRecentTeams();
   const fillSlot = useFillSlot();
   if (teams.length === 0) {
@@ -60,14 +52,11 @@ export function RecentTeams({ slot, onSlotFilled }: RecentTeamsProps): ReactElem
       </View>
       <View style={[layoutStyles.wrappingRow, styles.list]}>
         {teams.map(team => (
-          <Chip
+          <RecentTeamButton
             key={team.id}
-            role="button"
-            label={team.name}
-            leading={
-              <TeamAvatar team={team} opponentName={findSimilarName(team, teams)} size={26} />
-            }
-            style={[styles.chip, width / fontScale >= MIN_TWO_COLUMN_WIDTH && styles.halfWidth]}
+            team={team}
+            similarName={findSimilarName(team, teams)}
+            isInForm={namesInForm.includes(team.name)}
             onPress={() => onSlotFilled(fillSlot(slot, team))}
           />
         ))}

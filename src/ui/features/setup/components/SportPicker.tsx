@@ -7,6 +7,8 @@ import { Chip } from '@ui/shared/components/Chip';
 import { Icon, SPORT_ICONS } from '@ui/shared/components/Icon';
 import { SPACING } from '@ui/shared/theme/metrics';
 
+import { useIsFormNarrow } from '../hooks/useIsFormNarrow';
+
 interface SportPickerProps {
   selected: SportKey;
   onSelect(sport: SportKey): void;
@@ -16,6 +18,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   // Three to a row, or fewer when large text needs the room.
   cell: { flexGrow: 1, minWidth: '33.3%', padding: SPACING.xs },
+  narrowCell: { minWidth: '26%' },
   tile: {
     flexGrow: 1,
     minHeight: 52,
@@ -28,10 +31,11 @@ const styles = StyleSheet.create({
 
 export function SportPicker({ selected, onSelect }: SportPickerProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsFormNarrow();
   return (
     <View role="radiogroup" aria-label={t('setup.sport')} style={styles.grid}>
       {SPORT_KEYS.map(key => (
-        <View key={key} style={styles.cell}>
+        <View key={key} style={[styles.cell, isNarrow && styles.narrowCell]}>
           <Chip
             role="radio"
             testID={`sport-${key}`}

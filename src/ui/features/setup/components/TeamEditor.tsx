@@ -34,6 +34,7 @@ interface TeamEditorProps {
 const useStyles = createThemedStyles(palette => ({
   row: { justifyContent: 'flex-end' },
   name: { paddingHorizontal: SPACING.sm },
+  side: { minWidth: 36 },
   editBadge: {
     position: 'absolute',
     right: -4,
@@ -112,7 +113,7 @@ export function TeamEditor({
         {canChangeSide ? (
           <SideToggle slot={slot} />
         ) : (
-          <Typography variant="overline" tone="muted">
+          <Typography variant="overline" tone="muted" style={styles.side}>
             {t(`setup.shortSides.${team.side}`)}
           </Typography>
         )}

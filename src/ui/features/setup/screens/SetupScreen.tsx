@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@ui/shared/components/Button';
 import { Confirmation } from '@ui/shared/components/Confirmation';
-import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { Screen } from '@ui/shared/components/Screen';
 import { Sheet } from '@ui/shared/components/Sheet';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
@@ -16,8 +15,10 @@ import { TeamsEditor } from '../components/TeamsEditor';
 import { useSetupForm } from '../hooks/useSetupForm';
 
 const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', gap: SPACING.sm },
-  start: { flexGrow: 1, minWidth: '50%' },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  // Start takes the spare width. With large text the buttons wrap, and each fills its row.
+  start: { flexGrow: 10 },
+  continueMatch: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
 });
 
 export function SetupScreen({ route, navigation }: ScreenProps<'Setup'>): ReactElement {
@@ -29,7 +30,7 @@ export function SetupScreen({ route, navigation }: ScreenProps<'Setup'>): ReactE
         <Button
           isCompact
           label={t('setup.continueMatch')}
-          style={layoutStyles.shrink}
+          style={styles.continueMatch}
           onPress={() => navigation.navigate('Pair', { purpose: 'continueMatch' })}
         />
       )}

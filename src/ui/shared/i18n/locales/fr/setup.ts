@@ -26,7 +26,7 @@ export const setupText = {
     format: 'Format',
     presets: {
       standard: 'Standard',
-      lastUsed: 'Précédent',
+      lastUsed: 'Dernières règles',
     },
     fields: {
       targetScore: 'Score à atteindre',
@@ -35,7 +35,7 @@ export const setupText = {
       winBy: 'Points d’écart',
       scoreCap: 'Score plafond',
       decidingTarget: { game: 'Manche décisive en', set: 'Set décisif en' },
-      decidingCap: { game: 'Plafond, manche décisive', set: 'Plafond du set décisif' },
+      decidingCap: { game: 'Plafond de la belle', set: 'Plafond du set décisif' },
       serveRule: 'Service',
       servesPerTurn: 'Services par tour',
       periodSeconds: 'Durée d’une période',
