@@ -36,7 +36,7 @@ export function Chip({
   const styles = useStyles();
   return (
     <Touchable
-      label={null}
+      label={label}
       aria-checked={isSelected}
       style={[styles.chip, isSelected && styles.selected, style]}
       {...touchableProps}

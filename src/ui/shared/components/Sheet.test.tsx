@@ -1,8 +1,15 @@
 import { NavigationContainer, useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { AccessibilityInfo, Keyboard, Modal, ScrollView, TextInput } from 'react-native';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  Keyboard,
+  Modal,
+  ScrollView,
+  TextInput,
+} from 'react-native';
 
 import { AppProviders } from '@ui/app/AppProviders';
 
@@ -93,6 +100,18 @@ it("closes on VoiceOver's escape gesture", () => {
 
 it("dismisses its screen's keyboard", () => {
   expect(Keyboard.dismiss).toHaveBeenCalledTimes(1);
+});
+
+it('stays above the keyboard', async () => {
+  const [scrim] = screen
+    .getByLabelText('Lower sheet')
+    .findAll(node => node.type === 'View' && node.props.onLayout);
+  const layout = { x: 0, y: 0, width: 320, height: 640 };
+  await act(async () => scrim.props.onLayout({ persist() {}, nativeEvent: { layout } }));
+  await act(async () =>
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 400, height: 240 } }),
+  );
+  expect(scrim).toHaveStyle({ paddingBottom: 240 });
 });
 
 it("takes Android's Back before its screen does", async () => {

@@ -33,7 +33,7 @@ export interface TouchableProps extends Omit<
   children?: ReactNode;
 }
 
-/** A null `label` names the control by its visible text, which suits one with an avatar in it. */
+/** A null `label` names the control by its visible text, which suits a card or a row. */
 type OptionalLabelProps = Omit<TouchableProps, 'label'> & { label: string | null };
 
 const styles = StyleSheet.create({
