@@ -132,7 +132,7 @@ test('the PDF shows the teams, the photos, the final score and a foul table', as
   const { bytes } = await downloadExport(phone, 'Export PDF');
   const { text } = await extractText(new Uint8Array(bytes), { mergePages: true });
   expect(text).toMatch(/Falcons\s+Home\s+12–7\s+Otters\s+Away/);
-  expect(text).toMatch(/Fouls\s+Team Q1\s+Falcons 0\s+Otters 1/);
+  expect(text).toMatch(/Fouls\s+Team Q1 Total\s+Falcons 0 0\s+Otters 1 1/);
   const images = await extractImages(new Uint8Array(bytes), 1);
   expect(images.filter(image => hasColour(image, GOLD))).toHaveLength(1);
   expect(images.filter(image => hasColour(image, LIME))).toHaveLength(1);

@@ -6,6 +6,7 @@ import { expect, expectScore, test } from './fixtures';
 async function doubleTap(device, target, offsetY = 10) {
   const { clock, touchscreen } = device.page;
   const { x, y } = await device.findTouchPoint(target);
+  await device.waitForTouchGuard();
   await clock.pauseAt(Date.now() + 30_000);
   await touchscreen.tap(x, y);
   await clock.runFor(200);

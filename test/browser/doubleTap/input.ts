@@ -57,7 +57,7 @@ export async function tapPoint(point) {
   dispatchPointerEvents(target, ['pointerup', 'mouseup', 'click'], point);
   // As on a phone, a field takes the focus and a button does not.
   target.closest('input')?.focus();
-  await settle();
+  await waitForTask();
   return control;
 }
 
@@ -71,12 +71,12 @@ export async function holdPoint(point) {
     await new Promise(requestAnimationFrame);
   }
   dispatchPointerEvents(target, ['pointerup', 'mouseup'], point);
-  await settle();
+  await waitForTask();
 }
 
 export async function typeText(input, text) {
   input.focus();
   input.select();
   document.execCommand(text === '' ? 'delete' : 'insertText', false, text);
-  await settle();
+  await waitForTask();
 }

@@ -25,6 +25,9 @@ function findControl(controlId) {
 }
 
 async function replayStep({ controlId, text, isHold }) {
+  if (!listControls().some(({ id, element }) => id === controlId && findTouchPoint(element))) {
+    await settle();
+  }
   const { element } = findControl(controlId);
   if (text !== undefined) {
     await typeText(element, text);
@@ -37,8 +40,6 @@ async function replayStep({ controlId, text, isHold }) {
 async function runInState(recording, inspect) {
   const app = startApp(recording);
   try {
-    app.setExternalState(recording.steps[0]?.state ?? recording.finalState);
-    await settle();
     for (const step of recording.steps) {
       app.setExternalState(step.state);
       await replayStep(step);
@@ -69,6 +70,7 @@ async function findTapEffect(app, point) {
   const describeApp = () => [describeScreen(), document.activeElement, ...app.listEffects()];
   const before = describeApp();
   const control = await tapPoint(point);
+  await settle();
   const after = describeApp();
   const isSame =
     after.length === before.length && after.every((part, index) => part === before[index]);
@@ -84,6 +86,7 @@ async function findFault(app, controlId, gapMs) {
   }
   const contextBefore = describeContext(app, controlId);
   await tapPoint(point);
+  await settle();
   const mustRepeat =
     REPEATABLE_NAME.test(name) && describeContext(app, controlId) === contextBefore;
   app.time.advance(gapMs);
