@@ -7,7 +7,7 @@ import { PHONE_LANDSCAPE, PreviewDevice } from '../previewDevice';
 import { startProductionServer } from '../server/previewServer';
 
 const OUTPUT_DIRECTORY = 'docs/screenshots';
-/** Long enough for toasts and cards to disappear. */
+/** Long enough for toasts to disappear. */
 const SETTLE_MS = 3200;
 
 async function captureScreen({ page }: PreviewDevice): Promise<string> {
@@ -41,8 +41,8 @@ async function takeScreenshots(browser: Browser, serverUrl: string): Promise<voi
   await single.tapButton('Back');
   await single.startMatch('Single device', { sport: 'volleyball', names: ['Year 9', 'Year 10'] });
   await single.tapButton('Menu', 'Edit teams');
-  for (const [index, colour] of ['Purple', 'Teal'].entries()) {
-    await single.page.getByRole('button', { name: 'Colour' }).nth(index).tap();
+  for (const [side, colour] of Object.entries({ home: 'Purple', away: 'Yellow' })) {
+    await single.tapId(`photo-${side}`);
     await single.selectOption(colour);
   }
   await single.tapId('confirm');
@@ -58,7 +58,10 @@ async function takeScreenshots(browser: Browser, serverUrl: string): Promise<voi
 
   await controller.tapButton('Start');
   await controller.enterPasscode();
-  await controller.tapButton('Next period', 'Next period', 'Start');
+  await controller.tapButton('Next period', 'Next period');
+  await controller.tapId('timeout-home');
+  await controller.tapId('end-countdown');
+  await controller.tapId('clock-toggle');
   const tapCounts = { 'foul-add-home': 5, 'foul-add-away': 2, 'add-2-away': 19, 'add-3-home': 14 };
   for (const [testId, count] of Object.entries(tapCounts)) {
     await controller.tapId(testId, count);
