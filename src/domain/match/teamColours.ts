@@ -1,7 +1,7 @@
 import { TEAM_COLOURS, type Side } from './team';
 
-export const LIGHT_TEXT_COLOUR = '#FFFFFF';
-export const DARK_TEXT_COLOUR = '#020617';
+const LIGHT_TEXT_COLOUR = '#FFFFFF';
+const DARK_TEXT_COLOUR = '#020617';
 
 /** Returns the WCAG 2 relative luminance of a `#RRGGBB` colour. */
 function computeLuminance(colour: string): number {

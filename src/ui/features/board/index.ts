@@ -8,4 +8,4 @@ export { useMeasuredSize } from './hooks/useMeasuredSize';
 export { useScoreAnnouncement } from './hooks/useScoreAnnouncement';
 export { useTimeUpText } from './hooks/useTimeUpText';
 export { BoardScreen } from './screens/BoardScreen';
-export { describeTeam, describeTeamStatus, getFlagText, getTeamStatus } from './teamStatus';
+export { describeTeam, getFlagText, getTeamStatus } from './teamStatus';

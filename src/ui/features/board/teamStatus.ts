@@ -51,7 +51,7 @@ export function getFlagText(t: TFunction, { flag, gameName }: TeamStatus): strin
 }
 
 /** Returns the badges as phrases for screen readers. */
-export function describeTeamStatus(t: TFunction, status: TeamStatus): string[] {
+function describeTeamStatus(t: TFunction, status: TeamStatus): string[] {
   const { gamesWon, fouls, timeouts, penalties } = status;
   return [
     gamesWon !== null && t(`board.gamesWon.${status.gameName}`, { count: gamesWon }),

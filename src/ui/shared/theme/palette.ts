@@ -66,8 +66,6 @@ export const BOARD_COLOURS = {
   muted: '#CBD5E1',
   /** The digits of a clock that is not running. */
   stopped: '#94A3B8',
-  /** Darkens any team colour. */
-  tint: 'rgba(0, 0, 0, 0.32)',
   highlight: '#FDE047',
   onHighlight: '#111827',
   connected: '#10B981',

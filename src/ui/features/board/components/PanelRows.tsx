@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { hasSeveralGames } from '@domain/match/games';
+import { hasGames, hasSeveralGames } from '@domain/match/games';
 import { getEnding } from '@domain/match/outcome';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { BOARD_COLOURS } from '@ui/shared/theme/palette';
@@ -19,6 +19,7 @@ import { ScaleToFit } from './ScaleToFit';
 
 // Digit heights, as shares of the panel's unit.
 const PERIOD_HEIGHT = 0.095;
+const LONE_PERIOD_HEIGHT = 0.115;
 const GAMES_WON_HEIGHT = 0.142;
 
 /** The two readouts that are buttons in tap mode. */
@@ -60,6 +61,8 @@ export function PeriodRow(): ReactElement {
   const { t } = useTranslation();
   const { unit } = useBoardLayout().panel;
   const readouts = useBoardSelector(listReadouts).slice(1);
+  const hasTarget = useBoardSelector(match => hasGames(match.rules));
+  const periodHeight = hasTarget || readouts.length > 1 ? PERIOD_HEIGHT : LONE_PERIOD_HEIGHT;
   const sport = useBoardSelector(match => match.sport);
   // After an unusual ending, its description has the games' place below the result.
   const showsGameScores = useBoardSelector(
@@ -68,7 +71,7 @@ export function PeriodRow(): ReactElement {
   return (
     <ScaleToFit gap={0.05 * unit} style={[layoutStyles.fill, { marginHorizontal: 0.015 * unit }]}>
       {readouts.includes('period') && (
-        <PeriodReadout height={PERIOD_HEIGHT * unit} isCompact={readouts.length > 1} />
+        <PeriodReadout height={periodHeight * unit} isCompact={readouts.length > 1} />
       )}
       {readouts.includes('gamesWon') && <SmallGamesWon height={GAMES_WON_HEIGHT * unit} />}
       {readouts.includes('clock') && <SmallClock height={PERIOD_HEIGHT * unit} />}
