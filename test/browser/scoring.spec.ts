@@ -133,7 +133,7 @@ test.describe('basketball on two devices', () => {
     await endMatch(controller);
     await controller.tapButton('Summary');
     await expect(
-      controller.getById('scores-table').getByLabel('Q1: Falcons 2, Otters 0'),
+      controller.getById('scores-table').getByLabel('Falcons: Q1 2, Q2 0'),
     ).toBeVisible();
   });
 
