@@ -67,3 +67,8 @@ input,
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone's switch has a white thumb in both positions. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Platform, StyleSheet, Switch, View } from 'react-native';
 
 import type { IconName } from '@ui/shared/components/Icon';
 import { ListRow } from '@ui/shared/components/ListRow';
@@ -21,7 +21,7 @@ export function SwitchRow({ icon, label, isOn, onChange }: SwitchRowProps): Reac
     <View aria-hidden style={styles.indicator}>
       <Switch
         value={isOn}
-        thumbColor="white"
+        thumbColor={Platform.select({ android: 'white' })}
         trackColor={{ false: palette.muted, true: palette.accent }}
         onValueChange={onChange}
       />
