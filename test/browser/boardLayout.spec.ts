@@ -2,6 +2,7 @@ import { PHONE_LANDSCAPE, PHONE_PORTRAIT } from '../../dev/previewDevice';
 import { expect, expectScore, test } from './fixtures';
 import { resizeViewport, VIEWPORTS } from './screenAudit';
 import { LONG_NAMES, openLinkedDevices, openTapBoard, SIMILAR_NAMES } from './screenStates/devices';
+import { setClock } from './steps/scoring';
 
 const LANDSCAPE_VIEWPORTS = [
   ...VIEWPORTS.filter(({ width, height }) => width > height),
@@ -87,6 +88,22 @@ test('the digits reach their minimum heights during a countdown', async ({ openD
     'games-won': 0.14,
     period: 0.09,
   });
+});
+
+test('a clock of 105:00 reaches its minimum height', async ({ openDevice }) => {
+  const { controller, display } = await openLinkedDevices(openDevice, { sport: 'football' });
+  await setClock(controller, '105', '0');
+  await expect(display.getById('clock')).toHaveText('105:00');
+  await expectDigitHeights(display, { clock: 0.18 });
+});
+
+test('a dark bar separates the two scores in landscape', async ({ openDevice }) => {
+  const { display } = await openLinkedDevices(openDevice);
+  for (const viewport of LANDSCAPE_VIEWPORTS) {
+    await resizeViewport(display, viewport);
+    const [home, away] = await readHalfBoxes(display);
+    expect((away.x - home.width) / viewport.height).toBeGreaterThanOrEqual(0.03);
+  }
 });
 
 test('tap mode draws the score, the clock and the period in that order of size', async ({

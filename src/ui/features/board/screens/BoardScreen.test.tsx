@@ -7,6 +7,7 @@ import {
   pressBack,
   pressButton,
   runAccessibilityAction,
+  tapAt,
 } from '../../../../../test/support/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
@@ -53,7 +54,26 @@ it('shows when time ran out, on return from the background', async () => {
   expect(screen.getByText(`Time ran out at ${expectedTime}`)).toBeVisible();
 });
 
+it('does not start the next period on a tap that comes just after 0.0', async () => {
+  const { scorer, applyActions, advance } = await renderTapBoard('basketball');
+  await applyActions({ type: 'setClock', readingMs: 1000 }, { type: 'startClock' });
+  await advance(1200);
+  tapAt(screen.getByTestId('clock'), 100, 100);
+  expect(scorer.match.period).toBe(1);
+});
+
 describe('a countdown', () => {
+  it.each([
+    [300, false],
+    [1300, true],
+  ])('ran out %i ms before a tap, which starts the clock: %s', async (delayMs, isRunning) => {
+    const { scorer, applyActions, advance } = await renderTapBoard('basketball');
+    await applyActions({ type: 'startTimeout', side: 'home' });
+    await advance(60_000 + delayMs);
+    tapAt(screen.getByTestId('clock'), 100, 100);
+    expect(scorer.match.clockRunning).toBe(isRunning);
+  });
+
   it('ends when it is pressed', async () => {
     const { applyActions } = await renderTapBoard('basketball');
     await applyActions({ type: 'startTimeout', side: 'home' });
