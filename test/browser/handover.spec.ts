@@ -1,5 +1,5 @@
 import { downloadExport, expect, expectScore, test } from './fixtures';
-import { divergeCopies, holdDot, openOffer } from './steps/handover';
+import { divergeCopies, holdDot, openOffer, showNewCode } from './steps/handover';
 import { endMatch } from './steps/scoring';
 
 async function playUntilBatteryDies(controller, display) {
@@ -31,7 +31,7 @@ test('a spare phone continues the match with its log', async ({
 }) => {
   await playUntilBatteryDies(controller, display);
   const spare = await openDevice('Spare phone');
-  await openOffer(display, spare);
+  await openOffer(spare, await showNewCode(display));
   await spare.tapButton('Continue match');
   await display.tapButton('Hand over to Spare phone');
   await spare.tapId('add-1-away');

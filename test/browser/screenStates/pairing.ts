@@ -1,5 +1,5 @@
 import { expectLinkStatus, expectScore } from '../fixtures';
-import { divergeCopies, holdDot, openOffer } from '../steps/handover';
+import { divergeCopies, openOffer, showNewCode } from '../steps/handover';
 import { openDisplay, openLinkedDevices, SIMILAR_NAMES } from './devices';
 
 async function openMatchInPlay(openDevice) {
@@ -10,18 +10,17 @@ async function openMatchInPlay(openDevice) {
   return devices;
 }
 
-async function openHandover(openDevice) {
+/** Returns a spare phone on Home, which knows the display and the new code on it. */
+async function openSparePhone(openDevice) {
   const { display } = await openMatchInPlay(openDevice);
-  const spare = await openDevice('Spare phone');
-  await openOffer(display, spare);
-  return { display, spare };
+  const passcode = await showNewCode(display);
+  return Object.assign(await openDevice('Spare phone'), { display, passcode });
 }
 
-async function openApproval(openDevice) {
-  const devices = await openHandover(openDevice);
-  await devices.spare.tapButton('Continue match');
-  await devices.display.getButton('Hand over to Spare phone').waitFor();
-  return devices;
+async function acceptOffer(spare) {
+  await openOffer(spare, spare.passcode);
+  await spare.tapButton('Continue match');
+  await spare.getText('Confirm on the display').waitFor();
 }
 
 const showPair = phone => phone.tapButton('Be the controller', 'Start');
@@ -32,8 +31,7 @@ export const PAIRING_STATES = [
     name: 'display-new-code',
     async prepare(openDevice) {
       const { display } = await openMatchInPlay(openDevice);
-      await holdDot(display);
-      await display.tapButton('New code');
+      await showNewCode(display);
       return display;
     },
   },
@@ -72,36 +70,39 @@ export const PAIRING_STATES = [
   },
   {
     name: 'pair-locked',
-    needsLivePeer: true,
     async prepare(openDevice) {
       await openDisplay(openDevice);
-      const phone = await openDevice();
+      return openDevice();
+    },
+    async show(phone) {
       await showPair(phone);
       for (const detail of ['4 tries', '3 tries', '2 tries', '1 try', 'Pairing is locked']) {
         await phone.enterPasscode('000000');
         await phone.getText(detail).waitFor();
       }
-      return phone;
     },
   },
   {
     name: 'handover-offer',
-    needsLivePeer: true,
-    prepare: async openDevice => (await openHandover(openDevice)).spare,
+    prepare: openSparePhone,
+    show: spare => openOffer(spare, spare.passcode),
   },
   {
     name: 'handover-waiting',
-    needsLivePeer: true,
-    prepare: async openDevice => (await openApproval(openDevice)).spare,
+    prepare: openSparePhone,
+    show: acceptOffer,
   },
   {
     name: 'handover-approval',
-    needsLivePeer: true,
-    prepare: async openDevice => (await openApproval(openDevice)).display,
+    async prepare(openDevice) {
+      const spare = await openSparePhone(openDevice);
+      await acceptOffer(spare);
+      return spare.display;
+    },
+    show: display => display.getButton('Hand over to Spare phone').waitFor(),
   },
   {
     name: 'handover-diverged',
-    needsLivePeer: true,
     async prepare(openDevice) {
       const { display, controller } = await openLinkedDevices(openDevice, { names: SIMILAR_NAMES });
       await divergeCopies(display, controller);

@@ -13,13 +13,17 @@ export async function waitForLinkSheet(device, title) {
   await device.page.waitForTimeout(LOCKOUT_MS);
 }
 
-/** Takes the spare phone from Home to the offer: two taps and the code. */
-export async function openOffer(display, spare) {
+export async function showNewCode(display) {
   await holdDot(display);
   await display.tapButton('New code');
+  return display.getById('passcode').textContent();
+}
+
+/** Takes the spare phone from Home to the offer: two taps and the code. */
+export async function openOffer(spare, passcode) {
   await spare.tapButton('Be the controller', 'Continue a match');
   await expect(spare.getText('Passcode on Gym tablet')).toBeVisible();
-  await spare.getById('passcode-input').fill(await display.getById('passcode').textContent());
+  await spare.getById('passcode-input').fill(passcode);
   await waitForLinkSheet(spare, 'Continue this match?');
 }
 
