@@ -19,7 +19,7 @@ import { ScaleToFit } from './ScaleToFit';
 
 // Digit heights, as shares of the panel's unit.
 const PERIOD_HEIGHT = 0.095;
-const LONE_PERIOD_HEIGHT = 0.115;
+const LONE_PERIOD_HEIGHT = 0.105;
 const GAMES_WON_HEIGHT = 0.142;
 
 /** The two readouts that are buttons in tap mode. */
