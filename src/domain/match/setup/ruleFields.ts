@@ -35,10 +35,10 @@ export const NUMBER_FIELDS = {
   playOnPoints: { ...RULE_RANGES.playOnPoints, isOptional: false },
   foulLimit: { ...RULE_RANGES.foulLimit, isOptional: true },
 };
-export type NumberFieldName = keyof typeof NUMBER_FIELDS;
+type NumberFieldName = keyof typeof NUMBER_FIELDS;
 export type DurationFieldName = 'periodSeconds' | 'overtimeSeconds';
-export type TextFieldName = NumberFieldName | DurationFieldName;
-export type ChoiceFieldName = Exclude<RuleFieldName, TextFieldName>;
+type TextFieldName = NumberFieldName | DurationFieldName;
+type ChoiceFieldName = Exclude<RuleFieldName, TextFieldName>;
 
 export interface DurationText {
   minutes: string;
@@ -58,7 +58,7 @@ export function isNumberField(name: RuleFieldName): name is NumberFieldName {
   return name in NUMBER_FIELDS;
 }
 
-export function isDurationField(name: RuleFieldName): name is DurationFieldName {
+function isDurationField(name: RuleFieldName): name is DurationFieldName {
   return name === 'periodSeconds' || name === 'overtimeSeconds';
 }
 
