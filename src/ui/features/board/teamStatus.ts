@@ -7,8 +7,12 @@ import { getResultScore, hasResultScore } from '@domain/match/outcome';
 import type { Rules } from '@domain/match/rules';
 import type { Side } from '@domain/match/team';
 
-/** What a team's badges show. */
+/** What a team's half shows. Every field is a primitive, so it can be compared shallowly. */
 export interface TeamStatus {
+  name: string;
+  side: Side;
+  /** Null after a walkover. */
+  score: number | null;
   gameName: Rules['gameName'];
   /** Null unless the match has several games. */
   gamesWon: number | null;
@@ -31,7 +35,11 @@ function getFlag(match: Match, side: Side): TeamStatus['flag'] {
 
 export function getTeamStatus(match: Match, side: Side): TeamStatus {
   const { rules } = match;
+  const scores = match.state === 'finished' ? getResultScore(match) : getScores(match);
   return {
+    name: match[side].name,
+    side,
+    score: hasResultScore(match) ? scores[side] : null,
     gameName: rules.gameName,
     gamesWon: hasSeveralGames(rules) ? countGamesWon(match)[side] : null,
     fouls: areFoulsShown(match) ? getFouls(match)[side] : null,
@@ -50,10 +58,13 @@ export function getFlagText(t: TFunction, { flag, gameName }: TeamStatus): strin
   return flag && t(flag === 'gamePoint' ? `board.gamePoint.${gameName}` : `board.${flag}`);
 }
 
-/** Returns the badges as phrases for screen readers. */
-function describeTeamStatus(t: TFunction, status: TeamStatus): string[] {
-  const { gamesWon, fouls, timeouts, penalties } = status;
+/** Returns a half's label for screen readers. */
+export function describeTeamStatus(t: TFunction, status: TeamStatus): string {
+  const { score, gamesWon, fouls, timeouts, penalties } = status;
   return [
+    status.name,
+    t(`sides.${status.side}`),
+    score !== null && String(score),
     gamesWon !== null && t(`board.gamesWon.${status.gameName}`, { count: gamesWon }),
     penalties !== null && t('board.penalties', { count: penalties }),
     status.isServing && t('board.serving'),
@@ -61,16 +72,11 @@ function describeTeamStatus(t: TFunction, status: TeamStatus): string[] {
     status.isAtFoulLimit && t('board.foulLimitReached'),
     timeouts > 0 && t('board.timeouts', { count: timeouts }),
     getFlagText(t, status),
-  ].filter(phrase => typeof phrase === 'string');
+  ]
+    .filter(phrase => typeof phrase === 'string')
+    .join(', ');
 }
 
-/** Returns all that a team's half shows, for screen readers. */
 export function describeTeam(t: TFunction, match: Match, side: Side): string {
-  const scores = match.state === 'finished' ? getResultScore(match) : getScores(match);
-  return [
-    match[side].name,
-    t(`sides.${side}`),
-    ...(hasResultScore(match) ? [scores[side]] : []),
-    ...describeTeamStatus(t, getTeamStatus(match, side)),
-  ].join(', ');
+  return describeTeamStatus(t, getTeamStatus(match, side));
 }

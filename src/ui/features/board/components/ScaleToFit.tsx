@@ -1,7 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-
-import { useMeasuredSize } from '../hooks/useMeasuredSize';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 interface ScaleToFitProps {
   /** The space between the children, which are laid out in a row. */
@@ -20,15 +24,24 @@ const styles = StyleSheet.create({
 
 /** Centres a row of content, and scales it down if its measured width exceeds the view's. */
 export function ScaleToFit({ gap, style, children }: ScaleToFitProps): ReactElement {
-  const [container, handleContainerLayout] = useMeasuredSize();
-  const [content, handleContentLayout] = useMeasuredSize();
-  const scale = container && content ? Math.min(1, container.width / content.width) : 1;
+  const widthsRef = useRef({ container: 0, content: 0 });
+  const [scale, setScale] = useState(1);
+
+  function updateScale(view: 'container' | 'content', event: LayoutChangeEvent): void {
+    widthsRef.current[view] = event.nativeEvent.layout.width;
+    const { container, content } = widthsRef.current;
+    // A hidden view reports zero.
+    if (container > 0 && content > 0) {
+      setScale(Math.min(1, container / content));
+    }
+  }
+
   return (
-    <View style={[styles.container, style]} onLayout={handleContainerLayout}>
+    <View style={[styles.container, style]} onLayout={event => updateScale('container', event)}>
       <View style={styles.track}>
         <View
           style={[styles.content, { gap, transform: [{ scale }] }]}
-          onLayout={handleContentLayout}
+          onLayout={event => updateScale('content', event)}
         >
           {children}
         </View>

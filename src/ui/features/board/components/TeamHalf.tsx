@@ -8,7 +8,7 @@ import { getTeamColours } from '@domain/match/teamColours';
 
 import { useBoardLayout } from '../hooks/useBoardLayout';
 import { useBoardSelector } from '../hooks/useBoardSelector';
-import { describeTeam } from '../teamStatus';
+import { describeTeamStatus, getTeamStatus } from '../teamStatus';
 import { TeamFooter } from './TeamFooter';
 import { TeamHeader } from './TeamHeader';
 import { TeamScore } from './TeamScore';
@@ -76,11 +76,12 @@ function LabelledHalf({
   ...contentProps
 }: HalfViewProps & Pick<TeamHalfProps, 'HalfView'>): ReactElement {
   const { t } = useTranslation();
+  const status = useBoardSelector(match => getTeamStatus(match, side));
   const viewProps: ViewProps = {
     testID: `half-${side}`,
     accessible: true,
     role: 'group',
-    'aria-label': useBoardSelector(match => describeTeam(t, match, side)),
+    'aria-label': describeTeamStatus(t, status),
     'aria-live': 'polite',
     ...contentProps,
   };
