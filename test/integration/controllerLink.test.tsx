@@ -141,6 +141,15 @@ describe('a controller on Android', () => {
     expect(getById('link-status')).toHaveAccessibleName(/Connected/);
   });
 
+  it('reconnects after the route to its display changes', async () => {
+    const { phone, display } = await launchPairedController('android');
+    tcpState.reachableRoutes = ['default'];
+    display.restart();
+    await tapId(phone, 'add-1-home');
+    await phone.advance(20_000);
+    expect(display.shownMatch.homeScore).toBe(1);
+  });
+
   it("blocks only one of tcp-socket's threads while its display is off", async () => {
     const { phone, display } = await launchPairedController('android');
     display.powerOff();

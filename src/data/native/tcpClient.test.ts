@@ -156,6 +156,13 @@ describe('route selection on Android', () => {
     expect((await connectToPeer()).remoteHost).toBe(PEER_ADDRESS.host);
   });
 
+  it('switches route on the first long call after short calls have failed', async () => {
+    await connectToPeer();
+    tcpState.reachableRoutes = ['default'];
+    await expect(connectToPeer(250)).rejects.toThrow('timed out');
+    expect((await connectToPeer()).remoteHost).toBe(PEER_ADDRESS.host);
+  });
+
   it('connects over a round trip of 2 s on the second call of 3 s', async () => {
     tcpState.network.connectDelayMs = 2000;
     await expect(connectToPeer(3000)).rejects.toThrow('timed out');

@@ -57,8 +57,8 @@ async function connectOnIos(address: SocketAddress, timeoutMs: number): Promise<
 /**
  * The default route is cellular while Wi-Fi has no internet access, and a phone that hosts a
  * hotspot cannot reach its clients through `wifi`. A call tries the route that last worked, then
- * the other in the remaining time. A wrong route can fail silently, so every second call with a
- * long timeout reserves half of it for the other route.
+ * the other in the remaining time. A wrong route can fail silently, so a long timeout is split
+ * between both, unless the previous call to that host connected or was split.
  *
  * Only the native timeout ends an attempt. Each blocks one of the library's two threads until
  * then, and destroy() could overtake it and orphan a connection.
@@ -68,12 +68,9 @@ function createAndroidClient(): Pick<Sockets, 'connect'> {
   const isSplitDueByHost = new Map<string, boolean>();
 
   function allocateFirstAttemptMs(host: string, timeoutMs: number): number {
-    if (timeoutMs < 2 * MIN_SPLIT_ATTEMPT_MS) {
-      return timeoutMs;
-    }
-    const isSplitDue = isSplitDueByHost.get(host) ?? true;
-    isSplitDueByHost.set(host, !isSplitDue);
-    return isSplitDue ? timeoutMs / 2 : timeoutMs;
+    const isSplit = timeoutMs >= 2 * MIN_SPLIT_ATTEMPT_MS && (isSplitDueByHost.get(host) ?? true);
+    isSplitDueByHost.set(host, !isSplit);
+    return isSplit ? timeoutMs / 2 : timeoutMs;
   }
 
   async function connectByRoute(
