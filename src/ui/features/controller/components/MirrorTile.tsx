@@ -5,7 +5,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { Side } from '@domain/match/team';
 import { shortenName } from '@domain/text/distinctNames';
 import { describeTeam, TeamScore } from '@ui/features/board';
-import { useMatchSelector, useTeam } from '@ui/features/scoring';
+import { useActiveMatch, useMatchSelector, useTeam } from '@ui/features/scoring';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { TeamAvatar } from '@ui/shared/components/TeamAvatar';
 import { RADIUS } from '@ui/shared/theme/metrics';
@@ -89,7 +89,8 @@ export function MirrorTile({
 /** Subscribes apart from its children, so that a point renders none of them for the label's sake. */
 function LabelledTile({ side, ...viewProps }: ViewProps & { side: Side }): ReactElement {
   const { t } = useTranslation();
-  const label = useMatchSelector(match => describeTeam(t, match, side));
+  // Not in a selector, which would run before the state is sent to the display.
+  const label = describeTeam(t, useActiveMatch(), side);
   return (
     <View
       accessible
