@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../../../test/support/renderApp';
+import { advanceTime, pressButton } from '../../../../test/support/renderApp';
 import {
   applyActions,
   playScores,
@@ -95,7 +95,8 @@ describe('3×3 basketball, level at the horn', () => {
     const rules = { periods: 1, targetScore: 21, pointSteps: [1, 2], playOnPoints: 2 };
     const device = await renderMatch('Controller', 'basketball', { rules });
     playScores(device, [12, 12]);
-    applyActions(device, { type: 'setClock', readingMs: 0 });
+    applyActions(device, { type: 'setClock', readingMs: 100 }, 'startClock');
+    await advanceTime(device, 100);
     await pressId('clock-toggle');
     return device;
   }

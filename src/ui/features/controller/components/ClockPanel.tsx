@@ -51,13 +51,16 @@ function ClockDigits({ meaningChangedAt }: { meaningChangedAt: number | null }):
   const { t } = useTranslation();
   const { labelSize } = useControllerMetrics();
   const { openSheet } = useScoringActions();
-  const { rules, period, target } = useMatchSelector(match => ({
+  const { rules, period, target, isPlayingOn } = useMatchSelector(match => ({
     rules: match.rules,
     period: match.period,
     target: getCurrentTarget(match),
+    isPlayingOn: match.playOnTarget !== null,
   }));
   const { text, isTimeUp } = useBoardClock();
-  const footerText = useTimeUpText() ?? (target === null ? null : t('board.target', { target }));
+  const timeUpText = useTimeUpText();
+  const targetText = target === null ? null : t('board.target', { target });
+  const footerText = isPlayingOn ? targetText : (timeUpText ?? targetText);
   return (
     <TimerButton
       label={t('actions.setClock')}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { listPhotoUris } from '@domain/match/match';
 import type { Side } from '@domain/match/team';
 import { shortenName } from '@domain/text/distinctNames';
 import { describeTeam, TeamScore } from '@ui/features/board';
@@ -40,12 +41,14 @@ export function MirrorTile({
 }: MirrorTileProps): ReactElement {
   const { name, opponentName, fillStyle, textColour } = useTeam(side);
   const team = useMatchSelector(match => match[side]);
+  // Both tiles leave room for either team's photo, so that their names and scores match in size.
+  const hasPhotos = useMatchSelector(match => listPhotoUris(match).length > 0);
   const scale = Math.max(
     1,
     Math.min(size.width / REFERENCE_SIZE.width, size.height / REFERENCE_SIZE.height),
   );
   const hasFooter = size.height >= MIN_HEIGHT_FOR_FOOTER;
-  const photoSize = hasFooter && team.photoUri !== null ? 22 * scale : 0;
+  const photoSize = hasFooter && hasPhotos ? 22 * scale : 0;
   const nameWidth = size.width - photoSize - 16;
   const longestLength = Math.max(name.length, opponentName.length);
   const fittedSize = nameWidth / (longestLength * AVERAGE_LETTER_WIDTH);
@@ -62,8 +65,8 @@ export function MirrorTile({
         { gap: spacing, paddingTop: spacing, paddingBottom: 5 * scale },
       ]}
     >
-      <View style={styles.line}>
-        {photoSize > 0 && (
+      <View style={[styles.line, { minHeight: photoSize }]}>
+        {photoSize > 0 && team.photoUri !== null && (
           <TeamAvatar team={team} opponentName={opponentName} size={photoSize} isOnTeamColour />
         )}
         <FixedText

@@ -20,7 +20,7 @@ import { useScoringActions } from '../hooks/useScoringActions';
 import { TiebreakButtons } from './TiebreakButtons';
 
 export function isOvertimeOffered(match: Match): boolean {
-  return match.penalties === null && getPeriodEnding(match) === 'overtimeOrDraw';
+  return getPeriodEnding(match) === 'overtimeOrDraw';
 }
 
 function describeOutcome(t: TFunction, match: Match): string {
