@@ -1,5 +1,5 @@
 import { channel, type Channel } from 'redux-saga';
-import { fork, put, select, take, type SagaGenerator } from 'typed-redux-saga';
+import { call, fork, put, select, take, type SagaGenerator } from 'typed-redux-saga';
 
 import type { AppContext } from '@state/context';
 import { waitForChange, watchSelector } from '@state/effects';
@@ -34,6 +34,6 @@ export function* runControllerLink(context: AppContext): SagaGenerator<void> {
   );
   yield* fork(watchRedial, context, displays);
   while (true) {
-    yield* syncDisplay(context, yield* take(displays));
+    yield* call(syncDisplay, context, yield* take(displays));
   }
 }

@@ -1,4 +1,4 @@
-import { put, select, type SagaGenerator } from 'typed-redux-saga';
+import { call, put, select, type SagaGenerator } from 'typed-redux-saga';
 
 import {
   createResumeCredentials,
@@ -75,7 +75,8 @@ export function* acceptHandshake(
   }
   const handshake = { context, connection, hello, helloText };
   return (
-    (yield* waitForKeyExchangeSlot(handshake, limiter)) ?? (yield* trackVerification(handshake))
+    (yield* waitForKeyExchangeSlot(handshake, limiter)) ??
+    (yield* call(trackVerification, handshake))
   );
 }
 

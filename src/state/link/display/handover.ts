@@ -1,4 +1,4 @@
-import { put, select, take, type SagaGenerator } from 'typed-redux-saga';
+import { call, put, select, take, type SagaGenerator } from 'typed-redux-saga';
 
 import { splitIntoParts } from '@data/link/parts';
 import { MAX_PART_BYTES } from '@domain/link/protocol';
@@ -35,7 +35,8 @@ export function* sendOffer(peer: ControllerPeer): SagaGenerator<void> {
 /** Sends the whole record, after a tap on this device if it came through another pairing. */
 export function* sendRecord(peer: ControllerPeer): SagaGenerator<void> {
   if ((yield* select(selectDisplayBoard)).needsApproval) {
-    yield* waitForApproval();
+    // With a bare `yield*`, the effect in its `finally` would turn a cancellation into an approval.
+    yield* call(waitForApproval);
     yield* saveBoard(peer.context, {
       ...(yield* select(selectDisplayBoard)),
       needsApproval: false,
