@@ -126,6 +126,16 @@ describe('while the controller sleeps', () => {
     expect(display.hornCount).toBe(1);
   });
 
+  it('the display signals the end of a second time-out too', async () => {
+    const { controller, display, advance } = await createPairedDevices();
+    controller.applyAction({ type: 'startTimeout', side: 'home' });
+    await advance(70_000);
+    controller.applyAction({ type: 'startTimeout', side: 'away' });
+    controller.enterBackground();
+    await advance(60_100);
+    expect(display.hornCount).toBe(2);
+  });
+
   it('the notice lapses on reconnection, so a later outage sounds no horn', async () => {
     const { controller, display, advance } = await sleepDuringCountDown(60_000);
     await advance(5000);

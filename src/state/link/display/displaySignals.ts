@@ -20,7 +20,7 @@ export function* watchSignals(context: AppContext): SagaGenerator<void> {
  */
 function selectDueAt(state: RootState, kind: Signal['kind']): number | null {
   const match = selectDisplayMatch(state);
-  const signal = match && listSignals(match).find(candidate => candidate.kind === kind);
+  const signal = match && listSignals(match).findLast(candidate => candidate.kind === kind);
   return signal && (signal.isConfirmed || selectIsControllerAsleep(state)) ? signal.dueAt : null;
 }
 
