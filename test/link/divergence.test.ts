@@ -69,6 +69,20 @@ describe('a controller with an earlier copy', () => {
     await advance(500);
     expect(controller.match).toMatchObject({ sport: 'football', awayScore: 1 });
   });
+
+  it('that has moved on gets the later copy in History, with its clock stopped', async () => {
+    const { controller, advance, rollBack } = await playToTwentyAll();
+    const matchId = controller.match.id;
+    controller.applyAction({ type: 'startClock' });
+    await advance(500);
+    await controller.restartAfter(100, rollBack);
+    controller.startMatch('football');
+    await advance(500);
+    expect(loadRecord(controller, matchId).snapshot.match).toMatchObject({
+      homeScore: 20,
+      clockRunning: false,
+    });
+  });
 });
 
 describe('a controller with a later copy', () => {

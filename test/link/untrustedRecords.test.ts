@@ -1,5 +1,6 @@
 import { splitIntoParts } from '@data/link/parts';
 import { SealedChannel } from '@data/link/sealedChannel';
+import { EMPTY_LOG_HEAD } from '@domain/link/logHead';
 import { MAX_PART_BYTES, MAX_RECORD_BYTES, MAX_REV } from '@domain/link/protocol';
 import { newCodeRequested } from '@state/link/display/displaySlice';
 
@@ -13,6 +14,7 @@ import {
 } from '../support/handover';
 import { connectScriptedClient } from '../support/scriptedPeer';
 import { createPairedDevices, createUnpairedDevices } from '../support/simulation';
+import { createPhotoBase64 } from '../support/testServices';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -50,6 +52,21 @@ describe('a bystander who typed the code', () => {
     await client.sendMessage({ type: 'recordRequest', now: 0 });
     await client.sendMessage({ type: 'recordRequest', now: 0 });
     expect(client.openMessages().map(({ type }) => type)).toEqual(['authOk']);
+  });
+
+  it('cannot read the photos by proving an empty log', async () => {
+    const devices = await createPairedDevices();
+    const recordWithoutPhoto = loadRecord(devices.controller);
+    await devices.controller.setTeamPhoto('home', createPhotoBase64());
+    await devices.advance(500);
+    devices.display.dispatch(newCodeRequested());
+    const client = await authenticateClient(devices);
+    await client.sendMessage(
+      createState(recordWithoutPhoto.snapshot.match, { proof: EMPTY_LOG_HEAD.hash }),
+    );
+    await sendReplica(client, encodeJson(recordWithoutPhoto));
+    await client.sendMessage({ type: 'recordRequest', now: 0 });
+    expect(client.openMessages().map(({ type }) => type)).toEqual(['authOk', 'ack', 'ack']);
   });
 
   it.each([

@@ -1,14 +1,22 @@
 import { put, select, take, type SagaGenerator } from 'typed-redux-saga';
 
 import type { CopySummary } from '@domain/link/handshakeMessages';
-import { isUntouched } from '@domain/match/snapshot';
 import type { RootState } from '@state/rootReducer';
-import { matchReloadRequested, selectLinkedMatch } from '@state/scoring/scoringSlice';
+import {
+  matchActionRequested,
+  matchReloadRequested,
+  selectLinkedMatch,
+} from '@state/scoring/scoringSlice';
 
-import { comparisonAdvanced, offerAnswered, selectPairIntent } from './comparisonSlice';
+import {
+  comparisonAdvanced,
+  offerAnswered,
+  selectAcceptedMatchId,
+  selectPairIntent,
+} from './comparisonSlice';
 import { createDisplayCopy, findPrefixCopy, type DisplayCopy } from './displayCopy';
 import type { DisplayPeer } from './displayPeer';
-import { importDisplayCopy, type ComparisonResult } from './importDisplayCopy';
+import { importDisplayCopy, isInPlay, type ComparisonResult } from './importDisplayCopy';
 import { selectLinkedSnapshot } from './sendStates';
 
 /** Settles how the display's copy relates to this device's, before any `state` is sent. */
@@ -19,7 +27,7 @@ export function* compareCopies(
   if (!summary) {
     return { copy: null, outcome: 'unchanged' };
   }
-  const answer = (yield* select(selectIsOfferWanted, summary)) ? yield* offerMatch(peer) : null;
+  const answer = yield* offerMatch(peer, summary);
   if (answer === 'declined') {
     return { copy: findOwnCopy(peer, summary).copy, outcome: 'declined' };
   }
@@ -35,6 +43,8 @@ export function* compareCopies(
     : { copy, outcome: 'unchanged' };
   if (answer === 'accepted') {
     yield* put(matchReloadRequested({ matchId: summary.matchId }));
+    // This device's own copy may be a Single device match.
+    yield* put(matchActionRequested({ type: 'showOnDisplay' }));
     return { ...result, outcome: 'continued' };
   }
   return result;
@@ -59,13 +69,21 @@ function findOwnCopy(
 /** A controller that is in the middle of its own match is not asked about another. */
 function selectIsOfferWanted(state: RootState, { matchId, needsApproval }: CopySummary): boolean {
   const snapshot = selectLinkedSnapshot(state);
-  const hasOwnMatch =
-    snapshot !== null && (!isUntouched(snapshot) || snapshot.match.id === matchId);
+  const hasOwnMatch = snapshot !== null && (isInPlay(snapshot) || snapshot.match.id === matchId);
   return needsApproval && (selectPairIntent(state) !== null || !hasOwnMatch);
 }
 
-/** Returns null, without asking, if the match is over and the user did not come to continue it. */
-function* offerMatch(peer: DisplayPeer): SagaGenerator<'accepted' | 'declined' | null> {
+/** Returns null if no offer is made. A finished match is offered only after Continue a match. */
+function* offerMatch(
+  peer: DisplayPeer,
+  summary: CopySummary,
+): SagaGenerator<'accepted' | 'declined' | null> {
+  if ((yield* select(selectAcceptedMatchId)) === summary.matchId) {
+    return 'accepted';
+  }
+  if (!(yield* select(selectIsOfferWanted, summary))) {
+    return null;
+  }
   peer.send({ type: 'offerRequest', ...peer.takeTimeFields() });
   const reply = yield* take(peer.replies);
   if (reply.type !== 'offer') {

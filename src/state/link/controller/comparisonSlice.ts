@@ -1,6 +1,7 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Match } from '@domain/match/match';
+import { liveScreenChanged } from '@state/app/appSlice';
 
 import { controllerLinkEventOccurred } from './controllerSlice';
 
@@ -22,6 +23,8 @@ export type Comparison =
 export interface ComparisonState {
   pairIntent: PairIntent | null;
   progress: Comparison;
+  /** The match of an accepted offer. It outlives a connection, so that the user is asked once. */
+  acceptedMatchId: string | null;
   /** The match was just restored from the display, and the user is being told. */
   isRestoreRecent: boolean;
 }
@@ -29,10 +32,10 @@ export interface ComparisonState {
 const initialState: ComparisonState = {
   pairIntent: null,
   progress: { status: 'pending' },
+  acceptedMatchId: null,
   isRestoreRecent: false,
 };
 
-export const offerAnswered = createAction<{ isAccepted: boolean }>('comparison/offerAnswered');
 export const copyChosen = createAction<'own' | 'display'>('comparison/copyChosen');
 
 const comparisonSlice = createSlice({
@@ -45,27 +48,43 @@ const comparisonSlice = createSlice({
     comparisonAdvanced(state, { payload }: PayloadAction<Comparison>) {
       state.progress = payload;
       state.isRestoreRecent = payload.status === 'settled' && payload.outcome === 'restored';
+      if (payload.status === 'settled') {
+        state.acceptedMatchId = null;
+      }
+    },
+    offerAnswered(state, { payload }: PayloadAction<{ isAccepted: boolean }>) {
+      if (payload.isAccepted && state.progress.status === 'offered') {
+        state.acceptedMatchId = state.progress.match.id;
+      }
     },
     restoreNoticeExpired(state) {
       state.isRestoreRecent = false;
     },
   },
   extraReducers: builder =>
-    builder.addCase(controllerLinkEventOccurred, (state, { payload }) => {
-      if (['disconnected', 'byeReceived', 'unpaired'].includes(payload.type)) {
-        state.progress = initialState.progress;
-        state.isRestoreRecent = false;
-      }
-    }),
+    builder
+      .addCase(controllerLinkEventOccurred, (state, { payload }) => {
+        if (['disconnected', 'byeReceived', 'unpaired'].includes(payload.type)) {
+          state.progress = initialState.progress;
+          state.isRestoreRecent = false;
+        }
+        if (payload.type === 'unpaired') {
+          state.acceptedMatchId = null;
+        }
+      })
+      .addCase(liveScreenChanged, state => {
+        state.acceptedMatchId = null;
+      }),
   selectors: {
     selectPairIntent: state => state.pairIntent,
     selectIsRestoreRecent: state => state.isRestoreRecent,
     selectComparison: state => state.progress,
+    selectAcceptedMatchId: state => state.acceptedMatchId,
   },
 });
 
 export const comparisonReducer = comparisonSlice.reducer;
-export const { pairIntentChanged, comparisonAdvanced, restoreNoticeExpired } =
+export const { pairIntentChanged, comparisonAdvanced, offerAnswered, restoreNoticeExpired } =
   comparisonSlice.actions;
-export const { selectPairIntent, selectIsRestoreRecent, selectComparison } =
+export const { selectPairIntent, selectIsRestoreRecent, selectComparison, selectAcceptedMatchId } =
   comparisonSlice.selectors;

@@ -9,6 +9,7 @@ import type { Refusal } from '@domain/link/handshakeMessages';
 import type { AckMessage } from '@domain/link/syncMessages';
 import type { SocketAddress } from '@domain/ports/sockets';
 import { allDataCleared, wallClockJumped } from '@state/app/appActions';
+import { liveScreenChanged } from '@state/app/appSlice';
 
 export interface PairingRequest {
   addresses: SocketAddress[];
@@ -32,6 +33,8 @@ export interface ControllerState {
   delivery: Delivery;
   /** Dialled too, for a display that has moved on a network without discovery. */
   typedAddress: SocketAddress | null;
+  /** A connection has ended since the current screen opened. */
+  hasDisconnectedOnScreen: boolean;
 }
 
 const initialState: ControllerState = {
@@ -39,6 +42,7 @@ const initialState: ControllerState = {
   attempt: null,
   delivery: 'overdue',
   typedAddress: null,
+  hasDisconnectedOnScreen: false,
 };
 
 export const stateAcknowledged = createAction<AckMessage>('controller/stateAcknowledged');
@@ -49,6 +53,7 @@ const controllerSlice = createSlice({
   reducers: {
     controllerLinkEventOccurred(state, action: PayloadAction<ControllerLinkEvent>) {
       state.link = applyControllerLinkEvent(state.link, action.payload);
+      state.hasDisconnectedOnScreen ||= action.payload.type === 'disconnected';
       if (state.link.status === 'connected' || state.link.status === 'unpaired') {
         state.typedAddress = null;
       }
@@ -75,6 +80,9 @@ const controllerSlice = createSlice({
       .addCase(allDataCleared, state => {
         state.link = applyControllerLinkEvent(state.link, { type: 'unpaired' });
       })
+      .addCase(liveScreenChanged, state => {
+        state.hasDisconnectedOnScreen = false;
+      })
       .addCase(wallClockJumped, ({ attempt }, { payload }) => {
         if (attempt?.status === 'refused' && attempt.lockedUntil !== null) {
           attempt.lockedUntil += payload.deltaMs;
@@ -90,6 +98,7 @@ const controllerSlice = createSlice({
     selectPendingRequest: ({ attempt }) => (attempt?.status === 'pending' ? attempt.request : null),
     selectDelivery: state => state.delivery,
     selectTypedAddress: state => state.typedAddress,
+    selectHasDisconnectedOnScreen: state => state.hasDisconnectedOnScreen,
   },
 });
 
@@ -111,4 +120,5 @@ export const {
   selectPendingRequest,
   selectDelivery,
   selectTypedAddress,
+  selectHasDisconnectedOnScreen,
 } = controllerSlice.selectors;

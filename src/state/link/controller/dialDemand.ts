@@ -5,6 +5,7 @@ import { selectUnfinishedMatch } from '@state/scoring/scoringSlice';
 import {
   selectControllerLink,
   selectDelivery,
+  selectHasDisconnectedOnScreen,
   selectIsControllerPaired,
   selectPendingRequest,
   selectTypedAddress,
@@ -32,7 +33,9 @@ function selectIsDisplayNeeded(state: RootState): boolean {
       // In any other case the user is pairing anew.
       return (
         selectIsControllerPaired(state) &&
-        (role === 'controller' || selectTypedAddress(state) !== null)
+        (role === 'controller' ||
+          selectHasDisconnectedOnScreen(state) ||
+          selectTypedAddress(state) !== null)
       );
     default:
       return (

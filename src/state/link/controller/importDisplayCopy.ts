@@ -1,9 +1,11 @@
-import { call, put, race, select, take, type SagaGenerator } from 'typed-redux-saga';
+import { call, join, put, race, select, spawn, take, type SagaGenerator } from 'typed-redux-saga';
 
+import type { DivergencePolicy } from '@data/storage/matchRepository';
 import type { CopySummary } from '@domain/link/handshakeMessages';
 import { EMPTY_LOG_HEAD, extendLogHead } from '@domain/link/logHead';
+import { applyRecordAction } from '@domain/link/recordActions';
 import type { Match } from '@domain/match/match';
-import { isUntouched } from '@domain/match/snapshot';
+import { isUntouched, type MatchSnapshot } from '@domain/match/snapshot';
 import type { AppContext } from '@state/context';
 import { recordImported } from '@state/records/recordsSlice';
 import type { RootState } from '@state/rootReducer';
@@ -12,11 +14,18 @@ import { matchReloadRequested, matchUpdated, selectSnapshot } from '@state/scori
 import { comparisonAdvanced, copyChosen, type ComparisonOutcome } from './comparisonSlice';
 import { createDisplayCopy, type DisplayCopy } from './displayCopy';
 import type { DisplayPeer } from './displayPeer';
-import { fetchRecord } from './fetchRecord';
+import { fetchRecord, type FetchedRecord } from './fetchRecord';
 
 export interface ComparisonResult {
   copy: DisplayCopy | null;
   outcome: ComparisonOutcome;
+}
+
+/** `diverged` means that the stored copy differs and keeps the match's id. */
+type StoreOutcome = 'unchanged' | 'restored' | 'diverged';
+
+export function isInPlay(snapshot: MatchSnapshot): boolean {
+  return !isUntouched(snapshot) && snapshot.match.state !== 'finished';
 }
 
 /** Fetches the display's record and stores it. If the copies have diverged, the user chooses. */
@@ -25,47 +34,63 @@ export function* importDisplayCopy(
   summary: CopySummary,
   knownCopy: DisplayCopy,
 ): SagaGenerator<ComparisonResult> {
-  const { storage, services } = peer.context;
+  const { context } = peer;
   const { matchId } = summary;
-  const { record, photos } = yield* fetchRecord(peer, summary);
-  const discardedResult: ComparisonResult = {
-    copy: createDisplayCopy(matchId, 'discarded'),
-    outcome: 'unchanged',
-  };
-  forgetDeletion(peer.context, matchId);
+  const fetched = yield* fetchRecord(peer, summary);
+  forgetDeletion(context, matchId);
 
-  let result = yield* call(() => storage.importRecord(record, photos, 'reject'));
-  if (result === 'diverged' && knownCopy.relation === 'prefix') {
-    // Only the display's own correction differs, and this device has the events that it stands for.
-    return discardedResult;
+  let outcome = yield* storeRecordDetached(context, fetched, 'reject');
+  // A prefix differs only by the display's correction, and this device has the events behind that.
+  if (outcome === 'diverged' && knownCopy.relation !== 'prefix') {
+    const choice = yield* askWhichCopy(context, fetched.record.snapshot.match);
+    const policy = choice === 'own' ? 'keepStored' : 'keepImported';
+    outcome = yield* storeRecordDetached(context, fetched, policy);
   }
-  if (result === 'diverged') {
-    const choice = yield* askWhichCopy(peer.context, record.snapshot.match);
-    yield* call(() =>
-      storage.importRecord(record, photos, choice === 'own' ? 'keepStored' : 'keepImported'),
-    );
-    result = choice === 'own' ? 'diverged' : 'replaced';
+  if (outcome === 'diverged') {
+    return { copy: createDisplayCopy(matchId, 'discarded'), outcome: 'unchanged' };
   }
-  yield* put(recordImported());
-  if (result === 'diverged') {
-    return discardedResult;
-  }
-
-  const isRestored =
-    result !== 'unchanged' &&
-    (yield* select(selectShouldActivate, record.snapshot.match, result === 'added'));
-  if (isRestored) {
-    yield* put(matchReloadRequested({ matchId }));
-  }
-  const logHead = extendLogHead(services.crypto, EMPTY_LOG_HEAD, record.events);
+  const logHead = extendLogHead(context.services.crypto, EMPTY_LOG_HEAD, fetched.record.events);
   return {
     copy: {
       ...createDisplayCopy(matchId, 'prefix'),
       logHead,
       replicaEventCount: logHead.eventCount,
     },
-    outcome: isRestored ? 'restored' : 'unchanged',
+    outcome,
   };
+}
+
+/** Outlives the connection: once the import has started, the active match must follow storage. */
+function* storeRecordDetached(
+  context: AppContext,
+  fetched: FetchedRecord,
+  policy: DivergencePolicy,
+): SagaGenerator<StoreOutcome> {
+  return yield* join(yield* spawn(storeRecord, context, fetched, policy));
+}
+
+function* storeRecord(
+  { storage, clock }: AppContext,
+  { record, photos }: FetchedRecord,
+  policy: DivergencePolicy,
+): SagaGenerator<StoreOutcome> {
+  const { match } = record.snapshot;
+  const result = yield* call(() => storage.importRecord(record, photos, policy));
+  yield* put(recordImported());
+  if (result === 'diverged' && policy !== 'keepImported') {
+    return 'diverged';
+  }
+  if (result === 'unchanged') {
+    return 'unchanged';
+  }
+  if (yield* select(selectShouldActivate, match, result === 'added')) {
+    yield* put(matchReloadRequested({ matchId: match.id }));
+    return 'restored';
+  }
+  const suspendedRecord = applyRecordAction(record, { type: 'suspend' }, clock.getNowMs());
+  storage.matches.importRecord(suspendedRecord, 'reject');
+  yield* put(recordImported());
+  return 'unchanged';
 }
 
 function forgetDeletion({ storage }: AppContext, matchId: string): void {
@@ -99,6 +124,6 @@ function selectShouldActivate(state: RootState, match: Match, wasMissing: boolea
   if (active === null || active.match.id === match.id) {
     return true;
   }
-  const isStandIn = wasMissing && match.state !== 'finished' && isUntouched(active);
-  return isStandIn || active.match.createdAt < match.createdAt;
+  const isOnlyMatchInPlay = wasMissing && match.state !== 'finished' && !isInPlay(active);
+  return isOnlyMatchInPlay || active.match.createdAt < match.createdAt;
 }

@@ -23,6 +23,8 @@ type PhotoCache = Map<string, Uint8Array | null>;
 /** Sends what follows the board: the log, the undo steps and the photos. */
 export function* sendReplica(peer: DisplayPeer): SagaGenerator<void> {
   const photoCache: PhotoCache = new Map();
+  // The display may ignore the first `state` for its `rev`, and would then refuse the replica.
+  yield* peer.waitForAck();
   while (true) {
     const isLogBehind = (yield* selectUnsentSnapshot(peer)) !== null;
     if (isLogBehind) {

@@ -1,7 +1,7 @@
 import { buffers, channel } from 'redux-saga';
 import { cancel, put, select, takeEvery, takeLeading, type SagaGenerator } from 'typed-redux-saga';
 
-import { getStateEffect, provesPossession } from '@domain/link/displayBoard';
+import { getStateEffect, listPhotoHashes, provesPossession } from '@domain/link/displayBoard';
 import {
   controllerMessageSchema,
   type ControllerMessage,
@@ -116,17 +116,25 @@ function* receiveReplicaPart(peer: ControllerPeer, part: Part): SagaGenerator<vo
   }
   const update = matchUpdateSchema.parse(JSON.parse(decodeUtf8(payload)));
   const { match, eventCount } = update.snapshot;
-  const shownMatch = yield* select(selectDisplayMatch);
+  const board = yield* select(selectDisplayBoard);
   const firstIndex = eventCount - update.events.length;
   const { eventCount: expectedIndex } = yield* select(selectReplicaHead);
   if (
-    match.id !== shownMatch?.id ||
-    match.rev > shownMatch.rev ||
+    match.id !== board.match?.id ||
+    match.rev > board.match.rev ||
     ![0, expectedIndex].includes(firstIndex)
   ) {
     throw new Error(`Unexpected replica: id=${match.id} rev=${match.rev} firstIndex=${firstIndex}`);
   }
   yield* extendReplica(peer.context, update);
+  // A controller that has the log and can name the photos has nothing left to learn from the record.
+  const namedHashes = listPhotoHashes(match);
+  if (
+    board.needsApproval &&
+    listPhotoHashes(board.match).every(hash => namedHashes.includes(hash))
+  ) {
+    yield* saveBoard(peer.context, { ...board, needsApproval: false });
+  }
 }
 
 function* sendAck({ link, version, photoAssembler }: ControllerPeer): SagaGenerator<void> {

@@ -37,11 +37,18 @@ export function* extendReplica(
 }
 
 /** If the stored board is damaged, or its last write was lost, the replica takes its place. */
-export function* restoreCopy({ storage, services }: AppContext): SagaGenerator<void> {
-  const board = storage.displayBoard.read() ?? EMPTY_BOARD;
+export function* restoreCopy(context: AppContext): SagaGenerator<void> {
+  const { storage, services } = context;
+  const storedBoard = storage.displayBoard.read();
   const replica = storage.replica.load();
-  const logHead = extendLogHead(services.crypto, EMPTY_LOG_HEAD, replica?.events ?? []);
   const match = replica?.snapshot.match;
+  if (match && storedBoard?.match === null) {
+    // Completes a deletion that a kill interrupted.
+    yield* replaceCopy(context, storedBoard);
+    return;
+  }
+  const board = storedBoard ?? { ...EMPTY_BOARD, needsApproval: replica !== null };
+  const logHead = extendLogHead(services.crypto, EMPTY_LOG_HEAD, replica?.events ?? []);
   const isReplicaAhead = match && (match.id !== board.match?.id || match.rev > board.match.rev);
   yield* put(replicaChanged(logHead));
   yield* put(boardChanged(isReplicaAhead ? { ...board, match, logHead } : board));
@@ -82,7 +89,9 @@ export function* completeRecord(context: AppContext): SagaGenerator<MatchRecord 
 
 /** Deletes the replica and its photos, and shows `nextBoard`. */
 export function* replaceCopy(context: AppContext, nextBoard: DisplayBoard): SagaGenerator<void> {
-  const { photos, replica } = context.storage;
+  const { displayBoard, photos, replica } = context.storage;
+  // This write commits the deletion, so a kill never leaves the old board without its replica.
+  displayBoard.write(EMPTY_BOARD);
   replica.clear();
   yield* put(replicaChanged(EMPTY_LOG_HEAD));
   yield* saveBoard(context, nextBoard);
@@ -103,6 +112,17 @@ function* takeOverRecord(context: AppContext): SagaGenerator<MatchRecord | null>
   );
 }
 
+/**
+ * Stops the timers of a record that was just taken over. The match may go on elsewhere, so this copy
+ * must compare as earlier than the board: it gets no `pause` event, and the `rev` before the board's.
+ */
+function createArchivedRecord(record: MatchRecord, nowMs: number): MatchRecord {
+  const { match } = applyRecordAction(record, { type: 'suspend' }, nowMs).snapshot;
+  const boardRev = record.snapshot.match.rev - 1;
+  const rev = Math.max(1, boardRev - 1);
+  return { ...record, snapshot: { ...record.snapshot, match: { ...match, rev } } };
+}
+
 /** Stores the board's match in this device's History, with its clock stopped. */
 export function* archiveCopy(context: AppContext): SagaGenerator<void> {
   const record = yield* takeOverRecord(context);
@@ -110,8 +130,8 @@ export function* archiveCopy(context: AppContext): SagaGenerator<void> {
     return;
   }
   const matchId = record.snapshot.match.id;
-  const suspendedRecord = applyRecordAction(record, { type: 'suspend' }, context.clock.getNowMs());
-  context.storage.matches.importRecord(suspendedRecord, 'keepStored');
+  const archivedRecord = createArchivedRecord(record, context.clock.getNowMs());
+  context.storage.matches.importRecord(archivedRecord, 'keepStored');
   if ((yield* select(selectActiveMatch))?.id === matchId) {
     yield* put(matchReloadRequested({ matchId }));
   }
