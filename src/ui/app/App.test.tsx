@@ -55,19 +55,32 @@ it("leaves Android's Back on Home to the system", async () => {
   expect(await pressBack()).toBe(false);
 });
 
-it('offers a way back to the saved match after a rendering error', async () => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
-  let failingCall;
-  await renderBoard({
-    async prepareDevice(device) {
-      device.addPoints('home', 3);
-      await device.setTeamPhoto('home', createPhotoBase64());
-      failingCall = jest.spyOn(device.services.files, 'getImageUri').mockImplementation(() => {
-        throw new Error('render failure');
-      });
-    },
+describe('a rendering error', () => {
+  async function renderFailingBoard() {
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const device = await renderBoard({
+      async prepareDevice(phone) {
+        phone.addPoints('home', 3);
+        await phone.setTeamPhoto('home', createPhotoBase64());
+        jest.spyOn(phone.services.files, 'getImageUri').mockImplementation(() => {
+          throw new Error('render failure');
+        });
+      },
+    });
+    device.services.files.getImageUri.mockRestore();
+    return device;
+  }
+
+  it('leaves a way back to the saved match', async () => {
+    await renderFailingBoard();
+    await pressButton('Back to the match');
+    expect(await screen.findByLabelText(/^Falcons, Home, 3,/)).toBeOnTheScreen();
   });
-  failingCall.mockRestore();
-  await pressButton('Back to the match');
-  expect(await screen.findByLabelText('Falcons, Home, 3, Fouls 0')).toBeOnTheScreen();
+
+  it('is logged', async () => {
+    const { services } = await renderFailingBoard();
+    expect(services.outputs.logEntries).toContainEqual(
+      expect.stringMatching(/^renderScreen failed/),
+    );
+  });
 });

@@ -13,7 +13,7 @@ export function AppView({ runtime }: { runtime: AppRuntime }): ReactElement {
     <AppProviders runtime={runtime}>
       <TouchGuardProvider>
         <StorageBanner>
-          <ErrorBoundary>
+          <ErrorBoundary logger={runtime.context.services.logger}>
             <SheetHost>
               <Navigator />
             </SheetHost>

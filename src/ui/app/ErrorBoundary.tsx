@@ -1,7 +1,9 @@
 import { Component, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { logError } from '@data/logError';
 import { getScoringRole, type Role } from '@domain/app/role';
+import type { Logger } from '@domain/ports/logger';
 import { roleChanged, selectRole } from '@state/app/appSlice';
 import { selectUnfinishedMatch } from '@state/scoring/scoringSlice';
 import type { RootState } from '@state/rootReducer';
@@ -10,16 +12,25 @@ import { Notice } from '@ui/shared/components/Notice';
 import { Screen } from '@ui/shared/components/Screen';
 import { useAppDispatch, useAppSelector } from '@ui/shared/hooks/store';
 
+interface ErrorBoundaryProps {
+  logger: Logger;
+  children: ReactNode;
+}
+
 interface ErrorBoundaryState {
   hasError: boolean;
 }
 
 /** The store lives above this boundary, so a match and its link survive a rendering error. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBoundaryState> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   state: ErrorBoundaryState = { hasError: false };
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  componentDidCatch(error: unknown): void {
+    logError(this.props.logger, 'renderScreen', error);
   }
 
   render(): ReactNode {

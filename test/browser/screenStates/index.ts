@@ -1,5 +1,6 @@
 import { BOARD_STATES } from './board';
 import { CONTROLLER_STATES } from './controller';
+import { PAIRED_CONTROLLER_STATES } from './pairedController';
 import { PAIRING_STATES } from './pairing';
 import { RECORD_STATES } from './records';
 import { SETTINGS_STATES } from './settings';
@@ -16,4 +17,5 @@ export const SCREEN_STATES = [
   ...BOARD_STATES,
   ...CONTROLLER_STATES,
   ...PAIRING_STATES,
+  ...PAIRED_CONTROLLER_STATES,
 ];
