@@ -92,7 +92,12 @@ export function startApp({ storage, nowMs, languageTags, deviceName }) {
     listEffects: () => [...entryMaps.flatMap(entries => [...entries.values()]), ...systemCalls],
     /** Gives the app the link and system state that the recorded device had. */
     setExternalState(state) {
-      const entries = Object.entries(state).filter(([name]) => !OWN_SLICES.includes(name));
+      // An equal slice keeps its identity, since screens react to a new one.
+      const entries = Object.entries(state)
+        .filter(([name]) => !OWN_SLICES.includes(name))
+        .filter(
+          ([name, slice]) => JSON.stringify(slice) !== JSON.stringify(store.getState()[name]),
+        );
       flushSync(() =>
         store.dispatch({ type: 'replay/slicesSet', slices: Object.fromEntries(entries) }),
       );
