@@ -2,6 +2,8 @@ import type { i18n } from 'i18next';
 
 import { isSameLocalDay } from '@data/export/localTime';
 
+const MINUTE_MS = 60_000;
+
 const DATE_STYLES = {
   time: { hour: 'numeric', minute: '2-digit' },
   day: { day: 'numeric', month: 'long' },
@@ -9,7 +11,8 @@ const DATE_STYLES = {
   dateTime: { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-// Creating a formatter costs far more than using one.
+// Creating a formatter costs far more than using one. A formatter keeps the time zone that it was
+// created in, so these are in UTC, and `formatDate` applies the device's current zone.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 export function formatDate(
@@ -18,9 +21,12 @@ export function formatDate(
   isoTime: string,
 ): string {
   const key = `${language}/${style}`;
-  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(language, DATE_STYLES[style]);
+  const formatter =
+    formatters.get(key) ??
+    new Intl.DateTimeFormat(language, { ...DATE_STYLES[style], timeZone: 'UTC' });
   formatters.set(key, formatter);
-  return formatter.format(new Date(isoTime));
+  const date = new Date(isoTime);
+  return formatter.format(date.getTime() - date.getTimezoneOffset() * MINUTE_MS);
 }
 
 /** Returns "Today", "Yesterday" or the date, with its year unless that is the current one. */
