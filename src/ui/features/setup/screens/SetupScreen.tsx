@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@ui/shared/components/Button';
-import { Confirmation } from '@ui/shared/components/Confirmation';
 import { Screen } from '@ui/shared/components/Screen';
-import { Sheet } from '@ui/shared/components/Sheet';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
 import { SPACING } from '@ui/shared/theme/metrics';
 
+import { DiscardSheet } from '../components/DiscardSheet';
 import { RulesEditor } from '../components/RulesEditor';
 import { SportPicker } from '../components/SportPicker';
 import { TeamsEditor } from '../components/TeamsEditor';
@@ -50,15 +49,11 @@ export function SetupScreen({ route, navigation }: ScreenProps<'Setup'>): ReactE
         />
       </Screen>
       {discardPrompt && (
-        <Sheet title={t('setup.discardTitle')} onClose={discardPrompt.cancel}>
-          <Confirmation
-            isDestructive
-            message={t('setup.discardMessage')}
-            confirmLabel={t('setup.discard')}
-            onConfirm={discardPrompt.confirm}
-            onCancel={discardPrompt.cancel}
-          />
-        </Sheet>
+        <DiscardSheet
+          subject="setup"
+          onConfirm={discardPrompt.confirm}
+          onCancel={discardPrompt.cancel}
+        />
       )}
     </>
   );

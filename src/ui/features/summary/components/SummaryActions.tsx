@@ -4,7 +4,11 @@ import { View } from 'react-native';
 
 import { getScoringRole } from '@domain/app/role';
 import type { Match } from '@domain/match/match';
-import { rematchRequested, selectActiveMatch } from '@state/scoring/scoringSlice';
+import {
+  rematchRequested,
+  selectActiveMatch,
+  selectUnfinishedMatch,
+} from '@state/scoring/scoringSlice';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { useAppDispatch, useAppSelector } from '@ui/shared/hooks/store';
 import { useEnterRole } from '@ui/shared/navigation/useEnterRole';
@@ -29,7 +33,7 @@ export function SummaryActions({
   const enterRole = useEnterRole();
   const reopenMatch = useReopenMatch(match);
   const activeMatch = useAppSelector(selectActiveMatch);
-  const isAnotherMatchLive = activeMatch !== null && activeMatch.state !== 'finished';
+  const isAnotherMatchLive = useAppSelector(selectUnfinishedMatch) !== null;
   const openScoringScreen = (): void => enterRole(getScoringRole(match.mode));
 
   function startRematch(): void {

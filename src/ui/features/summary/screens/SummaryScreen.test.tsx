@@ -7,6 +7,7 @@ import { deleteMatch } from '@state/records/recordsThunks';
 import { createDeviceWith, ENDINGS } from '../../../../../test/support/finishedMatches';
 import { applyActions, playScores, startMatch } from '../../../../../test/support/matches';
 import { pressBack, pressButton, renderApp } from '../../../../../test/support/renderApp';
+import { typeText } from '../../../../../test/support/setupSteps';
 import { createPhotoBase64 } from '../../../../../test/support/testServices';
 
 async function openSummary(device) {
@@ -129,6 +130,25 @@ it('edits the teams without displacing a live match', async () => {
   await pressButton('Save');
   expect(await screen.findByText('Hawks +1')).toBeOnTheScreen();
   expect(device.match).toMatchObject({ id: liveMatchId, home: { name: 'Falcons' } });
+});
+
+describe('closing Edit teams after typing', () => {
+  beforeEach(async () => {
+    await openSummaryOf(ENDINGS.abandoned());
+    await pressButton('Edit teams');
+    await typeText('Home team name', 'Hawks');
+    await pressButton('Close');
+  });
+
+  it('keeps the typed name on Cancel', async () => {
+    await pressButton('Cancel');
+    expect(screen.getByTestId('name-home')).toHaveDisplayValue('Hawks');
+  });
+
+  it('keeps the stored name on Discard', async () => {
+    await pressButton('Discard');
+    expect(screen.getByText('Falcons +1')).toBeOnTheScreen();
+  });
 });
 
 describe('Reopen', () => {

@@ -1,17 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { TeamsFormResult } from '@domain/match/setup/setupForm';
 import { exportMatch } from '@state/records/exportThunks';
-import { selectUnfinishedMatch } from '@state/scoring/scoringSlice';
+import { selectUnfinishedMatch, teamsEditRequested } from '@state/scoring/scoringSlice';
+import { EditTeamsSheet } from '@ui/features/setup';
 import { IconButton } from '@ui/shared/components/IconButton';
 import { Notice } from '@ui/shared/components/Notice';
 import { Screen } from '@ui/shared/components/Screen';
-import { useAppSelector } from '@ui/shared/hooks/store';
+import { useAppDispatch, useAppSelector } from '@ui/shared/hooks/store';
 import { useAppNavigation, type ScreenProps } from '@ui/shared/navigation/routes';
 import { useEnterRole } from '@ui/shared/navigation/useEnterRole';
 
 import { DeleteMatchSheet } from '../components/DeleteMatchSheet';
-import { EditTeamsSheet } from '../components/EditTeamsSheet';
 import { ExportButtons } from '../components/ExportButtons';
 import { ReopenMatchSheet } from '../components/ReopenMatchSheet';
 import { SummaryActions } from '../components/SummaryActions';
@@ -21,6 +22,7 @@ import { useMatchReport } from '../hooks/useMatchReport';
 
 export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const enterRole = useEnterRole();
   const report = useMatchReport(route.params.matchId);
@@ -28,6 +30,11 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactElement {
   const [openSheet, setOpenSheet] = useState<'delete' | 'editTeams' | 'reopen' | null>(null);
   const [isDeleted, setIsDeleted] = useState(false);
   const closeSheet = (): void => setOpenSheet(null);
+
+  function saveTeams(teams: TeamsFormResult): void {
+    dispatch(teamsEditRequested({ matchId: route.params.matchId, ...teams }));
+    closeSheet();
+  }
 
   function leaveDeletedMatch(): void {
     setIsDeleted(true);
@@ -78,7 +85,9 @@ export function SummaryScreen({ route }: ScreenProps<'Summary'>): ReactElement {
       onBack={navigation.goBack}
     >
       <Timeline report={report} header={<SummaryOverview report={report} actions={actions} />} />
-      {openSheet === 'editTeams' && <EditTeamsSheet match={match} onClose={closeSheet} />}
+      {openSheet === 'editTeams' && (
+        <EditTeamsSheet match={match} onSave={saveTeams} onClose={closeSheet} />
+      )}
       {openSheet === 'reopen' && liveMatch && (
         <ReopenMatchSheet match={match} liveMatch={liveMatch} onCancel={closeSheet} />
       )}

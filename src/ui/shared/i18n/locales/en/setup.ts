@@ -70,16 +70,23 @@ export const setupText = {
       regulationPeriods: 'Except in overtime',
       never: 'Never',
     },
-    serveRule: 'Serve',
     serveRules: {
       none: 'Not shown',
       rallyWinner: 'As in badminton',
       alternatingGames: 'As in volleyball',
       everyTwoPoints: 'As in table tennis',
     },
-    discardTitle: 'Discard this set-up?',
-    discardMessage: 'The names and rules that you entered will be lost.',
-    discard: 'Discard',
+  },
+  discard: {
+    setup: {
+      title: 'Discard this set-up?',
+      message: 'The names and rules that you entered will be lost.',
+    },
+    changes: {
+      title: 'Discard your changes?',
+      message: 'They have not been saved.',
+    },
+    confirm: 'Discard',
   },
   colours: {
     blue: 'Blue',

@@ -35,7 +35,7 @@ export const setupText = {
       winBy: 'Points d’écart',
       scoreCap: 'Score plafond',
       decidingTarget: { game: 'Manche décisive en', set: 'Set décisif en' },
-      decidingCap: { game: 'Plafond de la belle', set: 'Plafond du set décisif' },
+      decidingCap: { game: 'Plafond de la manche décisive', set: 'Plafond du set décisif' },
       serveRule: 'Service',
       servesPerTurn: 'Services par tour',
       periodSeconds: 'Durée d’une période',
@@ -76,16 +76,23 @@ export const setupText = {
       regulationPeriods: 'Sauf en prolongation',
       never: 'Jamais',
     },
-    serveRule: 'Service',
     serveRules: {
       none: 'Non affiché',
       rallyWinner: 'Comme au badminton',
       alternatingGames: 'Comme au volley',
       everyTwoPoints: 'Comme au tennis de table',
     },
-    discardTitle: 'Abandonner cette saisie ?',
-    discardMessage: 'Les noms et les règles saisis seront perdus.',
-    discard: 'Abandonner',
+  },
+  discard: {
+    setup: {
+      title: 'Abandonner cette saisie ?',
+      message: 'Les noms et les règles saisis seront perdus.',
+    },
+    changes: {
+      title: 'Abandonner vos modifications ?',
+      message: 'Elles n’ont pas été enregistrées.',
+    },
+    confirm: 'Abandonner',
   },
   colours: {
     blue: 'Bleu',
