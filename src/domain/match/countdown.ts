@@ -13,10 +13,15 @@ export function hasTimeouts(rules: Rules): boolean {
   return hasCountdown(rules, 'timeout');
 }
 
-/** Periods of the sport's full length keep its breaks: a 15:00 half-time after 10:00 quarters. */
-function getMaxBreakSeconds({ key, periodSeconds }: Rules): number {
-  const fullSeconds = SPORT_TEMPLATES[key].periodSeconds ?? Infinity;
-  return periodSeconds !== null && periodSeconds < fullSeconds ? periodSeconds : Infinity;
+/** A match of the sport's full length keeps its breaks: a 15:00 half-time in 4 × 10:00. */
+function getMaxBreakSeconds({ key, periods, periodSeconds }: Rules): number {
+  if (periodSeconds === null) {
+    return Infinity;
+  }
+  const template = SPORT_TEMPLATES[key];
+  const isFullLength =
+    periods >= template.periods && periodSeconds >= (template.periodSeconds ?? Infinity);
+  return isFullLength ? Infinity : periodSeconds;
 }
 
 /** Returns 0 if the sport has no countdown of this kind. */
