@@ -12,11 +12,14 @@ export function replaceRules(match: Match, editedRules: Rules): Match {
     { length: hasClock(rules) ? period - 1 : 0 },
     (_, index) => getPeriodLengthMs(rules, index + 1) / 1000,
   );
+  const nextRules = { ...editedRules, key: rules.key, playedPeriodSeconds };
+  // With another length, the time-up that led to playing on no longer stands.
+  const keepsLength = getPeriodLengthMs(nextRules, period) === getPeriodLengthMs(rules, period);
   return {
     ...match,
-    rules: { ...editedRules, key: rules.key, playedPeriodSeconds },
+    rules: nextRules,
     playOnTarget:
-      playOnTarget !== null && hasGames(editedRules) && hasClock(editedRules)
+      playOnTarget !== null && hasGames(editedRules) && keepsLength
         ? Math.min(playOnTarget - rules.playOnPoints + editedRules.playOnPoints, MAX_SCORE)
         : null,
   };

@@ -15,6 +15,12 @@ const playSteps = (sport, ...steps) => applyActions(startMatch(sport), ...steps)
 const playBadminton = (...scores) =>
   playScores(startMatch('badminton', { targetScore: 15 }), ...scores);
 
+/** 21–20 in a game to 21 that was level at the horn and now goes to 22. */
+function playOnToTarget() {
+  const player = startMatch('basketball', { periods: 1, targetScore: 21, playOnPoints: 2 });
+  return applyActions(playScores(player, [20, 20]), 'startClock', 600_000, 'playOn', POINT);
+}
+
 it('plays the open game to a new target, and leaves the finished one', () => {
   const player = editRules(playBadminton([10, 15], [12, 9]), { targetScore: 21 });
   expect(playScores(player, [9, 0]).match.games).toEqual([
@@ -38,6 +44,7 @@ it('logs nothing if no rule differs', () => {
 it.each([
   ['endsGame', { targetScore: 11 }, () => playBadminton([12, 9])],
   ['endsGame', { winBy: 1 }, () => playBadminton([15, 14])],
+  ['endsGame', { periodSeconds: 720 }, playOnToTarget],
   ['endsMatch', { periods: 1 }, () => playBadminton([15, 0])],
   ['endsMatch', { periods: 3 }, () => playScores(startMatch('volleyball'), [25, 0], [25, 0])],
   ['endsMatch', { periods: 2 }, () => playSteps('basketball', 'endPeriod', 'endPeriod')],

@@ -1,4 +1,4 @@
-import stringify from 'safe-stable-stringify';
+import { stringify } from 'safe-stable-stringify';
 
 import { getElapsedMs, getPeriodLengthMs, hasClock, RESET_CLOCK, setElapsedMs } from '../clock';
 import type { ScoreEvent } from '../event';
@@ -27,7 +27,7 @@ export function editRules(
   if (!hasClock(rules)) {
     edited = { ...edited, ...RESET_CLOCK };
   } else if (getPeriodLengthMs(edited.rules, period) !== getPeriodLengthMs(match.rules, period)) {
-    edited = { ...setElapsedMs(edited, getElapsedMs(match, nowMs), nowMs), playOnTarget: null };
+    edited = setElapsedMs(edited, getElapsedMs(match, nowMs), nowMs);
     edited = correctPreviousPeriodLength(edited, log);
   }
   const next = appendEvent(patchMatch(update, edited), { type: 'rules' }, nowMs);
