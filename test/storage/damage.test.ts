@@ -67,7 +67,7 @@ it('keeps the photo of a match that is unreadable', async () => {
   const running = await startPopulatedApp();
   const { app, entries, finishedMatch } = running;
   const key = `match/${finishedMatch.id}`;
-  entries.set(key, entries.get(key).replace('"homeScore"', '"home"core"'));
+  entries.set(key, entries.get(key).replaceAll('"', '#'));
   readUserData(running);
   app.dispatch(deleteMatch(app.match.id));
   await running.advance(0);
@@ -141,12 +141,34 @@ describe('in a match of four rallies', () => {
     expect(matches.loadIntactEvents(record.snapshot, 1)).toEqual([record.events[1]]);
   });
 
-  it('a damaged id is not taken for another match', () => {
+  it('an undo step with a damaged field name is left out', () => {
+    const { matches } = openDamagedMatch(entries =>
+      entries.set('undo/final/3', entries.get('undo/final/3').replace('awayScore', 'awaySc#re')),
+    );
+    expect(matches.loadSnapshot('final').undoSteps).toEqual([]);
+  });
+
+  it('damaged rally winners are derived from the log', () => {
+    const storage = openDamagedMatch(entries =>
+      entries.set('match/final', entries.get('match/final').replace('HAHA', 'HA#A')),
+    );
+    expect(loadRecords(storage)).toEqual([record]);
+  });
+
+  it('a damaged id is taken from the key', () => {
     const { matches } = openDamagedMatch(entries =>
       entries.set('match/final', entries.get('match/final').replace('"final"', '"finax"')),
     );
-    expect(matches.loadSnapshot('final')).toBeNull();
+    expect(matches.loadSnapshot('final')).toEqual(record.snapshot);
   });
+});
+
+it('recounts the events if a bad byte shortens their count', () => {
+  const record = playRecord('HA'.repeat(6));
+  const { storage, entries } = openStorageOnDisk();
+  storage.matches.addMatch(record);
+  entries.set('match/final', entries.get('match/final').replace('Count":12', 'Count":1,'));
+  expect(loadRecords(storage)).toEqual([record]);
 });
 
 it('keeps a format-1 match, whichever byte of its undo steps is bad', () => {

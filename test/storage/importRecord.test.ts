@@ -2,6 +2,7 @@ import { matchRecordSchema } from '@domain/match/record';
 import { decodeBase64, encodeHex } from '@domain/text/bytes';
 
 import { SAMPLE_START_MS } from '../../dev/matchPlayer';
+import { applyActions, startMatch } from '../support/matches';
 import { createPhotoBase64, testCrypto } from '../support/testServices';
 import {
   dumpDisk,
@@ -146,6 +147,57 @@ it('keeps only the latest copy of a diverged branch', () => {
   storage.matches.importRecord(playRecord('HA'), 'keepStored');
   storage.matches.importRecord(playRecord('HAAA'), 'keepStored');
   expect(listLogs(storage)).toEqual(['HAAA', 'HHA']);
+});
+
+describe.each(['keepStored', 'keepImported'])('the copy that loses under %s', policy => {
+  function importBranches(...lastSteps) {
+    const [stored, imported] = ['home', 'away'].map(side =>
+      applyActions(
+        startMatch('basketball'),
+        'startClock',
+        30_000,
+        { type: 'point', side, delta: 2 },
+        ...lastSteps,
+      ),
+    );
+    const { storage } = openWithRecords(stored);
+    storage.matches.importRecord(imported, policy);
+    return storage.matches.loadRecentMatches(2).find(({ id }) => id !== stored.match.id);
+  }
+
+  it('has its clock stopped at its last event', () => {
+    expect(importBranches()).toMatchObject({
+      clockRunning: false,
+      clockMs: 30_000,
+      state: 'paused',
+    });
+  });
+
+  it('has no countdown', () => {
+    expect(importBranches({ type: 'startTimeout', side: 'home' }).countdown).toBeNull();
+  });
+});
+
+describe('a stored copy with an unreadable snapshot', () => {
+  function importOverUnreadable(winners, policy) {
+    const running = openWithRecords(STORED);
+    running.entries.set('match/final', '{');
+    running.storage.matches.importRecord(playRecord(winners), policy);
+    return openStorageOnDisk(running).storage;
+  }
+
+  it('keeps its later events and their score when a shorter copy is imported', () => {
+    expect(loadRecords(importOverUnreadable('H', 'reject'))).toMatchObject([
+      {
+        events: STORED.events,
+        snapshot: { match: { homeScore: 2, awayScore: 1 }, rallyWinners: 'HHA' },
+      },
+    ]);
+  });
+
+  it.each(['keepStored', 'keepImported'])('is kept beside a diverged copy under %s', policy => {
+    expect(listLogs(importOverUnreadable('HAAA', policy))).toEqual(['HAAA', 'HHA']);
+  });
 });
 
 describe('a damaged stored copy', () => {

@@ -8,6 +8,7 @@ import {
   copyRecordWithId,
   findDivergenceIndex,
   serializeEvent,
+  stopTimers,
   type MatchRecord,
   type PartialRecord,
 } from '@domain/match/record';
@@ -45,10 +46,17 @@ function takeUntilGap(events: (ScoreEvent | null)[]): ScoreEvent[] {
   return events.slice(0, endIndex).filter(event => event !== null);
 }
 
-/** Derives the id from the branch's first event, so all copies of one branch get the same id. */
-function renameBranch(copy: PartialRecord, divergenceIndex: number): PartialRecord {
+function isLogPrefix({ events }: PartialRecord, other: PartialRecord): boolean {
+  return events.length <= other.events.length && findDivergenceIndex(events, other.events) === null;
+}
+
+/**
+ * Returns the losing copy of a divergence as History keeps it. Its id is derived from the branch's
+ * first event, so all copies of one branch get the same id.
+ */
+function createArchivedCopy(copy: PartialRecord, divergenceIndex: number): PartialRecord {
   const hash = sha256(encodeUtf8(serializeEvent(copy.events[divergenceIndex]!)));
-  return copyRecordWithId(copy, encodeHex(hash.slice(0, COPY_ID_BYTES)));
+  return copyRecordWithId(stopTimers(copy), encodeHex(hash.slice(0, COPY_ID_BYTES)));
 }
 
 /**
@@ -168,20 +176,32 @@ export class MatchRepository {
   private importCopy(copy: PartialRecord, onDivergence: DivergencePolicy): ImportResult {
     const storedCopy = this.openMatch(copy.snapshot.match.id).readCopy();
     if (!storedCopy) {
-      this.overwriteMatch(copy);
-      return 'added';
+      return this.importUnlistedCopy(copy, onDivergence);
     }
     const divergenceIndex = findDivergenceIndex(storedCopy.events, copy.events);
     if (divergenceIndex === null) {
       return this.mergeCopies(storedCopy, copy);
     }
     if (onDivergence === 'keepStored') {
-      this.importCopy(renameBranch(copy, divergenceIndex), 'keepStored');
+      this.importCopy(createArchivedCopy(copy, divergenceIndex), 'keepStored');
     } else if (onDivergence === 'keepImported') {
-      this.importCopy(renameBranch(storedCopy, divergenceIndex), 'keepStored');
+      this.importCopy(createArchivedCopy(storedCopy, divergenceIndex), 'keepStored');
       this.overwriteMatch(copy);
     }
     return 'diverged';
+  }
+
+  /** For a match that is missing or unreadable. Its log may still hold events that `copy` lacks. */
+  private importUnlistedCopy(copy: PartialRecord, onDivergence: DivergencePolicy): ImportResult {
+    const { match } = copy.snapshot;
+    const recoveredCopy = this.openMatch(match.id).recoverCopy(match);
+    if (!recoveredCopy || isLogPrefix(recoveredCopy, copy)) {
+      this.overwriteMatch(copy);
+      return 'added';
+    }
+    this.index.remove(match.id);
+    this.addMatch(recoveredCopy);
+    return this.importCopy(copy, onDivergence) === 'diverged' ? 'diverged' : 'added';
   }
 
   /** For copies whose logs have not diverged. */

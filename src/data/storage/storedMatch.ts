@@ -1,23 +1,27 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { createSnapshot } from '@domain/match/createSnapshot';
+import { listEffectiveEntries } from '@domain/match/entries';
 import type { ScoreEvent } from '@domain/match/event';
 import type { Match } from '@domain/match/match';
 import type { PartialRecord } from '@domain/match/record';
+import { recoverMatch } from '@domain/match/recovery';
+import { deriveRallyWinners } from '@domain/match/serve';
 import { matchSnapshotSchema, type MatchSnapshot, type MatchUpdate } from '@domain/match/snapshot';
-import { extractJsonField, parseJson } from '@domain/text/json';
 
 import { decodeEvent, encodeEvent } from './eventEncoding';
 import type { MatchKeys } from './keys';
 import type { RecordStore } from './recordStore';
+import {
+  extractIntactFields,
+  parseIntactMatch,
+  parseSnapshotFields,
+  type StoredFields,
+} from './snapshotFields';
 import { readWithFallback } from './storeGuard';
 import { UndoSlots } from './undoSlots';
 
 const FIELD_SCHEMAS = matchSnapshotSchema.shape;
-const jsonObjectSchema = z.record(z.string(), z.unknown());
-
-/** A stored snapshot's fields, before validation. */
-type StoredFields = Record<string, unknown>;
 
 export interface StoredSnapshot {
   snapshot: MatchSnapshot;
@@ -26,11 +30,6 @@ export interface StoredSnapshot {
 }
 
 export type StoredCopy = StoredSnapshot & PartialRecord;
-
-function extractFields(malformedText: string): StoredFields {
-  const fieldNames = Object.keys(FIELD_SCHEMAS);
-  return Object.fromEntries(fieldNames.map(name => [name, extractJsonField(malformedText, name)]));
-}
 
 function listUndoReferences(fields: StoredFields): unknown[] {
   return Array.isArray(fields.undoSteps) ? fields.undoSteps : [];
@@ -52,43 +51,36 @@ export class StoredMatch {
     return this.records.damagedKeys.has(this.keys.snapshot) && this.readMatch() === null;
   }
 
-  /** Reads no undo step. Null if the match is missing or damaged. */
+  /** Reads no undo step. Null if the match is missing, or damaged beyond recovery. */
   readMatch(): Match | null {
-    const match = FIELD_SCHEMAS.match.safeParse(this.readFields().fields.match).data;
-    if (match && this.hasExpectedId(match)) {
-      return match;
-    }
-    this.reportDamageIf(this.records.store.hasKey(this.keys.snapshot));
-    return null;
+    const { fields } = this.readFields();
+    return this.parseMatch(fields) ?? this.recoverDamagedMatch();
   }
 
-  /** Null if the snapshot is missing, or its `match` is damaged. */
+  /** Null if the match is missing, or damaged beyond recovery. */
   readSnapshot(): StoredSnapshot | null {
     const { fields, isMalformed } = this.readFields();
-    const undoReferences = listUndoReferences(fields);
-    const undoSteps = this.undoSlots.readSteps(undoReferences);
-    const { data } = matchSnapshotSchema.safeParse({ ...fields, undoSteps });
-    const validSnapshot = data && this.hasExpectedId(data.match) ? data : null;
-    const snapshot = validSnapshot ?? this.replaceDamagedFields({ ...fields, undoSteps });
-    if (!snapshot) {
+    const intactMatch = this.parseMatch(fields);
+    const match = intactMatch ?? this.recoverDamagedMatch();
+    if (!match) {
       return null;
     }
+    const undoReferences = listUndoReferences(fields);
+    const undoSteps = this.undoSlots.readSteps(undoReferences);
+    const validSnapshot = matchSnapshotSchema.safeParse({ ...fields, match, undoSteps }).data;
     const hasAllSteps =
       Array.isArray(fields.undoSteps) && undoSteps.length === undoReferences.length;
-    const isDamaged = isMalformed || !validSnapshot || !hasAllSteps;
+    const isDamaged = isMalformed || !intactMatch || !validSnapshot || !hasAllSteps;
     this.reportDamageIf(isDamaged);
+    const snapshot = isDamaged
+      ? this.completeSnapshot(match, { ...fields, undoSteps })
+      : validSnapshot;
     return { snapshot, isDamaged };
   }
 
   /** Returns the events from `firstIndex` on, with null for each that is missing or damaged. */
   readEvents({ match, eventCount }: MatchSnapshot, firstIndex: number = 0): (ScoreEvent | null)[] {
-    const events: (ScoreEvent | null)[] = [];
-    for (let index = firstIndex; index < eventCount; index++) {
-      const text = this.records.store.getString(this.keys.eventPrefix + index);
-      events.push(text === undefined ? null : decodeEvent(text, match.id, index));
-    }
-    this.reportDamageIf(events.includes(null));
-    return events;
+    return this.readEventRange(match.id, firstIndex, eventCount);
   }
 
   readCopy(): StoredCopy | null {
@@ -100,9 +92,24 @@ export class StoredMatch {
     return { ...stored, events, isDamaged: stored.isDamaged || events.includes(null) };
   }
 
-  /** The committed length of the log. 0 if the snapshot is missing, or the count is damaged. */
+  /** For an unreadable snapshot: rebuilds the copy from its log and another copy's setup. */
+  recoverCopy({ id, rules, home, away, mode, createdAt, rev }: Match): StoredCopy | null {
+    if (!this.records.store.hasKey(this.keys.snapshot)) {
+      return null;
+    }
+    const { fields } = this.readFields();
+    const events = this.readStoredLog(id);
+    const match = recoverMatch(id, { match: { mode, createdAt, rev }, rules, home, away }, events);
+    return match && { snapshot: this.completeSnapshot(match, fields), events, isDamaged: true };
+  }
+
+  /** The committed length of the log. Recounted if damage may have shortened the number. */
   readEventCount(): number {
-    return FIELD_SCHEMAS.eventCount.safeParse(this.readFields().fields.eventCount).data ?? 0;
+    const { fields, isMalformed } = this.readFields();
+    const storedCount = FIELD_SCHEMAS.eventCount.safeParse(fields.eventCount).data;
+    return storedCount === undefined || isMalformed
+      ? this.listNumberedKeys(this.keys.eventPrefix, storedCount ?? 0).length
+      : storedCount;
   }
 
   /** Never throws. The snapshot comes last, and commits the events and steps that it refers to. */
@@ -151,32 +158,60 @@ export class StoredMatch {
   }
 
   private readFields(): { fields: StoredFields; isMalformed: boolean } {
-    const text = this.records.store.getString(this.keys.snapshot) ?? '{}';
-    const fields = parseJson(text, jsonObjectSchema);
-    return { fields: fields ?? extractFields(text), isMalformed: fields === null };
+    return parseSnapshotFields(this.records.store.getString(this.keys.snapshot) ?? '{}');
   }
 
-  /** A damaged field gets the value that it has in a new match. Only `match` has no substitute. */
-  private replaceDamagedFields(fields: StoredFields): MatchSnapshot | null {
-    const match = this.readMatch();
-    if (!match) {
+  private readEventRange(
+    matchId: string,
+    firstIndex: number,
+    endIndex: number,
+  ): (ScoreEvent | null)[] {
+    const events: (ScoreEvent | null)[] = [];
+    for (let index = firstIndex; index < endIndex; index++) {
+      const text = this.records.store.getString(this.keys.eventPrefix + index);
+      events.push(text === undefined ? null : decodeEvent(text, matchId, index));
+    }
+    this.reportDamageIf(events.includes(null));
+    return events;
+  }
+
+  private readStoredLog(matchId: string): (ScoreEvent | null)[] {
+    return this.readEventRange(matchId, 0, this.readEventCount());
+  }
+
+  /** A match with a damaged id would be saved under other keys than its events. */
+  private parseMatch(fields: StoredFields): Match | null {
+    const match = parseIntactMatch(fields.match);
+    return this.keys.matchId === null || this.keys.matchId === match?.id ? match : null;
+  }
+
+  /** A replica, whose keys name no match, is not recovered: the board holds its match. */
+  private recoverDamagedMatch(): Match | null {
+    const { matchId } = this.keys;
+    const text = this.records.store.getString(this.keys.snapshot);
+    this.reportDamageIf(text !== undefined);
+    if (text === undefined || matchId === null) {
       return null;
     }
+    return recoverMatch(matchId, extractIntactFields(text, matchId), this.readStoredLog(matchId));
+  }
+
+  /** A damaged field comes from the log, or else gets the value that it has in a new match. */
+  private completeSnapshot(match: Match, fields: StoredFields): MatchSnapshot {
     const fieldSchemas: [string, z.ZodType][] = Object.entries(FIELD_SCHEMAS);
     const validEntries = fieldSchemas.flatMap(([name, schema]) => {
       const result = schema.safeParse(fields[name]);
       return result.success ? [[name, result.data]] : [];
     });
+    const events = this.readStoredLog(match.id);
+    const intactEvents = events.filter(event => event !== null);
     return {
       ...createSnapshot(match, match.id, Date.parse(match.createdAt)),
-      eventCount: this.listNumberedKeys(this.keys.eventPrefix, 0).length,
+      rallyWinners: deriveRallyWinners(match, listEffectiveEntries(match.rules, intactEvents)),
       ...Object.fromEntries(validEntries),
+      match,
+      eventCount: events.length,
     };
-  }
-
-  /** A match with a damaged id would be saved under other keys than its events. */
-  private hasExpectedId(match: Match): boolean {
-    return this.keys.matchId === null || this.keys.matchId === match.id;
   }
 
   private reportDamageIf(isDamaged: boolean): void {

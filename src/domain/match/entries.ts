@@ -26,13 +26,18 @@ export function sumAmounts(entries: Entry[]): number {
   return entries.reduce((sum, entry) => sum + entry.amount, 0);
 }
 
-/** Returns the entries in the order of play. Their sums equal the board. */
-export function listEffectiveEntries(rules: Rules, events: ScoreEvent[]): Entry[] {
+/** Omits the events that were undone. */
+export function listEffectiveEvents(events: ScoreEvent[]): ScoreEvent[] {
   const undoneIds = new Set(
     events.flatMap(event => (event.type === 'undo' ? event.undoneEventIds : [])),
   );
+  return events.filter(({ id }) => !undoneIds.has(id));
+}
+
+/** Returns the entries in the order of play. Their sums equal the board. */
+export function listEffectiveEntries(rules: Rules, events: ScoreEvent[]): Entry[] {
   const entries: Entry[] = [];
-  for (const event of events.filter(({ id }) => !undoneIds.has(id))) {
+  for (const event of listEffectiveEvents(events)) {
     if ((event.type === 'point' || event.type === 'foul') && event.team !== null) {
       addEntry(entries, createEntry(event, event.type, event.team, event.delta));
     } else if (event.type === 'correction') {

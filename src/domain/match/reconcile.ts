@@ -1,10 +1,9 @@
 import { createSnapshot } from './createSnapshot';
-import { listEffectiveEntries, sumAmounts, type Entry } from './entries';
-import { getFoulCountStart } from './fouls';
-import { getFouls, type Match } from './match';
+import { listEffectiveEntries } from './entries';
+import { countLoggedFouls } from './loggedState';
+import type { Match } from './match';
 import type { MatchRecord } from './record';
 import { chooseServer, deriveRallyWinners, deriveServer, listValidServeChoices } from './serve';
-import type { Side } from './team';
 import { appendEvent, patchMatch, patchSnapshot } from './transitions/transition';
 
 /**
@@ -24,29 +23,19 @@ export function reconcileWithBoard(
   const known = isSameMatch
     ? replica
     : { snapshot: createSnapshot(board, board.id, nowMs), events: [] };
-  const knownEntries = listEffectiveEntries(board.rules, known.events);
   const corrected = appendEvent(
     patchSnapshot(known, { match: board, undoSteps: [] }),
     {
       type: 'boardCorrection',
       earliestPeriod: Math.min(known.snapshot.match.period, board.period),
       foulDeltas: {
-        home: countMissingFouls(board, knownEntries, 'home'),
-        away: countMissingFouls(board, knownEntries, 'away'),
+        home: board.homeFouls - countLoggedFouls(board, known.events, 'home'),
+        away: board.awayFouls - countLoggedFouls(board, known.events, 'away'),
       },
     },
     nowMs,
   );
   return patchMatch(restoreServeHistory(corrected), { rev: board.rev + 1 });
-}
-
-/** Returns the board's foul count minus the fouls that the log has since the count was reset. */
-function countMissingFouls(board: Match, entries: Entry[], side: Side): number {
-  const firstPeriod = getFoulCountStart(board.rules, board.period);
-  const fouls = entries
-    .filter(entry => entry.type === 'foul' && entry.side === side)
-    .filter(({ period }) => period >= firstPeriod && period <= board.period);
-  return getFouls(board)[side] - sumAmounts(fouls);
 }
 
 /** Makes the rallies add up to the score, and the derived server equal the board's. */

@@ -24,7 +24,10 @@ export const undoActionSchema = z.enum([
   'editRules',
 ]);
 
-/** Like `schema.partial()`, except that an absent field does not take its default. */
+/**
+ * Like `schema.partial()`, except that an absent field does not take its default. An unknown field
+ * is rejected: with a damaged name, the step would undo only part of its action.
+ */
 function createPatchSchema<Schema extends z.ZodObject>(
   schema: Schema,
 ): z.ZodType<Partial<z.infer<Schema>>> {
@@ -32,7 +35,7 @@ function createPatchSchema<Schema extends z.ZodObject>(
     name,
     z.optional(field instanceof z.ZodDefault ? field.unwrap() : field),
   ]);
-  const patchSchema: z.ZodType = z.object(Object.fromEntries(fields));
+  const patchSchema: z.ZodType = z.strictObject(Object.fromEntries(fields));
   return patchSchema as z.ZodType<Partial<z.infer<Schema>>>;
 }
 

@@ -4,6 +4,7 @@ export const storageText = {
     writeFailed: 'Not saving. Keep the app open and free some storage; saving will catch up.',
     newerFormat:
       'Not saving. Your data is from a newer Scorelark and is untouched. Update the app to open it.',
-    corrupt: 'Some saved data was damaged and has been set aside. Everything else is safe.',
+    corrupt:
+      'Some saved data was damaged and has been set aside. Check the teams, rules and clock of a match before you continue it.',
   },
 };

@@ -6,6 +6,7 @@ export const storageText = {
       'Enregistrement impossible. Gardez l’appli ouverte et libérez de l’espace : il reprendra tout seul.',
     newerFormat:
       'Enregistrement impossible. Vos données viennent d’une version plus récente et sont intactes. Mettez l’appli à jour.',
-    corrupt: 'Des données endommagées ont été mises de côté. Tout le reste est intact.',
+    corrupt:
+      'Des données endommagées ont été mises de côté. Vérifiez les équipes, les règles et le chrono d’un match avant de le reprendre.',
   },
 };
