@@ -105,6 +105,15 @@ it.each([
   );
 });
 
+it('a timed match of a rally sport stays timed if its empty target is damaged', () => {
+  const player = applyActions(
+    startMatch('badminton', { targetScore: null }),
+    HOME_POINT,
+    'endPeriod',
+  );
+  expect(loadWithDamagedField(player, 'targetScore')).toEqual(player.match);
+});
+
 it('a damaged clock stops at the last event', () => {
   const player = applyActions(startMatch('basketball'), 'startClock', 30_000, HOME_POINT);
   expect(loadWithDamagedField(player, 'clockStartedAt')).toMatchObject({

@@ -12,6 +12,7 @@ import { getGameWinner, hasGames } from './games';
 import { getFouls, getScores } from './match';
 import { reconcileWithBoard } from './reconcile';
 import { matchRecordSchema } from './record';
+import { recoverMatch } from './recovery';
 import { SPORT_KEYS } from './rules';
 import { deriveServer } from './serve';
 import { matchSnapshotSchema } from './snapshot';
@@ -140,6 +141,23 @@ describe('in random matches', () => {
       if (step.snapshot.match.period === 1) {
         expect(sumEntries(step, 'foul', 1)).toEqual(getFouls(step.snapshot.match));
       }
+    });
+  });
+
+  it('the log and the rules alone give the score and the result', () => {
+    checkEveryStep(({ snapshot: { match }, events }) => {
+      const { id, rules, home, away, createdAt } = match;
+      const { homeScore, awayScore, period, games, penalties, winner, ending, finishedAt } = match;
+      expect(recoverMatch(id, { match: { createdAt }, rules, home, away }, events)).toMatchObject({
+        homeScore,
+        awayScore,
+        period,
+        games,
+        penalties,
+        winner,
+        ending,
+        finishedAt,
+      });
     });
   });
 

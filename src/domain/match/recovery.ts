@@ -75,7 +75,6 @@ function listCandidateRules({ match, rules }: IntactFields): Rules[] {
   }
   const substitutes: Partial<Rules>[] = [
     {},
-    { targetScore: null },
     { playsAllGames: true },
     { periods: RULE_RANGES.periods.max },
     { periods: match.period ?? 1 },
@@ -85,6 +84,7 @@ function listCandidateRules({ match, rules }: IntactFields): Rules[] {
   return [
     ...substitutes.map(substitute => ({ ...template, ...substitute, ...rules })),
     { ...template, ...rules, ...UNLIMITED_GAME_RULES },
+    { ...template, targetScore: null, ...rules },
   ];
 }
 
