@@ -11,6 +11,8 @@ export interface TimelineEntry {
   isUndone: boolean;
   /** True if a correction removed it or gave it to the other team. */
   isCorrected: boolean;
+  /** True from the start of a shoot-out, which has no period or clock of its own. */
+  isInShootOut: boolean;
 }
 
 export interface PeriodTotals {
@@ -67,11 +69,20 @@ function buildTimeline(events: ScoreEvent[]): TimelineEntry[] {
       event.type === 'correction' && !undoneIds.has(event.id) ? event.correctedEventId : [],
     ),
   );
-  return events.map(event => ({
-    event,
-    isUndone: undoneIds.has(event.id),
-    isCorrected: correctedIds.has(event.id),
-  }));
+  let shootOutId: string | null = null;
+  return events.map(event => {
+    if (event.type === 'shootOut') {
+      shootOutId = event.id;
+    } else if (event.type === 'undo' && event.undoneEventIds.some(id => id === shootOutId)) {
+      shootOutId = null;
+    }
+    return {
+      event,
+      isUndone: undoneIds.has(event.id),
+      isCorrected: correctedIds.has(event.id),
+      isInShootOut: shootOutId !== null,
+    };
+  });
 }
 
 function countByPeriod(entries: Entry[], periodCount: number): SideCounts[] {
