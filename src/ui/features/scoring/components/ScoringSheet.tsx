@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EditRulesForm, EditTeamsForm } from '@ui/features/setup';
+import { EditRulesSheet, EditTeamsSheet } from '@ui/features/setup';
 import { Sheet } from '@ui/shared/components/Sheet';
 import { describeUndoAction, isolateName } from '@ui/shared/i18n/matchText';
 
 import { useActiveMatch } from '../hooks/useMatchSelector';
-import { useScoringActions, type SheetRoute } from '../hooks/useScoringActions';
+import { useScoringActions, type PageRoute, type SheetRoute } from '../hooks/useScoringActions';
 import { CorrectionPrompt } from './CorrectionPrompt';
 import { EndMatchPrompt, isOvertimeOffered } from './EndMatchPrompt';
 import { ForfeitPrompt } from './ForfeitPrompt';
@@ -23,10 +23,9 @@ interface SheetPage {
   isForm?: boolean;
 }
 
-function useSheetPage(sheet: SheetRoute): SheetPage {
+function useSheetPage(sheet: PageRoute): SheetPage {
   const { t } = useTranslation();
   const match = useActiveMatch();
-  const { applyAndCloseSheet } = useScoringActions();
   switch (sheet.name) {
     case 'team':
       return { title: match[sheet.side].name, content: <TeamActions side={sheet.side} /> };
@@ -34,28 +33,6 @@ function useSheetPage(sheet: SheetRoute): SheetPage {
       return { title: t('actions.menu'), content: <MatchMenu /> };
     case 'setClock':
       return { title: t('actions.setClock'), content: <SetClockForm />, isForm: true };
-    case 'editTeams':
-      return {
-        title: t('actions.editTeams'),
-        content: (
-          <EditTeamsForm
-            match={match}
-            onSave={teams => applyAndCloseSheet({ type: 'editTeams', ...teams })}
-          />
-        ),
-        isForm: true,
-      };
-    case 'editRules':
-      return {
-        title: t('actions.editRules'),
-        content: (
-          <EditRulesForm
-            match={match}
-            onSave={rules => applyAndCloseSheet({ type: 'editRules', rules })}
-          />
-        ),
-        isForm: true,
-      };
     case 'timeline':
       return { title: t('actions.timeline'), content: <LiveTimeline /> };
     case 'correction': {
@@ -81,7 +58,7 @@ function useSheetPage(sheet: SheetRoute): SheetPage {
   }
 }
 
-export function ScoringSheet({ sheet }: { sheet: SheetRoute }): ReactElement {
+function PagedSheet({ sheet }: { sheet: PageRoute }): ReactElement {
   const actions = useScoringActions();
   const { title, content, isForm } = useSheetPage(sheet);
   return (
@@ -90,4 +67,29 @@ export function ScoringSheet({ sheet }: { sheet: SheetRoute }): ReactElement {
       <ScoringScope actions={actions}>{content}</ScoringScope>
     </Sheet>
   );
+}
+
+export function ScoringSheet({ sheet }: { sheet: SheetRoute }): ReactElement {
+  const match = useActiveMatch();
+  const { applyAndCloseSheet, closeSheet } = useScoringActions();
+  switch (sheet.name) {
+    case 'editTeams':
+      return (
+        <EditTeamsSheet
+          match={match}
+          onSave={teams => applyAndCloseSheet({ type: 'editTeams', ...teams })}
+          onClose={closeSheet}
+        />
+      );
+    case 'editRules':
+      return (
+        <EditRulesSheet
+          match={match}
+          onSave={rules => applyAndCloseSheet({ type: 'editRules', rules })}
+          onClose={closeSheet}
+        />
+      );
+    default:
+      return <PagedSheet sheet={sheet} />;
+  }
 }

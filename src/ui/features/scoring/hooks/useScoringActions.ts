@@ -6,13 +6,14 @@ import type { Side } from '@domain/match/team';
 
 export type ForfeitEnding = Extract<MatchAction, { type: 'forfeitMatch' }>['ending'];
 
-export type SheetRoute =
-  | {
-      name: 'menu' | 'setClock' | 'editTeams' | 'editRules' | 'timeline' | 'endMatch' | 'levelGame';
-    }
+/** The pages that share one sheet, so that moving between them does not reopen it. */
+export type PageRoute =
+  | { name: 'menu' | 'setClock' | 'timeline' | 'endMatch' | 'levelGame' }
   | { name: 'team'; side: Side }
   | { name: 'correction'; entry: Entry }
   | { name: 'forfeit'; ending: ForfeitEnding };
+
+export type SheetRoute = PageRoute | { name: 'editTeams' } | { name: 'editRules' };
 
 export interface ScoringActions {
   applyAction(action: MatchAction): void;
