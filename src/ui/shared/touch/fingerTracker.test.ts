@@ -18,6 +18,7 @@ it.each([
   ['three fingers on one area do not count', '+a1 +a2 +a3 -a1 -a2 -a3', []],
   ['three fingers across two areas do not count', '+a1 +a2 +b1 -b1 -a1 -a2', []],
   ['a finger that joins a lifting palm does not count', '+a1 +a2 +a3 -a1 -a2 +a1 -a1 -a3', []],
+  ['a tap after missed lifts counts', '+a1 +a1 +a1 -a1', ['-a1']],
   ['a tap after a palm counts', '+a1 +a2 +a3 -a1 -a2 -a3 +b1 -b1', ['-b1']],
 ])('%s', (_title, steps, expectedTaps) => {
   expect(listTaps(steps)).toEqual(expectedTaps);

@@ -35,6 +35,9 @@ export function createFingerTracker(): FingerTracker {
 
   return {
     addFinger(finger) {
+      // An id is reused only after its finger has lifted, even if that event was missed.
+      const staleFinger = findFinger(finger.areaId, finger.fingerId);
+      fingers = fingers.filter(other => other !== staleFinger);
       isPalm = fingers.length >= MAX_FINGER_COUNT || (isPalm && fingers.length > 0);
       fingers.push(finger);
     },
