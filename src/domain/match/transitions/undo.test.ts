@@ -151,10 +151,7 @@ describe('a received step', () => {
   }
 
   it('cannot turn the match into another one', () => {
-    expect(undoWithPatch({ id: 'other', homeScore: 0 })).toMatchObject({
-      id: 'match',
-      homeScore: 0,
-    });
+    expect(() => undoWithPatch({ id: 'other', homeScore: 0 })).toThrow('Unrecognized key');
   });
 
   it('is ignored if it contradicts the match', () => {
