@@ -9,6 +9,7 @@ import {
   describeResult,
   describeRulesRefusal,
   formatResult,
+  getEndPeriodLabel,
 } from './matchText';
 
 const { t } = createI18n(['en-GB']);
@@ -112,4 +113,9 @@ it('names the game and the score in a refusal of new rules', () => {
   expect(describeRulesRefusal(t, playSport('badminton', [12, 9]).match, 'endsGame')).toBe(
     'Game 1 would already be won at 12–9. Set a higher target or cap.',
   );
+});
+
+it('offers End game in a timed game that is level at the horn', () => {
+  const player = applyActions(startMatch('custom', { targetScore: 20 }), 'startClock', 600_000);
+  expect(getEndPeriodLabel(t, player.match)).toBe('End game');
 });

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { ScoreEvent } from '@domain/match/event';
-import { hasSeveralGames } from '@domain/match/games';
+import { hasGames, hasSeveralGames } from '@domain/match/games';
 import { getScores, type Countdown, type Match } from '@domain/match/match';
 import {
   formatGameScores,
@@ -10,7 +10,7 @@ import {
   getResultScore,
   getResultUnit,
 } from '@domain/match/outcome';
-import { getPeriodEnding, getPeriodName } from '@domain/match/periods';
+import { getPeriodName } from '@domain/match/periods';
 import type { RulesRefusal } from '@domain/match/ruleEdits';
 import type { Rules } from '@domain/match/rules';
 import { getOpponent, SIDES, type Side, type SideCounts } from '@domain/match/team';
@@ -41,7 +41,7 @@ export function formatShortPeriod(t: TFunction, rules: Rules, period: number): s
 }
 
 export function getEndPeriodLabel(t: TFunction, match: Match): string {
-  return getPeriodEnding(match) === 'endGame'
+  return hasGames(match.rules)
     ? t(`actions.endGame.${match.rules.gameName}`)
     : t('actions.nextPeriod');
 }
