@@ -194,3 +194,11 @@ describe('with 250 stored matches', () => {
     expect(getWrittenKeys()).toEqual([`event/${id}/0`, `undo/${id}/0`, `match/${id}`]);
   });
 });
+
+it('saves a point without reading an undo step', async () => {
+  const { app, keyValueStore } = await startPopulatedApp();
+  app.addPoints('home');
+  const getString = jest.spyOn(keyValueStore, 'getString');
+  app.addPoints('home');
+  expect(getString.mock.calls).toEqual([[`match/${app.match.id}`]]);
+});

@@ -65,6 +65,8 @@ function createArchivedCopy(copy: PartialRecord, divergenceIndex: number): Parti
  */
 export class MatchRepository {
   readonly index: MatchIndex;
+  /** Reused, so that saving the next action need not read what the last one wrote. */
+  private lastOpened: { matchId: string; storedMatch: StoredMatch } | null = null;
 
   constructor(private readonly records: RecordStore) {
     this.index = new MatchIndex(records, matchId => this.loadMatch(matchId));
@@ -232,6 +234,12 @@ export class MatchRepository {
   }
 
   private openMatch(matchId: string): StoredMatch {
-    return new StoredMatch(this.records, getMatchKeys(matchId));
+    if (this.lastOpened?.matchId !== matchId) {
+      this.lastOpened = {
+        matchId,
+        storedMatch: new StoredMatch(this.records, getMatchKeys(matchId)),
+      };
+    }
+    return this.lastOpened.storedMatch;
   }
 }

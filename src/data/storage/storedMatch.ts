@@ -38,6 +38,8 @@ function listUndoReferences(fields: StoredFields): unknown[] {
 /** The records of one match: its snapshot, undo steps and events. */
 export class StoredMatch {
   private readonly undoSlots: UndoSlots;
+  /** While the store holds this snapshot, `undoSlots` knows its slots without reading them. */
+  private writtenText: string | null = null;
 
   constructor(
     private readonly records: RecordStore,
@@ -117,10 +119,11 @@ export class StoredMatch {
     this.writeEvents(events, snapshot.eventCount - events.length);
     const { undoSteps, ...otherFields } = snapshot;
     const undoReferences = readWithFallback<unknown[]>(
-      () => this.undoSlots.writeSteps(undoSteps, listUndoReferences(this.readFields().fields)),
+      () => this.writeUndoSteps(undoSteps),
       () => undoSteps,
     );
-    this.records.write(this.keys.snapshot, { undoSteps: undoReferences, ...otherFields });
+    this.writtenText = JSON.stringify({ undoSteps: undoReferences, ...otherFields });
+    this.records.store.write(this.keys.snapshot, this.writtenText);
   }
 
   /** Skips each null. */
@@ -155,6 +158,14 @@ export class StoredMatch {
       keys.push(prefix + keys.length);
     }
     return keys;
+  }
+
+  private writeUndoSteps(steps: MatchSnapshot['undoSteps']): number[] {
+    const storedText = this.records.store.getString(this.keys.snapshot) ?? '{}';
+    if (storedText !== this.writtenText) {
+      this.undoSlots.loadCommittedSlots(listUndoReferences(parseSnapshotFields(storedText).fields));
+    }
+    return this.undoSlots.writeSteps(steps);
   }
 
   private readFields(): { fields: StoredFields; isMalformed: boolean } {
@@ -216,6 +227,7 @@ export class StoredMatch {
 
   private reportDamageIf(isDamaged: boolean): void {
     if (isDamaged) {
+      this.writtenText = null;
       this.records.reportDamage(this.keys.snapshot);
     }
   }

@@ -1,18 +1,25 @@
 import { stringify } from 'safe-stable-stringify';
 
-import { matchSnapshotSchema } from '@domain/match/snapshot';
-import type { UndoStep } from '@domain/match/undoStep';
+import { undoStepSchema, type UndoStep } from '@domain/match/undoStep';
 import { parseJson } from '@domain/text/json';
 
 import type { BufferedStore } from './bufferedStore';
 
-const undoStepSchema = matchSnapshotSchema.shape.undoSteps.element;
+interface SlotContent {
+  slot: number;
+  text: string | undefined;
+  /** Known only if this instance wrote it. It saves serializing the same object again. */
+  step?: UndoStep;
+}
 
 /**
  * Stores each undo step of a match in a numbered slot, so that an action writes only its own step.
  * The stored snapshot lists references: slot numbers or, as in format 1, the steps themselves.
  */
 export class UndoSlots {
+  /** The slots that the stored snapshot refers to. */
+  private committedSlots: SlotContent[] = [];
+
   constructor(
     private readonly store: BufferedStore,
     private readonly keyPrefix: string,
@@ -28,14 +35,23 @@ export class UndoSlots {
     return steps.slice(steps.lastIndexOf(null) + 1).filter(step => step !== null);
   }
 
-  /** Returns the slot of each step. Overwrites no slot in `committedReferences`. */
-  writeSteps(steps: UndoStep[], committedReferences: unknown[]): number[] {
-    const usedSlots = new Set(committedReferences.filter(slot => typeof slot === 'number'));
-    const slotsByText = new Map([...usedSlots].map(slot => [this.readSlot(slot), slot]));
-    return steps.map(step => {
-      const text = stringify(step);
-      return slotsByText.get(text) ?? this.writeFreeSlot(text, usedSlots);
+  /** Call before `writeSteps`, unless the stored snapshot still holds that method's last result. */
+  loadCommittedSlots(references: unknown[]): void {
+    this.committedSlots = references
+      .filter(slot => typeof slot === 'number')
+      .map(slot => ({ slot, text: this.readSlot(slot) }));
+  }
+
+  /** Returns the slot of each step. Overwrites no committed slot. */
+  writeSteps(steps: UndoStep[]): number[] {
+    const previousSlots = this.committedSlots;
+    const usedSlots = new Set(previousSlots.map(({ slot }) => slot));
+    this.committedSlots = steps.map(step => {
+      const text = previousSlots.find(content => content.step === step)?.text ?? stringify(step);
+      const slot = previousSlots.find(content => content.text === text)?.slot;
+      return { slot: slot ?? this.writeFreeSlot(text, usedSlots), text, step };
     });
+    return this.committedSlots.map(({ slot }) => slot);
   }
 
   private readSlot(slot: number): string | undefined {
