@@ -39,7 +39,7 @@ it.each([
       isRematch: true,
       match: {
         dueBreak: 'break',
-        swapStatus: 'due',
+        isSwapDue: true,
         rules: { playsAllGames: true, decidingCap: 3 },
       },
     },

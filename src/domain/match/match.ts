@@ -80,8 +80,10 @@ export const matchSchema = z.object({
   countdownLengthsMs: z.partialRecord(countdownKindSchema, countdownLengthSchema).default({}),
   /** A break that has become due, until it is taken or play resumes. */
   dueBreak: breakKindSchema.nullable().default(null),
-  /** `doneEarly` means that the sides were swapped at time-up, before the next period began. */
-  swapStatus: z.enum(['due', 'doneEarly']).nullable().default(null),
+  /** True from when the teams should change ends until they do or the next point is scored. */
+  isSwapDue: z.boolean().default(false),
+  /** The stage (see `getSwapStage`) of the latest swap. Like the swap, it survives an undo. */
+  swappedStage: z.number().nullable().default(null),
   state: z.enum(['setup', 'live', 'paused', 'finished']),
   /** Null until the match is finished, and if it was abandoned. */
   winner: z.enum(['home', 'away', 'draw']).nullable(),

@@ -85,6 +85,40 @@ describe.each([
   });
 });
 
+describe('once the sides are swapped', () => {
+  const HOME_POINT = { ...POINT, side: 'home' };
+  const playGame = () => playScores(startMatch('badminton'), [21, 5]);
+  const playToMidpoint = () => playScores(startMatch('badminton', { periods: 1 }), [11, 5]);
+  const playHalf = () => applyActions(startMatch('basketball'), 'endPeriod', 'startClock', 600_000);
+
+  it.each([
+    ['a game', [POINT, 'swapSides', 'undo'], playGame],
+    ['a game', ['swapSides', 'undo', HOME_POINT], playGame],
+    ['the midpoint', ['swapSides', 'undo', HOME_POINT], playToMidpoint],
+    ['the midpoint', ['swapSides', { ...HOME_POINT, delta: -1 }, HOME_POINT], playToMidpoint],
+    ['a half', ['endPeriod', 'swapSides', 'undo'], playHalf],
+    ['a half', ['endPeriod', 'swapSides', 'undo', 'endPeriod'], playHalf],
+    ['a half', ['swapSides', 'endPeriod', 'startClock', 600_000], playHalf],
+  ])('after %s, %j offers no second swap', (_description, steps, play) => {
+    expect(listOfferKinds(applyActions(play(), ...steps))).not.toContain('swapSides');
+  });
+
+  it('and swapped back after an undo, the offer returns', () => {
+    const player = applyActions(playGame(), 'swapSides', 'undo', 'swapSides', HOME_POINT);
+    expect(listOfferKinds(player)).toContain('swapSides');
+  });
+
+  it('the next game ends with an offer of its own', () => {
+    const player = playScores(applyActions(playGame(), 'swapSides'), [5, 21]);
+    expect(listOfferKinds(player)).toContain('swapSides');
+  });
+});
+
+it('offers no swap at the midpoint of a last set that is not a decider', () => {
+  const player = startMatch('volleyball', { periods: 2, playsAllGames: true });
+  expect(listOfferKinds(playScores(player, [25, 0], [13, 0]))).toEqual([]);
+});
+
 it('offers an interval of 1:00 in badminton', () => {
   expect(listOffers(playScores(startMatch('badminton'), [11, 3]).match)).toEqual([
     { kind: 'break', breakKind: 'interval', lengthMs: 60_000 },

@@ -1,7 +1,7 @@
 import { isTimeUp } from './clock';
 import { getConventions } from './conventions';
 import { getCountdownLengthMs, hasCountdown } from './countdown';
-import { getGameTarget, hasGames } from './games';
+import { getGameTarget, hasGames, isDecidingGame } from './games';
 import { getLeadingScore, isInPlay, type BreakKind, type Match } from './match';
 import { getPeriodEnding } from './periods';
 import type { Rules } from './rules';
@@ -15,7 +15,7 @@ export type Offer =
   | { kind: 'swapSides' }
   | { kind: 'chooseServer' };
 
-type DueOffers = Pick<Match, 'dueBreak' | 'swapStatus'>;
+type DueOffers = Pick<Match, 'dueBreak' | 'isSwapDue'>;
 
 /** Returns what becomes due when `period` ends and another follows. */
 export function getOffersAfterPeriod(rules: Rules, period: number): DueOffers {
@@ -24,20 +24,27 @@ export function getOffersAfterPeriod(rules: Rules, period: number): DueOffers {
     period > rules.periods && (period - rules.periods) % rules.overtimePeriods !== 0;
   return {
     dueBreak: isHalfTime && hasCountdown(rules, 'halfTime') ? 'halfTime' : 'break',
-    swapStatus: hasGames(rules) || isHalfTime || isMidOvertime ? 'due' : null,
+    isSwapDue: hasGames(rules) || isHalfTime || isMidOvertime,
   };
+}
+
+function hasReachedMidpoint(match: Match): boolean {
+  const target = getGameTarget(match);
+  const { roundMidpoint } = getConventions(match.rules);
+  const midpoint = target !== null && roundMidpoint ? roundMidpoint(target / 2) : Infinity;
+  return getLeadingScore(match) >= midpoint;
+}
+
+function hasMidpointSwap(match: Match): boolean {
+  return match.rules.periods === 1 || isDecidingGame(match);
 }
 
 /** Returns what is due after the score changed: nothing, unless the leader reached the midpoint. */
 export function getOffersAfterScore(previous: Match, match: Match): DueOffers {
-  const { rules, period } = match;
-  const target = getGameTarget(match);
-  const { roundMidpoint } = getConventions(rules);
-  const midpoint = target !== null && roundMidpoint ? roundMidpoint(target / 2) : Infinity;
-  const isReached = getLeadingScore(previous) < midpoint && getLeadingScore(match) >= midpoint;
+  const isReached = !hasReachedMidpoint(previous) && hasReachedMidpoint(match);
   return {
-    dueBreak: isReached && hasCountdown(rules, 'interval') ? 'interval' : null,
-    swapStatus: isReached && period === rules.periods ? 'due' : null,
+    dueBreak: isReached && hasCountdown(match.rules, 'interval') ? 'interval' : null,
+    isSwapDue: isReached && hasMidpointSwap(match),
   };
 }
 
@@ -52,9 +59,20 @@ export function getBreakDueAtTimeUp(match: Match): BreakKind | null {
   return getOffersAtTimeUp(match)?.dueBreak ?? null;
 }
 
-export function isSwapDueAtTimeUp(match: Match): boolean {
-  const isDue = getOffersAtTimeUp(match)?.swapStatus === 'due';
-  return isDue && !match.clockRunning && match.swapStatus !== 'doneEarly';
+/**
+ * Identifies the change of ends that a swap now would count as: N for the one before period N,
+ * and N + 0.5 for the one at its midpoint.
+ */
+export function getSwapStage(match: Match): number {
+  if (getOffersAtTimeUp(match)?.isSwapDue) {
+    return match.period + 1;
+  }
+  return hasMidpointSwap(match) && hasReachedMidpoint(match) ? match.period + 0.5 : match.period;
+}
+
+function isSwapOffered(match: Match): boolean {
+  const isDueAtTimeUp = getOffersAtTimeUp(match)?.isSwapDue === true && !match.clockRunning;
+  return (match.isSwapDue || isDueAtTimeUp) && match.swappedStage !== getSwapStage(match);
 }
 
 /** Lists the offers that are due, most urgent first. */
@@ -70,7 +88,7 @@ export function listOffers(match: Match): Offer[] {
   if (breakKind !== null && match.countdown === null) {
     offers.push({ kind: 'break', breakKind, lengthMs: getCountdownLengthMs(match, breakKind) });
   }
-  if (match.swapStatus === 'due' || isSwapDueAtTimeUp(match)) {
+  if (isSwapOffered(match)) {
     offers.push({ kind: 'swapSides' });
   }
   if (hasServe(match.rules) && match.server === null) {

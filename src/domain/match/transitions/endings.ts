@@ -103,14 +103,13 @@ export function endPeriod(update: MatchUpdate, nowMs: number): MatchUpdate | nul
 }
 
 function startNextPeriod(update: MatchUpdate): MatchUpdate {
-  const { rules, period: endedPeriod, swapStatus } = update.snapshot.match;
+  const { rules, period: endedPeriod } = update.snapshot.match;
   const period = endedPeriod + 1;
   return patchMatch(update, {
     period,
     countdown: null,
     ...RESET_CLOCK,
     ...getOffersAfterPeriod(rules, endedPeriod),
-    ...(swapStatus === 'doneEarly' && { swapStatus: null }),
     ...(areFoulsResetAtStartOf(rules, period) && { homeFouls: 0, awayFouls: 0 }),
     ...(areTimeoutsResetAtStartOf(rules, period) && { timeouts: { home: 0, away: 0 } }),
   });

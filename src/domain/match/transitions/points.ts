@@ -53,11 +53,11 @@ function addPenalty(
 
 /** In a timed match a point may be entered late, so it leaves a time-out or a break running. */
 function resumePlay(update: MatchUpdate): MatchUpdate {
-  const { rules, countdown, swapStatus } = update.snapshot.match;
+  const { rules, countdown } = update.snapshot.match;
   return patchMatch(update, {
     countdown: hasGames(rules) || countdown?.kind === 'warmUp' ? null : countdown,
     dueBreak: null,
-    swapStatus: swapStatus === 'due' ? null : swapStatus,
+    isSwapDue: false,
   });
 }
 

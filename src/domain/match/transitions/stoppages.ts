@@ -6,7 +6,7 @@ import {
   getCountdownRemainingMs,
 } from '../countdown';
 import { MAX_COUNTDOWN_MS, MAX_TIMEOUTS, type CountdownKind } from '../match';
-import { getBreakDueAtTimeUp, isSwapDueAtTimeUp, listOffers } from '../offers';
+import { getBreakDueAtTimeUp, getSwapStage, listOffers } from '../offers';
 import type { MatchUpdate } from '../snapshot';
 import type { Side } from '../team';
 import { getTimerDueAt } from '../timer';
@@ -90,10 +90,13 @@ export function recordCountdownEnd(update: MatchUpdate, nowMs: number): MatchUpd
     : null;
 }
 
+/** A second swap at the same stage cancels the first. */
 export function swapSides(update: MatchUpdate): MatchUpdate {
   const { match } = update.snapshot;
+  const stage = getSwapStage(match);
   return patchMatch(update, {
     sidesSwapped: !match.sidesSwapped,
-    swapStatus: isSwapDueAtTimeUp(match) ? 'doneEarly' : null,
+    isSwapDue: false,
+    swappedStage: match.swappedStage === stage ? null : stage,
   });
 }
