@@ -146,6 +146,15 @@ describe('while the controller sleeps', () => {
     expect([display.displayLink.isControllerAsleep, display.hornCount]).toEqual([false, 0]);
   });
 
+  it('a change of its time after it wakes does not count as more sleep', async () => {
+    const { controller, advance } = await sleepDuringCountDown(60_000);
+    controller.enterForeground();
+    const readingMs = controller.readClockMs();
+    controller.shiftWallClock(HOUR_MS);
+    await advance(2000);
+    expect(controller.readClockMs()).toBe(readingMs - 2000);
+  });
+
   it('its match clock runs on, though its monotonic clock does not', async () => {
     const { controller, advance } = await sleepDuringCountDown(300_000);
     await advance(120_000);

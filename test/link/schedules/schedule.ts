@@ -14,10 +14,11 @@ import { BOTH_CONNECTED, createPairedDevices } from '../../support/simulation';
 import { testCrypto } from '../../support/testServices';
 import { assertEqualJson } from './copies';
 import { DATA_FAULTS } from './dataFaults';
-import { TRANSIENT_FAULTS } from './transientFaults';
+import { enterDeepSleep, TRANSIENT_FAULTS } from './transientFaults';
 
 const STEP_COUNT = 18;
 const MAX_RECOVERY_SECONDS = 40;
+const USER_STEPS = ['offered', 'awaitingApproval', 'diverged'];
 const CLOCK_TOLERANCE_MS = 50;
 
 /** Event timestamps follow the device's wall clock, which the faults change. */
@@ -28,6 +29,8 @@ function omitTimestamps(events) {
 /** The devices of one schedule, and the user who operates them. */
 class Schedule {
   portRepairs = [];
+  /** How each comparison of copies ended. */
+  outcomes = new Set();
 
   constructor(devices, randomInt) {
     Object.assign(this, devices, { randomInt });
@@ -46,6 +49,7 @@ class Schedule {
     const advanceOracle = () =>
       oracle.advanceTime(simulation.time.nowMs + oracleOffsetMs - oracle.nowMs);
     const checkpointStep = randomInt(stepCount);
+    let verifiedHead = EMPTY_LOG_HEAD;
 
     for (let step = 0; step < stepCount; step++) {
       const shownRev = display.shownMatch.rev;
@@ -71,7 +75,7 @@ class Schedule {
       // A display whose start-up threw has no board until its task is restarted.
       await this.advance(display.shownMatch ? 0 : 2000);
       assert.ok(display.shownMatch.rev >= shownRev, "The display's rev decreased");
-      this.assertBoardIsFromController();
+      verifiedHead = this.verifyBoardLog(verifiedHead);
     }
 
     advanceOracle();
@@ -83,10 +87,15 @@ class Schedule {
     assert.equal(controller.readClockMs(), getReadingMs(oracle.match, oracle.nowMs));
   }
 
-  assertBoardIsFromController() {
+  /** Asserts that the board's log continues `verifiedHead` with the controller's events. */
+  verifyBoardLog(verifiedHead) {
     const { logHead } = this.display.state.displayBoard.board;
-    const events = loadRecord(this.controller).events.slice(0, logHead.eventCount);
-    assertEqualJson(logHead, extendLogHead(testCrypto, EMPTY_LOG_HEAD, events), 'logHead');
+    const { storage, state } = this.controller;
+    const events = storage.matches
+      .loadIntactEvents(state.scoring.snapshot, verifiedHead.eventCount)
+      .slice(0, logHead.eventCount - verifiedHead.eventCount);
+    assertEqualJson(logHead, extendLogHead(testCrypto, verifiedHead, events), 'logHead');
+    return logHead;
   }
 
   /** Also lets the other end receive whatever it still can. */
@@ -104,23 +113,29 @@ class Schedule {
     Object.assign(network, { latencyMs: 1, bytesPerSecond: Infinity, losesPacket: () => false });
     controller.host.isOnline = true;
     display.host.isOnline = true;
-    controller.openScreen('Controller');
+    controller.openScreen(controller.match ? 'Controller' : 'Pair');
     await this.advance(4000);
     if (display.passcode !== null) {
       controller.requestPairing(display.address, display.passcode);
     }
     for (let seconds = 0; seconds < MAX_RECOVERY_SECONDS && !this.isInSync(); seconds++) {
       await this.advance(1000);
-      const { status } = controller.comparison;
+      const { status, outcome } = controller.comparison;
       if (status === 'offered') {
         controller.dispatch(offerAnswered({ isAccepted: true }));
       } else if (status === 'awaitingApproval') {
         display.dispatch(handoverApproved());
       } else if (status === 'diverged') {
-        controller.dispatch(copyChosen(pickItem(this.randomInt, ['own', 'display'])));
+        const choice = pickItem(this.randomInt, ['own', 'display']);
+        controller.dispatch(copyChosen(choice));
+        this.outcomes.add(`${choice}CopyChosen`);
         hasUserChosen = true;
       } else if (status === 'settled') {
         closePair(controller);
+        this.outcomes.add(outcome);
+      }
+      if (USER_STEPS.includes(status) && this.randomInt(4) === 0) {
+        await enterDeepSleep(this, pickItem(this.randomInt, [controller, display]));
       }
     }
     assert.ok(this.isInSync(), 'The link did not recover');
@@ -142,7 +157,7 @@ class Schedule {
   }
 }
 
-/** Plays, loses or forks a copy of the match, recovers, and plays on. */
+/** Plays, loses or forks a copy of the match, recovers, and plays on. Returns what happened. */
 export async function runFaultSchedule(seed) {
   const randomInt = createSeededRandom(seed);
   const schedule = new Schedule(
@@ -150,7 +165,12 @@ export async function runFaultSchedule(seed) {
     randomInt,
   );
   await schedule.playSteps(STEP_COUNT);
-  await pickItem(randomInt, DATA_FAULTS)(schedule);
+  const dataFault = pickItem(randomInt, DATA_FAULTS);
+  await dataFault(schedule);
   await schedule.playSteps(STEP_COUNT);
   assert.equal(await schedule.restoreLink(), false, 'Transient faults alone forked the match');
+  const hasCorrection = loadRecord(schedule.controller).events.some(
+    ({ type }) => type === 'boardCorrection',
+  );
+  return [dataFault.name, ...schedule.outcomes, ...(hasCorrection ? ['corrected'] : [])];
 }

@@ -11,6 +11,12 @@ const THROWING_METHODS = [
   ['sound', 'playSound'],
 ];
 
+export async function enterDeepSleep({ advance, randomInt }, device) {
+  device.enterBackground();
+  await advance(randomInt(40_000));
+  device.enterForeground();
+}
+
 /** Faults that cost no data. Each takes the schedule and a randomly chosen device. */
 export const TRANSIENT_FAULTS = [
   function toggleConnectivity(_schedule, device) {
@@ -45,11 +51,7 @@ export const TRANSIENT_FAULTS = [
       () => (device.host.address = network.allocateAddress()),
     );
   },
-  async function enterDeepSleep({ advance, randomInt }, device) {
-    device.enterBackground();
-    await advance(randomInt(40_000));
-    device.enterForeground();
-  },
+  enterDeepSleep,
   function changeWallClock({ advance, randomInt }, device) {
     device.shiftWallClock(pickItem(randomInt, [-3_600_000, -2000, 700, 90_000]));
     // The app checks once a second. A change that it is killed before noticing moves the clock.
