@@ -31,6 +31,12 @@ const STRIP_CONTENTS = {
 };
 type StripKind = keyof typeof STRIP_CONTENTS;
 
+interface BoardStripProps {
+  kind: StripKind | null;
+  /** The connection dot was tapped a moment ago. */
+  isHintVisible: boolean;
+}
+
 const styles = StyleSheet.create({
   content: {
     flexDirection: 'row',
@@ -68,12 +74,13 @@ export function selectStripKind(state: RootState): StripKind | null {
 }
 
 /** What the link has to say, beneath the board so that it covers no score. */
-export function BoardStrip({ kind }: { kind: StripKind }): ReactElement {
-  const Content = STRIP_CONTENTS[kind];
+export function BoardStrip({ kind, isHintVisible }: BoardStripProps): ReactElement {
+  const Content = kind && STRIP_CONTENTS[kind];
   return (
     <SafeAreaView edges={['left', 'right', 'bottom']}>
       <View aria-live="polite" style={styles.content}>
-        <Content />
+        {isHintVisible && <HintContent />}
+        {Content && <Content />}
       </View>
     </SafeAreaView>
   );
@@ -154,7 +161,19 @@ function LostContent(): ReactElement {
   );
 }
 
-export function AddressLine(): ReactElement | null {
+function HintContent(): ReactElement {
+  const { t } = useTranslation();
+  const status = useAppSelector(selectDisplayStatus);
+  const isAddressShownAlready = status !== 'connected' && status !== 'reconnecting';
+  return (
+    <>
+      <QuietLine>{t('display.holdHint')}</QuietLine>
+      {!isAddressShownAlready && <AddressLine />}
+    </>
+  );
+}
+
+function AddressLine(): ReactElement | null {
   const { t } = useTranslation();
   const { scale } = useBoardMetrics();
   const address = useAppSelector(selectDisplayAddress);

@@ -53,7 +53,7 @@ function OfferSheet({ offer }: { offer: Comparison & { status: 'offered' } }): R
   const buttonProps = {
     meaningChangedAt: shownAt,
     isCompact: isWindowShort,
-    style: layoutStyles.grow,
+    style: isWindowShort && layoutStyles.grow,
   };
   const buttons = (
     <View style={isWindowShort ? layoutStyles.row : layoutStyles.stack}>

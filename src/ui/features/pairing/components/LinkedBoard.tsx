@@ -1,17 +1,16 @@
-import { useMemo, useReducer, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { selectDisplayStatus } from '@state/link/display/displaySlice';
 import { BoardText, DisplayBoard, useBoardMetrics } from '@ui/features/board';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
-import { useAppSelector } from '@ui/shared/hooks/store';
+import { useAppContext, useAppSelector } from '@ui/shared/hooks/store';
 import { useHasElapsed } from '@ui/shared/hooks/timing';
 import { RADIUS, SPACING } from '@ui/shared/theme/metrics';
 import { BOARD_COLOURS } from '@ui/shared/theme/palette';
 
-import { AddressLine, BoardStrip, selectStripKind } from './BoardStrip';
+import { BoardStrip, selectStripKind } from './BoardStrip';
 import { ConnectionDot } from './ConnectionDot';
 
 const NAME_VISIBLE_MS = 3000;
@@ -44,13 +43,13 @@ const styles = StyleSheet.create({
 
 /** The display's board, with the link's dot and notices. */
 export function LinkedBoard({ controllerName, onOpenOptions }: LinkedBoardProps): ReactElement {
-  const { t } = useTranslation();
   const stripKind = useAppSelector(selectStripKind);
-  const [dotTapCount, countDotTap] = useReducer((count: number) => count + 1, 0);
+  const [isHintVisible, showHint] = useDotHint();
+  const hasStrip = stripKind !== null || isHintVisible;
   const insets = useSafeAreaInsets();
   const boardInsets = useMemo(
-    () => (stripKind ? { ...insets, bottom: 0 } : insets),
-    [insets, stripKind],
+    () => (hasStrip ? { ...insets, bottom: 0 } : insets),
+    [insets, hasStrip],
   );
   return (
     <View style={styles.page}>
@@ -60,52 +59,41 @@ export function LinkedBoard({ controllerName, onOpenOptions }: LinkedBoardProps)
             statusControl={
               <ConnectionDot
                 controllerName={controllerName}
-                onTap={countDotTap}
+                onTap={showHint}
                 onHold={onOpenOptions}
               />
             }
           />
         </SafeAreaInsetsContext>
         {controllerName !== null && (
-          <Toast
-            key={controllerName}
-            message={t('display.controlledBy', { name: controllerName })}
-            visibleMs={NAME_VISIBLE_MS}
-          />
+          <ControllerNameToast key={controllerName} name={controllerName} />
         )}
-        {dotTapCount > 0 && <DotHint key={dotTapCount} />}
       </View>
-      {stripKind && <BoardStrip kind={stripKind} />}
+      {hasStrip && <BoardStrip kind={stripKind} isHintVisible={isHintVisible} />}
     </View>
   );
 }
 
-function DotHint(): ReactElement {
-  const { t } = useTranslation();
-  const status = useAppSelector(selectDisplayStatus);
-  const isAddressInStrip = status !== 'connected' && status !== 'reconnecting';
-  return (
-    <Toast message={t('display.holdHint')} visibleMs={HINT_VISIBLE_MS}>
-      {!isAddressInStrip && <AddressLine />}
-    </Toast>
+/** Returns whether the dot's hint is visible, and a function that shows it for a while. */
+function useDotHint(): [boolean, () => void] {
+  const { time } = useAppContext().services;
+  const [tapCount, setTapCount] = useState(0);
+  useEffect(
+    () => (tapCount > 0 ? time.startTimer(() => setTapCount(0), HINT_VISIBLE_MS) : undefined),
+    [tapCount, time],
   );
+  return [tapCount > 0, useCallback(() => setTapCount(count => count + 1), [])];
 }
 
-interface ToastProps {
-  message: string;
-  visibleMs: number;
-  children?: ReactNode;
-}
-
-function Toast({ message, visibleMs, children }: ToastProps): ReactElement | null {
+function ControllerNameToast({ name }: { name: string }): ReactElement | null {
+  const { t } = useTranslation();
   const { scale } = useBoardMetrics();
-  return useHasElapsed(visibleMs) ? null : (
+  return useHasElapsed(NAME_VISIBLE_MS) ? null : (
     <View style={[styles.toastLayer, { bottom: 64 * scale }]}>
       <View style={styles.toast}>
         <BoardText variant="control" size={16 * scale} style={layoutStyles.centredText}>
-          {message}
+          {t('display.controlledBy', { name })}
         </BoardText>
-        {children}
       </View>
     </View>
   );

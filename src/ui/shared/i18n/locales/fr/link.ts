@@ -8,7 +8,7 @@ export const linkText = {
     notPaired: 'Non associé',
     tapToPair: 'Associer',
     pairAgain: 'Réassocier',
-    unacknowledged: 'Pas encore à l’écran',
+    unacknowledged: 'Non affiché',
   },
   network: {
     deniedTitle: 'Accès au réseau local désactivé',
