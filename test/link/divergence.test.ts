@@ -1,6 +1,7 @@
 import { copyChosen } from '@state/link/controller/comparisonSlice';
 import { handoverApproved } from '@state/link/display/displayBoardSlice';
 import { newCodeRequested } from '@state/link/display/displaySlice';
+import { deleteMatch } from '@state/records/recordsThunks';
 
 import {
   addPointsToBoth,
@@ -161,6 +162,15 @@ describe.each([
       scores.own,
       scores.display,
     ]);
+  });
+
+  it("deleting the own copy instead of choosing leaves the display's", async () => {
+    const devices = await playToTwentyAll();
+    const { controller, advance } = devices;
+    const scores = await diverge(devices);
+    controller.dispatch(deleteMatch(controller.match.id));
+    await advance(500);
+    expect(listStoredScores(controller)).toEqual([scores.display]);
   });
 
   it.each(['own', 'display'])('choosing the %s copy keeps the other in History', async choice => {

@@ -6,6 +6,7 @@ import { EMPTY_LOG_HEAD, extendLogHead } from '@domain/link/logHead';
 import { applyRecordAction } from '@domain/link/recordActions';
 import type { Match } from '@domain/match/match';
 import { isUntouched, type MatchSnapshot } from '@domain/match/snapshot';
+import { matchDeleted } from '@state/app/appActions';
 import type { AppContext } from '@state/context';
 import { recordImported } from '@state/records/recordsSlice';
 import type { RootState } from '@state/rootReducer';
@@ -111,7 +112,10 @@ function* askWhichCopy(
       return 'display';
     }
     yield* put(comparisonAdvanced({ status: 'diverged', ownMatch, displayMatch }));
-    const { choice } = yield* race({ choice: take(copyChosen), update: take(matchUpdated) });
+    const { choice } = yield* race({
+      choice: take(copyChosen),
+      change: take([matchUpdated, matchDeleted]),
+    });
     if (choice) {
       return choice.payload;
     }
