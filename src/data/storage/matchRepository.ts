@@ -8,12 +8,12 @@ import {
   copyRecordWithId,
   findDivergenceIndex,
   serializeEvent,
-  stopTimers,
   type MatchRecord,
   type PartialRecord,
 } from '@domain/match/record';
 import type { SportKey } from '@domain/match/rules';
 import { matchSnapshotSchema, type MatchSnapshot, type MatchUpdate } from '@domain/match/snapshot';
+import { stopTimers } from '@domain/match/stopTimers';
 import { encodeHex, encodeUtf8 } from '@domain/text/bytes';
 
 import { getMatchKeys, MAIN_KEYS } from './keys';

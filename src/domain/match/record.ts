@@ -2,7 +2,6 @@ import { stringify } from 'safe-stable-stringify';
 import { z } from 'zod';
 
 import { scoreEventSchema, type ScoreEvent } from './event';
-import { getLoggedTime } from './loggedState';
 import { matchSnapshotSchema, type MatchSnapshot, type MatchUpdate } from './snapshot';
 
 /** A long real match has under 1,000 events. */
@@ -85,21 +84,6 @@ export function findDivergenceIndex(
 /** Orders two copies of a match whose logs have not diverged. Positive if `left` is later. */
 export function compareSnapshots(left: MatchSnapshot, right: MatchSnapshot): number {
   return left.eventCount - right.eventCount || left.match.rev - right.match.rev;
-}
-
-/**
- * Ends the countdown, and stops a running clock at the last event. It logs nothing and does not
- * depend on the current time, so that importing a copy twice gives the same result.
- */
-export function stopTimers({ snapshot, events }: PartialRecord): PartialRecord {
-  const match = { ...snapshot.match, countdown: null };
-  if (match.clockRunning) {
-    match.clockMs = getLoggedTime(events.filter(event => event !== null)).clockMs;
-    match.clockRunning = false;
-    match.clockStartedAt = null;
-    match.state = 'paused';
-  }
-  return { snapshot: { ...snapshot, match }, events };
 }
 
 /** Replaces the match's id in every field named `id`, `…Id` or `…Ids`, at any depth. */
