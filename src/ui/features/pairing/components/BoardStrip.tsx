@@ -47,7 +47,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
-  instructions: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
+  // With flexShrink too, Yoga would ignore flexBasis, and the passcode would never wrap.
+  instructions: { flexGrow: 1, flexBasis: 240, maxWidth: '100%' },
   approvalButton: {
     flexShrink: 1,
     justifyContent: 'center',
