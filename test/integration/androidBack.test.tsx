@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { newCodeRequested } from '@state/link/display/displaySlice';
 
@@ -144,6 +144,29 @@ describe('Back on a sheet', () => {
     const phone = await launchAndTap(launchOnHome, /^Single device/);
     enterTeamNames();
     await goBack(phone);
+    await expectBackToCloseOnlySheet(phone);
+  });
+
+  it('returns from the discard question to the edited teams', async () => {
+    const phone = await launchAndTap(launchOnBoard, 'Menu', 'Edit teams');
+    fireEvent.changeText(getById('name-home'), 'Herons');
+    await goBack(phone);
+    await goBack(phone);
+    expect(getById('name-home')).toHaveDisplayValue('Herons');
+  });
+
+  it('closes the choice between playing on and a draw', async () => {
+    const phone = await launchAndTap(launchOnHome, /^Single device/);
+    await tapId(phone, 'sport-custom');
+    enterTeamNames();
+    fireEvent.changeText(screen.getByLabelText(/^Period length.*min/), '1');
+    fireEvent.changeText(screen.getByLabelText('Target score'), '21');
+    await tapButton(phone, 'Start');
+    await tapId(phone, 'clock');
+    await phone.lockFor(120_000);
+    await phone.advance(1000);
+    await tapId(phone, 'clock');
+    expect(screen.getByRole('heading', { name: 'The scores are level' })).toBeOnTheScreen();
     await expectBackToCloseOnlySheet(phone);
   });
 
