@@ -1,11 +1,13 @@
 export { BoardText } from './components/BoardText';
 export { DisplayBoard } from './components/DisplayBoard';
+export { ScoreAnnouncer } from './components/ScoreAnnouncer';
+export { TeamGroup } from './components/TeamGroup';
 export { TeamScore } from './components/TeamScore';
 export { TimeUpFlash } from './components/TimeUpFlash';
 export { useBoardClock } from './hooks/useBoardClock';
 export { useBoardMetrics } from './hooks/useBoardMetrics';
 export { useMeasuredSize } from './hooks/useMeasuredSize';
-export { useScoreAnnouncement } from './hooks/useScoreAnnouncement';
+export { useTextWidths } from './hooks/useTextWidths';
 export { useTimeUpText } from './hooks/useTimeUpText';
 export { BoardScreen } from './screens/BoardScreen';
-export { describeTeam, getFlagText, getTeamStatus } from './teamStatus';
+export { getFlagText, getTeamStatus } from './teamStatus';

@@ -20,9 +20,9 @@ it('uses two lines if that makes a name larger', () => {
   expect(computeNameSize(['Riverside Juniors A'], getWidthEm, AREA)).toBe(25);
 });
 
-it('keeps a long word on one line while it stays legible', () => {
-  const size = computeNameSize(['Wolverhampton'], getWidthEm, { width: 140, height: 60 });
-  expect(size * getWidthEm('Wolverhampton')).toBeLessThanOrEqual(140);
+it.each([140, 100])('keeps a long word on one line in a width of %i', width => {
+  const size = computeNameSize(['Wolverhampton'], getWidthEm, { width, height: 60 });
+  expect(size * getWidthEm('Wolverhampton')).toBeLessThanOrEqual(width);
 });
 
 it('splits a word that would be tiny on one line', () => {

@@ -4,7 +4,7 @@ import type { Size } from './hooks/useMeasuredSize';
 /** Hinting and rounding can make text slightly wider than its measured width, scaled. */
 const USABLE_WIDTH_SHARE = 0.97;
 /** A word is split only if it would otherwise be smaller than this share of the area's height. */
-const MIN_UNSPLIT_SIZE_SHARE = 0.3;
+const MIN_UNSPLIT_SIZE_SHARE = 0.2;
 /** The most that splitting a word can leave unused on two lines, in em. */
 const SPLIT_SLACK = 2.5;
 
@@ -34,10 +34,17 @@ export function computeNameSize(
       area.height / (lines.length * LINE_HEIGHT),
       width / Math.max(...lines.map(getWidthEm)),
     );
-  const fitSplitWord = (name: string): number =>
-    Math.min(area.height * MIN_UNSPLIT_SIZE_SHARE, (2 * width) / (getWidthEm(name) + SPLIT_SLACK));
-  const sizes = names.map(name =>
-    Math.max(fitLines([name]), fitLines(splitInTwo(name)), fitSplitWord(name)),
-  );
-  return Math.floor(Math.min(...sizes));
+
+  function fitName(name: string): number {
+    const unsplitSize = Math.max(fitLines([name]), fitLines(splitInTwo(name)));
+    const splitSize = Math.min(
+      area.height / (2 * LINE_HEIGHT),
+      (2 * width) / (getWidthEm(name) + SPLIT_SLACK),
+    );
+    return unsplitSize < area.height * MIN_UNSPLIT_SIZE_SHARE
+      ? Math.max(unsplitSize, splitSize)
+      : unsplitSize;
+  }
+
+  return Math.floor(Math.min(...names.map(fitName)));
 }

@@ -51,7 +51,10 @@ export function getTeamStatus(match: Match, side: Side): TeamStatus {
   };
 }
 
-export function getFlagText(t: TFunction, { flag, gameName }: TeamStatus): string | null {
+export function getFlagText(
+  t: TFunction,
+  { flag, gameName }: Pick<TeamStatus, 'flag' | 'gameName'>,
+): string | null {
   if (flag === 'retired') {
     return t('endings.retired');
   }
@@ -75,8 +78,4 @@ export function describeTeamStatus(t: TFunction, status: TeamStatus): string {
   ]
     .filter(phrase => typeof phrase === 'string')
     .join(', ');
-}
-
-export function describeTeam(t: TFunction, match: Match, side: Side): string {
-  return describeTeamStatus(t, getTeamStatus(match, side));
 }

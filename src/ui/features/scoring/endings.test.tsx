@@ -91,13 +91,13 @@ it('says what the numbers count before a match of sets ends early', async () => 
 });
 
 describe('3×3 basketball, level at the horn', () => {
-  async function openChoice() {
+  async function openChoice(screenName = 'Controller', clockId = 'clock-toggle') {
     const rules = { periods: 1, targetScore: 21, pointSteps: [1, 2], playOnPoints: 2 };
-    const device = await renderMatch('Controller', 'basketball', { rules });
+    const device = await renderMatch(screenName, 'basketball', { rules });
     playScores(device, [12, 12]);
     applyActions(device, { type: 'setClock', readingMs: 100 }, 'startClock');
     await advanceTime(device, 100);
-    await pressId('clock-toggle');
+    await pressId(clockId);
     return device;
   }
 
@@ -110,6 +110,17 @@ describe('3×3 basketball, level at the horn', () => {
     await openChoice();
     await pressButton('Play on');
     expect(screen.getByText('To 14')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Board', 'clock'],
+    ['Controller', 'clock-toggle'],
+  ])('ignores the clock button on the %s while the teams play on', async (screenName, clockId) => {
+    const device = await openChoice(screenName, clockId);
+    await pressButton('Play on');
+    await pressId(clockId);
+    expect(device.match.winner).toBeNull();
+    expect(screen.getByText('Playing on')).toBeOnTheScreen();
   });
 
   it('can end as a draw', async () => {

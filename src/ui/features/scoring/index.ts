@@ -2,12 +2,11 @@
 export { OfferBar } from './components/OfferBar';
 export { PointButton } from './components/PointButton';
 export { ScoringProvider } from './components/ScoringProvider';
-export { UndoCaption } from './components/UndoCaption';
 export { useClockButton } from './hooks/useClockButton';
 export { useCountdownControls } from './hooks/useCountdownControls';
 export { useActiveMatch, useMatchSelector } from './hooks/useMatchSelector';
 export { useScoringActions } from './hooks/useScoringActions';
 export { useTeam } from './hooks/useTeam';
 export { useTeamControls } from './hooks/useTeamControls';
-export { useUndo } from './hooks/useUndo';
-export { getShortTeamName } from './shortTeamName';
+export { useUndo, type UndoTarget } from './hooks/useUndo';
+export { describeCountdownBriefly } from './shortTeamName';

@@ -65,6 +65,13 @@ describe.each([
       expectScore(0, 0);
     });
 
+    it('does not render the names again', async () => {
+      const { playScores } = await renderBoard('badminton');
+      const nameProps = screen.getByTestId('team-name-home').props;
+      await playScores([21, 0]);
+      expect(screen.getByTestId('team-name-home').props).toBe(nameProps);
+    });
+
     it.each([
       ['a few seconds', ({ advance }) => advance(6000), [0, 0]],
       ['the next point', ({ playScores }) => playScores([0, 1]), [0, 1]],
@@ -91,6 +98,13 @@ describe.each([
     await playScores([1, 1]);
     expect(getHalf('away').getByText('Serve')).toBeVisible();
     expect(getHalf('home').queryByText('Serve')).toBeNull();
+  });
+
+  it("outlines a receiver's game point, so that only the server has a solid bar", async () => {
+    const { playScores } = await renderBoard('volleyball');
+    await playScores([24, 0], [0, 1]);
+    expect(screen.getByTestId('flag-home')).toHaveStyle({ backgroundColor: TEAM_COLOURS.blue });
+    expect(screen.getByTestId('serve-away')).toHaveStyle({ backgroundColor: '#FFFFFF' });
   });
 
   it('shows penalties apart from the goals, live and on the final', async () => {

@@ -12,14 +12,15 @@ import { BOARD_COLOURS } from '@ui/shared/theme/palette';
 import { computeBoardLayout } from '../boardLayout';
 import { BoardLayoutContext } from '../hooks/useBoardLayout';
 import { useBoardSelector } from '../hooks/useBoardSelector';
-import { useIsLastGameShown } from '../hooks/useIsLastGameShown';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
-import { useScoreAnnouncement } from '../hooks/useScoreAnnouncement';
 import { useTextWidths } from '../hooks/useTextWidths';
 import { computeNameSize, listNameParts } from '../nameSize';
 import { listReadouts } from '../readouts';
 import { BandPanel, ColumnPanel, NotchPanels, Toolbar, type PanelProps } from './BoardPanels';
-import { TeamHalf, type HalfViewProps, type InnerEdge } from './TeamHalf';
+import { LastGameProvider } from './LastGameProvider';
+import { ScoreAnnouncer } from './ScoreAnnouncer';
+import type { HalfViewProps } from './TeamGroup';
+import { TeamHalf, type InnerEdge } from './TeamHalf';
 import { computeHeaderLayout } from './TeamHeader';
 import { TimeUpFlash } from './TimeUpFlash';
 
@@ -57,13 +58,12 @@ export function Board({ HalfView, children, ...panelProps }: BoardProps): ReactE
   const isStacked = arrangement === 'band';
 
   const [firstSide, secondSide] = useBoardSelector(getSideOrder);
-  const showsLastGame = useIsLastGameShown();
   const names = useBoardSelector(({ home, away }) => [home.name, away.name]);
   const { getWidthEm, probe } = useTextWidths(listNameParts(names));
   const nameSize = computeNameSize(names, getWidthEm, computeHeaderLayout(layout).nameArea);
 
   function renderHalf(side: Side, innerEdge: InnerEdge): ReactElement {
-    return <TeamHalf key={side} {...{ side, innerEdge, nameSize, showsLastGame, HalfView }} />;
+    return <TeamHalf key={side} {...{ side, innerEdge, nameSize, HalfView }} />;
   }
 
   return (
@@ -71,10 +71,12 @@ export function Board({ HalfView, children, ...panelProps }: BoardProps): ReactE
       <View testID="board" style={styles.board} onLayout={handleLayout}>
         <HiddenSystemBars />
         <View style={[styles.teams, !isStacked && styles.sideBySide]}>
-          {renderHalf(firstSide, isStacked ? 'bottom' : 'right')}
-          {arrangement === 'band' && <BandPanel {...panelProps} />}
-          {arrangement === 'column' && <ColumnPanel {...panelProps} />}
-          {renderHalf(secondSide, isStacked ? 'top' : 'left')}
+          <LastGameProvider>
+            {renderHalf(firstSide, isStacked ? 'bottom' : 'right')}
+            {arrangement === 'band' && <BandPanel {...panelProps} />}
+            {arrangement === 'column' && <ColumnPanel {...panelProps} />}
+            {renderHalf(secondSide, isStacked ? 'top' : 'left')}
+          </LastGameProvider>
           {arrangement === 'notches' && <NotchPanels {...panelProps} />}
           {children}
         </View>
@@ -85,9 +87,4 @@ export function Board({ HalfView, children, ...panelProps }: BoardProps): ReactE
       </View>
     </BoardLayoutContext>
   );
-}
-
-function ScoreAnnouncer(): null {
-  useScoreAnnouncement(useBoardSelector(match => match));
-  return null;
 }

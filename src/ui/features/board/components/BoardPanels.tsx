@@ -10,7 +10,7 @@ import { CONTROL_MARGIN } from '../boardLayout';
 import { useBoardLayout } from '../hooks/useBoardLayout';
 import { useBoardSelector } from '../hooks/useBoardSelector';
 import { GameScoreColumns } from './GameReadouts';
-import { MainRow, PeriodRow, type TimerElements } from './PanelRows';
+import { MainRow, type TimerElements } from './PanelRows';
 import { ResultReadout } from './ResultReadouts';
 
 export interface TapControls {
@@ -21,6 +21,7 @@ export interface TapControls {
 }
 
 export interface PanelProps extends TimerElements {
+  periodRow: ReactElement;
   statusControl?: ReactElement;
   tapControls?: TapControls;
 }
@@ -49,7 +50,12 @@ const styles = StyleSheet.create({
 /** The width of Undo and of the menu's buttons opposite it, as a multiple of the control size. */
 export const UNDO_WIDTH_FACTOR = 2.15;
 
-export function NotchPanels({ statusControl, clock, countdown }: PanelProps): ReactElement {
+export function NotchPanels({
+  statusControl,
+  clock,
+  countdown,
+  periodRow,
+}: PanelProps): ReactElement {
   const { panel, insets } = useBoardLayout();
   const radius = 0.045 * panel.unit;
   const topStyle = {
@@ -71,13 +77,18 @@ export function NotchPanels({ statusControl, clock, countdown }: PanelProps): Re
       </View>
       <View style={[styles.panel, styles.row, bottomStyle]}>
         {statusControl}
-        <PeriodRow />
+        {periodRow}
       </View>
     </View>
   );
 }
 
-export function ColumnPanel({ statusControl, clock, countdown }: PanelProps): ReactElement {
+export function ColumnPanel({
+  statusControl,
+  clock,
+  countdown,
+  periodRow,
+}: PanelProps): ReactElement {
   const { panel, half, insets, controlSize } = useBoardLayout();
   const isFinished = useBoardSelector(match => match.state === 'finished');
   const hasGameList = useBoardSelector(match => hasSeveralGames(match.rules));
@@ -97,9 +108,7 @@ export function ColumnPanel({ statusControl, clock, countdown }: PanelProps): Re
         ) : (
           <>
             <MainRow clock={clock} countdown={countdown} />
-            <View style={[styles.row, { height: panel.periodHeight }]}>
-              <PeriodRow />
-            </View>
+            <View style={[styles.row, { height: panel.periodHeight }]}>{periodRow}</View>
           </>
         )}
         {hasGameList && <GameScoreColumns maxHeight={half.height - usedHeight} />}
@@ -114,6 +123,7 @@ export function BandPanel({
   tapControls,
   clock,
   countdown,
+  periodRow,
 }: PanelProps): ReactElement {
   const { panel, controlSize, insets } = useBoardLayout();
   // Both ends have one width, so that the period is centred.
@@ -123,7 +133,7 @@ export function BandPanel({
     <View style={[styles.panel, styles.band, bandStyle]}>
       <View style={[styles.row, styles.bandRow, { height: panel.periodHeight }]}>
         <View style={[styles.rowStart, endStyle]}>{tapControls?.undoButton ?? statusControl}</View>
-        <PeriodRow />
+        {periodRow}
         <View style={[styles.rowEnd, endStyle]}>{tapControls?.menuButtons}</View>
       </View>
       <MainRow clock={clock} countdown={countdown} />

@@ -6,6 +6,7 @@ import { BOARD_COLOURS } from '@ui/shared/theme/palette';
 
 import { useBoardClock, type BoardClock } from '../hooks/useBoardClock';
 import { useBoardLayout } from '../hooks/useBoardLayout';
+import { useBoardSelector } from '../hooks/useBoardSelector';
 import { Capitals } from './Capitals';
 import { Caption, MainReadout } from './MainReadout';
 
@@ -41,11 +42,13 @@ export function DisplayClock(): ReactElement {
   const { t } = useTranslation();
   const clock = useBoardClock();
   const { isRunning, isTimeUp, isAddedTime } = clock;
+  const isPlayingOn = useBoardSelector(match => match.playOnTarget !== null);
+  const timeUpKey = isPlayingOn ? 'board.playingOn' : 'events.clock.timeUp';
   const caption = (isTimeUp || !isRunning) && (
     <>
       {isTimeUp && (
         <Caption
-          text={t(isAddedTime ? 'board.addedTime' : 'events.clock.timeUp')}
+          text={t(isAddedTime ? 'board.addedTime' : timeUpKey)}
           colour={BOARD_COLOURS.highlight}
         />
       )}

@@ -13,12 +13,12 @@ interface BoardCountdown {
   text: string;
 }
 
-export function useBoardCountdown(): BoardCountdown {
+export function useBoardCountdown(getLabel: typeof describeCountdown): BoardCountdown {
   const { t } = useTranslation();
   const countdown = useBoardSelector(match => match.countdown);
   const clockOffsetMs = useBoardSelector((_match, offsetMs) => offsetMs);
   const label = useBoardSelector(match =>
-    match.countdown ? describeCountdown(t, match, match.countdown) : '',
+    match.countdown ? getLabel(t, match, match.countdown) : '',
   );
   return { label, text: useCountdownText(countdown, clockOffsetMs) };
 }
@@ -32,5 +32,5 @@ export function CountdownReadout({ label, text }: BoardCountdown): ReactElement 
 }
 
 export function DisplayCountdown(): ReactElement {
-  return <CountdownReadout {...useBoardCountdown()} />;
+  return <CountdownReadout {...useBoardCountdown(describeCountdown)} />;
 }

@@ -14,6 +14,7 @@ import { BoardSourceContext, type BoardSource } from '../hooks/useBoardSelector'
 import { Board } from './Board';
 import { DisplayClock } from './ClockReadout';
 import { DisplayCountdown } from './CountdownReadout';
+import { PeriodRow } from './PanelRows';
 
 const DISPLAY_SOURCE: BoardSource = {
   selectMatch: selectDisplayMatch,
@@ -40,6 +41,7 @@ export function DisplayBoard({
           key={matchId}
           clock={<DisplayClock />}
           countdown={<DisplayCountdown />}
+          periodRow={<PeriodRow />}
           statusControl={statusControl}
         />
       </PhotoResolverContext>

@@ -48,9 +48,9 @@ function getPlacement({ arrangement, half, insets }: BoardLayout): ViewStyle {
 export function GestureHints(): ReactElement {
   const { t } = useTranslation();
   const layout = useBoardLayout();
-  const size = 0.29 * layout.controlSize;
+  const size = 0.31 * layout.controlSize;
   const cardStyle = {
-    maxWidth: (layout.arrangement === 'band' ? 8.6 : 14) * size,
+    maxWidth: (layout.arrangement === 'band' ? 8.2 : 14) * size,
     padding: size / 2,
     gap: size / 3,
     borderRadius: size,
@@ -61,7 +61,7 @@ export function GestureHints(): ReactElement {
         {HINTS.map(({ key, icon }) => (
           <View key={key} style={[styles.hint, { gap: size / 3 }]}>
             <Icon name={icon} size={1.5 * size} colour={BOARD_COLOURS.highlight} />
-            <BoardText variant="caption" size={size} style={layoutStyles.shrink}>
+            <BoardText size={size} style={layoutStyles.shrink}>
               {t(`board.hints.${key}`)}
             </BoardText>
           </View>

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getCurrentTarget, hasGames } from '@domain/match/games';
+import type { Match } from '@domain/match/match';
+import { getPeriodName } from '@domain/match/periods';
 import { formatPeriod, formatShortPeriod } from '@ui/shared/i18n/matchText';
 import { BOARD_COLOURS } from '@ui/shared/theme/palette';
 
 import { CAP_HEIGHT } from '../fontMetrics';
-import { useBoardSelector } from '../hooks/useBoardSelector';
+import { useBoardMatch } from '../hooks/useBoardSelector';
 import { BoardText } from './BoardText';
 import { Capitals } from './Capitals';
 
@@ -23,20 +25,23 @@ interface PeriodReadoutProps {
 
 const styles = StyleSheet.create({ readout: { alignItems: 'center' } });
 
+function listPeriodInputs(match: Match): unknown[] {
+  const { kind, number } = getPeriodName(match.rules, match.period);
+  return [kind, number, getCurrentTarget(match)];
+}
+
 /** The period, above the target score if there is one. */
 export function PeriodReadout({ height, isCompact = false }: PeriodReadoutProps): ReactElement {
   const { t } = useTranslation();
-  const { name, shortName, isGame, target } = useBoardSelector(match => ({
-    name: formatPeriod(t, match.rules, match.period),
-    shortName: formatShortPeriod(t, match.rules, match.period),
-    isGame: hasGames(match.rules),
-    target: getCurrentTarget(match),
-  }));
+  const match = useBoardMatch(listPeriodInputs);
+  const { rules, period } = match;
+  const name = formatPeriod(t, rules, period);
+  const target = getCurrentTarget(match);
   const numberIndex = name.search(/\d/);
   return (
     <View style={[styles.readout, { gap: 0.16 * height }]}>
       <Capitals testID="period" aria-label={name} height={height}>
-        {isGame && !isCompact ? (
+        {hasGames(rules) && !isCompact ? (
           <>
             <BoardText isUppercase size={(WORD_SCALE * height) / CAP_HEIGHT}>
               {name.slice(0, numberIndex)}
@@ -44,7 +49,7 @@ export function PeriodReadout({ height, isCompact = false }: PeriodReadoutProps)
             {name.slice(numberIndex)}
           </>
         ) : (
-          shortName
+          formatShortPeriod(t, rules, period)
         )}
       </Capitals>
       {target !== null && (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { getPointSteps } from '@domain/match/penalties';
-import { OfferBar, UndoCaption, useScoringActions, useUndo } from '@ui/features/scoring';
+import { OfferBar, useScoringActions, useUndo } from '@ui/features/scoring';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
-import { FONT_FAMILIES } from '@ui/shared/theme/fonts';
 import { BOARD_COLOURS } from '@ui/shared/theme/palette';
 
 import { useBoardLayout } from '../hooks/useBoardLayout';
@@ -13,7 +13,9 @@ import { BoardButton } from './BoardButton';
 import { UNDO_WIDTH_FACTOR } from './BoardPanels';
 import { BoardText } from './BoardText';
 import { GestureHalf } from './GestureHalf';
-import type { HalfViewProps } from './TeamHalf';
+import type { HalfViewProps } from './TeamGroup';
+
+const styles = StyleSheet.create({ undo: { flexDirection: 'row', gap: 3 } });
 
 export function TapHalf({ side, ...viewProps }: HalfViewProps): ReactElement {
   const { applyAction, openTeamSheet } = useScoringActions();
@@ -35,14 +37,25 @@ export function TapHalf({ side, ...viewProps }: HalfViewProps): ReactElement {
 export function UndoButton(): ReactElement {
   const { controlSize } = useBoardLayout();
   const { buttonProps, target } = useUndo();
-  const captionStyle = {
-    color: BOARD_COLOURS.text,
-    fontFamily: FONT_FAMILIES.condensed,
-    fontSize: 0.28 * controlSize,
-  };
+  const size = 0.29 * controlSize;
   return (
-    <BoardButton {...buttonProps} icon="undo" style={{ width: controlSize * UNDO_WIDTH_FACTOR }}>
-      {target && <UndoCaption target={target} textStyle={captionStyle} />}
+    <BoardButton
+      {...buttonProps}
+      icon="undo"
+      style={[styles.undo, { width: controlSize * UNDO_WIDTH_FACTOR }]}
+    >
+      {target && (
+        <View style={layoutStyles.fill}>
+          {target.teamName !== null && (
+            <BoardText size={size} numberOfLines={1} ellipsizeMode="middle">
+              {target.teamName}
+            </BoardText>
+          )}
+          <BoardText size={size} numberOfLines={target.teamName === null ? 2 : 1}>
+            {target.actionText}
+          </BoardText>
+        </View>
+      )}
     </BoardButton>
   );
 }

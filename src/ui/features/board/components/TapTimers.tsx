@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useClockButton, useCountdownControls } from '@ui/features/scoring';
+import {
+  describeCountdownBriefly,
+  useClockButton,
+  useCountdownControls,
+} from '@ui/features/scoring';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { BOARD_COLOURS } from '@ui/shared/theme/palette';
@@ -10,22 +14,28 @@ import { CONTROL_MARGIN } from '../boardLayout';
 import { useBoardClock } from '../hooks/useBoardClock';
 import { useBoardSelector } from '../hooks/useBoardSelector';
 import { useTimeUpText } from '../hooks/useTimeUpText';
+import { listReadouts } from '../readouts';
 import { BoardButton } from './BoardButton';
-import { ClockReadout } from './ClockReadout';
+import { ClockReadout, DisplayClock } from './ClockReadout';
 import { CountdownReadout, useBoardCountdown } from './CountdownReadout';
 import { Caption } from './MainReadout';
+import { PeriodRow } from './PanelRows';
 
 const styles = StyleSheet.create({
   countdown: { flex: 1, flexDirection: 'row', paddingHorizontal: CONTROL_MARGIN },
+  periodRow: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center' },
   adjustButton: { alignSelf: 'center' },
 });
 
 export function TapClock(): ReactElement {
   const clock = useBoardClock();
-  const { kind, label, icon, onPress, touchProps } = useClockButton();
+  const { kind, label, icon, onPress, meaningChangedAt } = useClockButton();
   // A tap that comes too late for a countdown must not start the clock that has replaced it.
   const countdownEndedAt = useBoardSelector(match => match.countdownEndedAt);
   const timeUpText = useTimeUpText();
+  if (kind === 'playingOn') {
+    return <DisplayClock />;
+  }
   const caption = (timeUpText !== null || kind !== 'pause') && (
     <>
       {timeUpText !== null && <Caption text={timeUpText} colour={BOARD_COLOURS.highlight} />}
@@ -36,7 +46,7 @@ export function TapClock(): ReactElement {
     <Touchable
       role="button"
       label={[clock.text, timeUpText, label].filter(Boolean).join(', ')}
-      meaningChangedAt={touchProps.meaningChangedAt ?? countdownEndedAt}
+      meaningChangedAt={meaningChangedAt ?? countdownEndedAt}
       style={layoutStyles.fill}
       onPress={onPress}
     >
@@ -46,7 +56,7 @@ export function TapClock(): ReactElement {
 }
 
 export function TapCountdown(): ReactElement {
-  const { label, text } = useBoardCountdown();
+  const { label, text } = useBoardCountdown(describeCountdownBriefly);
   const { end, shorten, lengthen } = useCountdownControls();
   return (
     <View style={styles.countdown}>
@@ -61,5 +71,26 @@ export function TapCountdown(): ReactElement {
       </Touchable>
       <BoardButton {...lengthen} icon="plus" style={styles.adjustButton} />
     </View>
+  );
+}
+
+/** While a countdown has the clock's place, the row that shows the clock starts it. */
+export function TapPeriodRow(): ReactElement {
+  const hasSmallClock = useBoardSelector(match => listReadouts(match).slice(1).includes('clock'));
+  return hasSmallClock ? <SmallClockButton /> : <PeriodRow />;
+}
+
+function SmallClockButton(): ReactElement {
+  const { label, onPress } = useClockButton();
+  return (
+    <Touchable
+      role="button"
+      label={null}
+      accessibilityHint={label}
+      style={styles.periodRow}
+      onPress={onPress}
+    >
+      <PeriodRow />
+    </Touchable>
   );
 }

@@ -11,15 +11,19 @@ import { ScaleToFit } from './ScaleToFit';
 
 const MIN_LABEL_HEIGHT = 8;
 
-interface CountProps {
+export interface Count {
   testID: string;
   label: string;
   count: number;
+}
+
+interface OnHalfProps {
   /** The colour of the team's half. */
   colour: string;
 }
 
-interface CountBadgeProps extends Omit<CountProps, 'colour'> {
+interface CountBadgeProps extends Omit<Count, 'label'> {
+  label: string | null;
   countTestID?: string;
   isHighlighted?: boolean;
 }
@@ -35,6 +39,7 @@ const styles = StyleSheet.create({
   stackedBadge: { flexDirection: 'column', justifyContent: 'center' },
   highlightedBadge: { backgroundColor: BOARD_COLOURS.highlight },
   stack: { alignItems: 'center' },
+  inline: { flexDirection: 'row', alignItems: 'flex-end' },
 });
 
 export function CountBadge({
@@ -62,9 +67,11 @@ export function CountBadge({
         shape,
       ]}
     >
-      <Capitals height={Math.max(MIN_LABEL_HEIGHT, 0.028 * unit)} colour={colour}>
-        {`${label} `}
-      </Capitals>
+      {label !== null && (
+        <Capitals height={Math.max(MIN_LABEL_HEIGHT, 0.028 * unit)} colour={colour}>
+          {`${label} `}
+        </Capitals>
+      )}
       <Capitals testID={countTestID} height={0.095 * unit} colour={colour}>
         {count}
       </Capitals>
@@ -73,7 +80,7 @@ export function CountBadge({
 }
 
 /** A count below its label. It shrinks if the footer is crowded. */
-export function SmallCount({ testID, label, count, colour }: CountProps): ReactElement {
+export function SmallCount({ testID, label, count, colour }: Count & OnHalfProps): ReactElement {
   const { unit } = useBoardLayout().half;
   const labelHeight = Math.max(MIN_LABEL_HEIGHT, 0.026 * unit);
   const textColour = getTextColourOn(colour);
@@ -87,6 +94,26 @@ export function SmallCount({ testID, label, count, colour }: CountProps): ReactE
           {count}
         </Capitals>
       </View>
+    </ScaleToFit>
+  );
+}
+
+/** Counts after their labels, on one low line. */
+export function CountLine({ counts, colour }: { counts: Count[] } & OnHalfProps): ReactElement {
+  const { unit } = useBoardLayout().half;
+  const textColour = getTextColourOn(colour);
+  return (
+    <ScaleToFit gap={0.03 * unit}>
+      {counts.map(({ testID, label, count }) => (
+        <View key={testID} testID={testID} style={[styles.inline, { gap: 0.005 * unit }]}>
+          <Capitals height={Math.max(MIN_LABEL_HEIGHT, 0.028 * unit)} colour={textColour}>
+            {`${label} `}
+          </Capitals>
+          <Capitals height={Math.max(MIN_LABEL_HEIGHT, 0.042 * unit)} colour={textColour}>
+            {count}
+          </Capitals>
+        </View>
+      ))}
     </ScaleToFit>
   );
 }

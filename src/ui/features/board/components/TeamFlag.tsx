@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +12,7 @@ import { useBoardLayout } from '../hooks/useBoardLayout';
 import { useBoardSelector } from '../hooks/useBoardSelector';
 import { getFlagText, getTeamStatus } from '../teamStatus';
 import { Capitals } from './Capitals';
+import { useIsLastGameShown } from './LastGameProvider';
 import { ScaleToFit } from './ScaleToFit';
 
 interface FlagContentProps {
@@ -25,44 +25,52 @@ interface TeamFlagProps {
   side: Side;
   /** The colour of the team's half. */
   colour: string;
-  showsLastGame: boolean;
 }
 
-const styles = StyleSheet.create({
-  hidden: { display: 'none' },
-  lines: { alignItems: 'center' },
-});
+const styles = StyleSheet.create({ hidden: { display: 'none' } });
 
-function getGameWonText(t: TFunction, { games, rules }: Match, side: Side): string | null {
+/** Returns the number of the last finished game if `side` won it. */
+function getWonGameNumber({ games }: Match, side: Side): number | null {
   const lastGame = games.at(-1);
-  return lastGame && getLeader(lastGame) === side
-    ? t(`board.gameWon.${rules.gameName}`, { number: games.length })
-    : null;
+  return lastGame && getLeader(lastGame) === side ? games.length : null;
 }
 
-/** A solid bar that marks the server, a game or match point, the winner or a retirement. */
-export function TeamFlag({ side, colour, showsLastGame }: TeamFlagProps): ReactElement {
+/**
+ * A solid bar marks the server or the winner, so only one half has it. A receiver's game point and
+ * a retirement are outlined.
+ */
+export function TeamFlag({ side, colour }: TeamFlagProps): ReactElement {
   const { t } = useTranslation();
-  const { unit } = useBoardLayout().half;
-  const { isServing, text } = useBoardSelector(match => {
-    if (showsLastGame) {
-      return { isServing: false, text: getGameWonText(t, match, side) };
-    }
+  const { unit, footer } = useBoardLayout().half;
+  const showsLastGame = useIsLastGameShown();
+  const { canServe, isServing, wonGameNumber, flag, gameName } = useBoardSelector(match => {
     const status = getTeamStatus(match, side);
-    return { isServing: status.isServing, text: getFlagText(t, status) };
+    return {
+      canServe: hasServe(match.rules) && match.state !== 'finished',
+      isServing: status.isServing && !showsLastGame,
+      wonGameNumber: showsLastGame ? getWonGameNumber(match, side) : null,
+      flag: showsLastGame ? null : status.flag,
+      gameName: status.gameName,
+    };
   });
-  const canServe = useBoardSelector(match => hasServe(match.rules) && match.state !== 'finished');
-  const backgroundColor = getTextColourOn(colour);
+  const text =
+    wonGameNumber === null
+      ? getFlagText(t, { flag, gameName })
+      : t(`board.gameWon.${gameName}`, { number: wonGameNumber });
+  const isOutlined = flag !== null && flag !== 'winner' && !isServing;
+  const backgroundColor = isOutlined ? colour : getTextColourOn(colour);
   const flagStyle = {
-    minWidth: 0.12 * unit,
-    paddingHorizontal: 0.02 * unit,
+    maxHeight: footer.height - 0.04 * unit,
+    paddingHorizontal: 0.014 * unit,
+    borderWidth: 0.006 * unit,
     borderRadius: 0.03 * unit,
+    borderColor: getTextColourOn(colour),
     backgroundColor,
   };
   // The receiver's flag stays mounted, so that a change of serve renders none of its content.
   return (
     <View
-      testID={isServing ? `serve-${side}` : undefined}
+      testID={isServing ? `serve-${side}` : `flag-${side}`}
       style={[layoutStyles.fill, flagStyle, !isServing && text === null && styles.hidden]}
     >
       <FlagContent
@@ -80,27 +88,22 @@ const FlagContent = memo(function FlagContentView({
   textColour,
 }: FlagContentProps): ReactElement {
   const { t } = useTranslation();
-  const { unit, footer, isFooterNarrow } = useBoardLayout().half;
-  const phrases = [showsServe ? t('board.serve') : null, text].filter(phrase => phrase !== null);
-  const lines = footer.width > unit ? [phrases.join(' · ')] : phrases;
-  const lineHeight = (lines.length > 1 ? 0.045 : 0.075) * unit;
-  const ballSize = 0.075 * unit;
+  const { arrangement, half } = useBoardLayout();
+  // Beside a notch there is room for one phrase, and the ball stands for the serve.
+  const showsServeText = showsServe && (text === null || arrangement !== 'notches');
+  const height = 0.064 * half.unit;
   const ballStyle = {
-    width: ballSize,
-    height: ballSize,
-    borderRadius: ballSize / 2,
+    width: height,
+    height,
+    borderRadius: height / 2,
     backgroundColor: textColour,
   };
   return (
-    <ScaleToFit gap={0.025 * unit} style={layoutStyles.fill}>
-      {showsServe && !isFooterNarrow && <View style={ballStyle} />}
-      <View style={[styles.lines, { gap: 0.014 * unit }]}>
-        {lines.map(line => (
-          <Capitals key={line} height={lineHeight} colour={textColour}>
-            {line}
-          </Capitals>
-        ))}
-      </View>
+    <ScaleToFit gap={0.025 * half.unit} style={layoutStyles.fill}>
+      {showsServe && <View style={ballStyle} />}
+      <Capitals height={height} colour={textColour}>
+        {[showsServeText && t('board.serve'), text].filter(Boolean).join(' · ')}
+      </Capitals>
     </ScaleToFit>
   );
 });

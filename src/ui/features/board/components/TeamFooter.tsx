@@ -10,8 +10,12 @@ import { formatPeriod } from '@ui/shared/i18n/matchText';
 
 import { useBoardLayout } from '../hooks/useBoardLayout';
 import { useBoardSelector } from '../hooks/useBoardSelector';
-import { CountBadge, SmallCount } from './TeamCounts';
+import { useIsLastGameShown } from './LastGameProvider';
+import { CountBadge, CountLine, SmallCount, type Count } from './TeamCounts';
 import { TeamFlag } from './TeamFlag';
+
+/** As a share of the half's unit. */
+const FOOTER_SPACING = 0.02;
 
 interface TeamProps {
   side: Side;
@@ -21,78 +25,127 @@ interface TeamProps {
 interface TeamFooterProps extends TeamProps {
   /** True for the right-hand half, whose row starts at the right edge. */
   isMirrored: boolean;
-  showsLastGame: boolean;
 }
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row' },
   mirroredFooter: { flexDirection: 'row-reverse' },
   centredFooter: { justifyContent: 'center' },
+  flagColumn: { flex: 1, justifyContent: 'flex-end' },
 });
 
 /** The row below a team's score. Its height is fixed, so the score never moves. */
-export function TeamFooter({ isMirrored, showsLastGame, ...team }: TeamFooterProps): ReactElement {
+export function TeamFooter({ isMirrored, ...team }: TeamFooterProps): ReactElement {
   const { arrangement, half } = useBoardLayout();
-  const showsCounts = useBoardSelector(match => match.state !== 'finished') && !showsLastGame;
-  // Centred counts would move whenever a flag comes or goes.
-  const hasFlags = useBoardSelector(match => hasGames(match.rules));
-  const spacing = 0.02 * half.unit;
+  const isFinished = useBoardSelector(match => match.state === 'finished');
+  const hasTarget = useBoardSelector(match => hasGames(match.rules));
+  const liveContent = hasTarget ? <GameFooter {...team} /> : <TimedFooter {...team} />;
+  const spacing = FOOTER_SPACING * half.unit;
   return (
     <View
       style={[
         styles.footer,
         isMirrored && styles.mirroredFooter,
-        arrangement !== 'notches' && !hasFlags && styles.centredFooter,
+        arrangement !== 'notches' && styles.centredFooter,
         half.footer,
         { padding: spacing, gap: spacing },
       ]}
     >
-      {showsLastGame && <NewGameScore side={team.side} />}
-      {showsCounts && <Fouls {...team} />}
-      {showsCounts && <Timeouts {...team} />}
-      <TeamFlag {...team} showsLastGame={showsLastGame} />
+      {isFinished ? <TeamFlag {...team} /> : liveContent}
     </View>
   );
 }
 
-function Fouls({ side, colour }: TeamProps): ReactElement | null {
+function TimedFooter({ side, colour }: TeamProps): ReactElement {
   const { t } = useTranslation();
-  const { isShown, isMinor, count, isAtLimit } = useBoardSelector(match => ({
-    isShown: areFoulsShown(match),
-    isMinor: hasGames(match.rules) && match.rules.foulLimit === null,
-    count: getFouls(match)[side],
-    isAtLimit: hasReachedFoulLimit(match, side),
-  }));
-  if (!isShown) {
-    return null;
-  }
-  const countProps = { testID: `fouls-${side}`, label: t('board.foulsLabel'), count };
-  return isMinor ? (
-    <SmallCount {...countProps} colour={colour} />
-  ) : (
-    <CountBadge {...countProps} countTestID={`foul-count-${side}`} isHighlighted={isAtLimit} />
+  const timeouts = useBoardSelector(match => match.timeouts[side]);
+  return (
+    <>
+      <FoulBadge side={side} />
+      {timeouts > 0 && (
+        <SmallCount
+          testID={`timeouts-${side}`}
+          label={t('board.timeoutsLabel')}
+          count={timeouts}
+          colour={colour}
+        />
+      )}
+    </>
   );
 }
 
-function Timeouts({ side, colour }: TeamProps): ReactElement | null {
+/** In landscape the minor counts lie above the flag, whose words need the footer's width. */
+function GameFooter(team: TeamProps): ReactElement {
+  const { arrangement, half } = useBoardLayout();
+  const { unit } = half;
+  const counts = useMinorCounts(team.side);
+  const isPortrait = arrangement === 'band';
+  const hasFoulLimit = useBoardSelector(match => match.rules.foulLimit !== null);
+  return (
+    <>
+      {hasFoulLimit && <FoulBadge side={team.side} />}
+      {isPortrait &&
+        counts.map(count => <SmallCount key={count.testID} {...count} colour={team.colour} />)}
+      <View style={[styles.flagColumn, { marginTop: -FOOTER_SPACING * unit, gap: 0.012 * unit }]}>
+        {!isPortrait && counts.length > 0 && <CountLine counts={counts} colour={team.colour} />}
+        <View style={styles.flagColumn}>
+          <TeamFlag {...team} />
+        </View>
+      </View>
+      <NewGameScore side={team.side} />
+    </>
+  );
+}
+
+function FoulBadge({ side }: { side: Side }): ReactElement {
   const { t } = useTranslation();
-  const count = useBoardSelector(match => match.timeouts[side]);
-  return count === 0 ? null : (
-    <SmallCount
-      testID={`timeouts-${side}`}
-      label={t('board.timeoutsLabel')}
-      count={count}
-      colour={colour}
+  const badge = useBoardSelector(match => ({
+    count: getFouls(match)[side],
+    isHighlighted: hasReachedFoulLimit(match, side),
+  }));
+  return (
+    <CountBadge
+      testID={`fouls-${side}`}
+      countTestID={`foul-count-${side}`}
+      label={t('board.foulsLabel')}
+      {...badge}
     />
   );
 }
 
-/** Keeps the new game's score in view while the large digits show how the last game ended. */
-function NewGameScore({ side }: { side: Side }): ReactElement {
+/** The time-outs taken, and the fouls where they have no limit. */
+function useMinorCounts(side: Side): Count[] {
   const { t } = useTranslation();
-  const badge = useBoardSelector(match => ({
-    label: formatPeriod(t, match.rules, match.period),
-    count: getScores(match)[side],
+  const { fouls, timeouts } = useBoardSelector(match => ({
+    fouls: match.rules.foulLimit === null && areFoulsShown(match) ? getFouls(match)[side] : null,
+    timeouts: match.timeouts[side],
   }));
-  return <CountBadge testID={`new-game-${side}`} countTestID={`score-${side}`} {...badge} />;
+  return [
+    fouls !== null && { testID: `fouls-${side}`, label: t('board.foulsLabel'), count: fouls },
+    timeouts > 0 && {
+      testID: `timeouts-${side}`,
+      label: t('board.timeoutsLabel'),
+      count: timeouts,
+    },
+  ].filter(count => count !== false);
+}
+
+/** Keeps the new game's score in view while the large digits show how the last game ended. */
+function NewGameScore({ side }: { side: Side }): ReactElement | null {
+  const { t } = useTranslation();
+  const { arrangement } = useBoardLayout();
+  const showsLastGame = useIsLastGameShown();
+  const match = useBoardSelector(boardMatch => (showsLastGame ? boardMatch : null));
+  return (
+    match && (
+      <CountBadge
+        isHighlighted
+        testID={`new-game-${side}`}
+        countTestID={`score-${side}`}
+        // The notch beside the badge names the game.
+        label={arrangement === 'notches' ? null : formatPeriod(t, match.rules, match.period)}
+        count={getScores(match)[side]}
+      />
+    )
+  );
 }

@@ -1,6 +1,5 @@
-import type { ComponentType, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { memo, type ComponentType, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
 import type { Side } from '@domain/match/team';
@@ -8,23 +7,18 @@ import { getTeamColours } from '@domain/match/teamColours';
 
 import { useBoardLayout } from '../hooks/useBoardLayout';
 import { useBoardSelector } from '../hooks/useBoardSelector';
-import { describeTeamStatus, getTeamStatus } from '../teamStatus';
 import { TeamFooter } from './TeamFooter';
+import { TeamGroup, type HalfViewProps } from './TeamGroup';
 import { TeamHeader } from './TeamHeader';
 import { TeamScore } from './TeamScore';
 
 /** The edge of a half that faces the other half. */
 export type InnerEdge = keyof EdgeInsets;
 
-export interface HalfViewProps extends ViewProps {
-  side: Side;
-}
-
 interface TeamHalfProps {
   side: Side;
   innerEdge: InnerEdge;
   nameSize: number;
-  showsLastGame: boolean;
   HalfView?: ComponentType<HalfViewProps>;
 }
 
@@ -34,11 +28,10 @@ const styles = StyleSheet.create({
   score: { flex: 1, alignSelf: 'center' },
 });
 
-export function TeamHalf({
+export const TeamHalf = memo(function TeamHalfView({
   side,
   innerEdge,
   nameSize,
-  showsLastGame,
   HalfView,
 }: TeamHalfProps): ReactElement {
   const { half, insets } = useBoardLayout();
@@ -55,35 +48,17 @@ export function TeamHalf({
     backgroundColor: colour,
   };
   return (
-    <LabelledHalf
+    <TeamGroup
+      testID={`half-${side}`}
       side={side}
       HalfView={HalfView}
       style={[styles.half, isMirrored && styles.mirroredHalf, halfStyle]}
     >
       <TeamHeader side={side} colour={colour} nameSize={nameSize} />
       <View style={[styles.score, { width: half.scoreWidth, marginVertical: 0.02 * half.unit }]}>
-        <TeamScore side={side} showsLastGame={showsLastGame} />
+        <TeamScore side={side} />
       </View>
-      <TeamFooter {...{ side, colour, isMirrored, showsLastGame }} />
-    </LabelledHalf>
+      <TeamFooter side={side} colour={colour} isMirrored={isMirrored} />
+    </TeamGroup>
   );
-}
-
-/** Subscribes apart from `TeamHalf`, so that a new label does not render the half's content. */
-function LabelledHalf({
-  side,
-  HalfView,
-  ...contentProps
-}: HalfViewProps & Pick<TeamHalfProps, 'HalfView'>): ReactElement {
-  const { t } = useTranslation();
-  const status = useBoardSelector(match => getTeamStatus(match, side));
-  const viewProps: ViewProps = {
-    testID: `half-${side}`,
-    accessible: true,
-    role: 'group',
-    'aria-label': describeTeamStatus(t, status),
-    'aria-live': 'polite',
-    ...contentProps,
-  };
-  return HalfView ? <HalfView side={side} {...viewProps} /> : <View {...viewProps} />;
-}
+});

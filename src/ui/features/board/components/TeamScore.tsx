@@ -19,12 +19,11 @@ import { useOnChange } from '@ui/shared/hooks/useOnChange';
 import { useBoardSelector } from '../hooks/useBoardSelector';
 import { useMeasuredSize, type Size } from '../hooks/useMeasuredSize';
 import { LargeDigits } from './LargeDigits';
+import { useIsLastGameShown } from './LastGameProvider';
 
 interface TeamScoreProps {
   side: Side;
   hasPulse?: boolean;
-  /** Shows the score of the last finished game instead of the current one. */
-  showsLastGame?: boolean;
 }
 
 const UNMEASURED_AREA: Size = { width: 1, height: 1 };
@@ -39,11 +38,7 @@ const styles = StyleSheet.create({
 });
 
 /** Fills its area with the score. Pulses when the score rises, and shakes when a change is refused. */
-export function TeamScore({
-  side,
-  hasPulse = true,
-  showsLastGame = false,
-}: TeamScoreProps): ReactElement {
+export function TeamScore({ side, hasPulse = true }: TeamScoreProps): ReactElement {
   const [area, handleLayout] = useMeasuredSize();
   const rejectionCount = useAppSelector(state => selectRejectionCounts(state)[side]);
   const pulseScale = useSharedValue(1);
@@ -68,7 +63,6 @@ export function TeamScore({
       <ScoreValue
         side={side}
         area={area ?? UNMEASURED_AREA}
-        showsLastGame={showsLastGame}
         onIncrease={hasPulse ? startPulse : undefined}
       />
     </Animated.View>
@@ -85,12 +79,12 @@ function getShownScores(match: Match, showsLastGame: boolean): SideCounts {
 interface ScoreValueProps {
   side: Side;
   area: Size;
-  showsLastGame: boolean;
   onIncrease?(): void;
 }
 
 /** Subscribes apart from `TeamScore`, so that a point does not render the animated view. */
-function ScoreValue({ side, area, showsLastGame, onIncrease }: ScoreValueProps): ReactElement {
+function ScoreValue({ side, area, onIncrease }: ScoreValueProps): ReactElement {
+  const showsLastGame = useIsLastGameShown();
   const { hasScore, hasWon, ...digits } = useBoardSelector(match => {
     const scores = getShownScores(match, showsLastGame);
     const digitCount = String(Math.max(scores.home, scores.away)).length;

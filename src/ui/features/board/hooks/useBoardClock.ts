@@ -1,10 +1,8 @@
-import { shallowEqual } from 'react-redux';
-
 import { convertElapsedToReading, isTimeUp } from '@domain/match/clock';
 import type { Match } from '@domain/match/match';
 import { useClockText } from '@ui/shared/hooks/useClockText';
 
-import { useBoardSelector } from './useBoardSelector';
+import { useBoardMatch, useBoardSelector } from './useBoardSelector';
 
 export interface BoardClock {
   text: string;
@@ -20,13 +18,9 @@ function listClockInputs(match: Match): unknown[] {
   return [startReadingMs, rules.clockDirection, clockStartedAt, isTimeUp(match)];
 }
 
-function haveEqualClocks(first: Match, second: Match): boolean {
-  return shallowEqual(listClockInputs(first), listClockInputs(second));
-}
-
 /** Renders the caller again when the clock changes, and not for a point. */
 export function useBoardClock(): BoardClock {
-  const match = useBoardSelector(boardMatch => boardMatch, haveEqualClocks);
+  const match = useBoardMatch(listClockInputs);
   // A stopped clock does not depend on the offset, so new estimates must not redraw it.
   const clockOffsetMs = useBoardSelector(({ clockRunning }, offsetMs) =>
     clockRunning ? offsetMs : 0,

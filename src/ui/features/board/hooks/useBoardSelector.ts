@@ -32,3 +32,14 @@ export function useBoardSelector<Result>(
     return select(match, source.selectClockOffsetMs(state));
   }, isEqual);
 }
+
+/**
+ * Returns the match as of the last change to what `listInputs` reads from it. The caller can then
+ * format it while rendering, because a selector runs on every store action.
+ */
+export function useBoardMatch(listInputs: (match: Match) => unknown[]): Match {
+  return useBoardSelector(
+    match => match,
+    (first, second) => first === second || shallowEqual(listInputs(first), listInputs(second)),
+  );
+}

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { Text as SvgText } from 'react-native-svg';
 
-import { setAndroidApiLevel } from '../../../../../test/nativeFakes/reactNative';
+import { setAndroidApiLevel, setPlatform } from '../../../../../test/nativeFakes/reactNative';
 import { expectScore, renderTapBoard } from '../../../../../test/support/boardScreens';
 import {
   pressBack,
@@ -25,6 +26,22 @@ it('tells a screen reader all that a half shows', async () => {
   expect(screen.getByTestId('half-home')).toHaveAccessibleName(
     'Falcons, Home, 24, 1 set won, Serving, 1 time-out taken, Set point',
   );
+});
+
+it.each([
+  ['Game 1, Falcons 21, Otters 3', [[21, 3]]],
+  [
+    'Winner: Falcons, 2–0',
+    [
+      [21, 3],
+      [21, 5],
+    ],
+  ],
+])('tells VoiceOver "%s"', async (expected, games) => {
+  const { playScores } = await renderTapBoard('badminton');
+  setPlatform('ios');
+  await playScores(...games);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expected);
 });
 
 it("opens the menu on Android's Back", async () => {
@@ -72,6 +89,13 @@ describe('a countdown', () => {
     await advance(60_000 + delayMs);
     tapAt(screen.getByTestId('clock'), 100, 100);
     expect(scorer.match.clockRunning).toBe(isRunning);
+  });
+
+  it('ends when the small clock is pressed, which starts the clock', async () => {
+    const { scorer, applyActions } = await renderTapBoard('basketball');
+    await applyActions({ type: 'startTimeout', side: 'home' });
+    fireEvent.press(screen.getByTestId('clock'));
+    expect(scorer.match).toMatchObject({ countdown: null, clockRunning: true });
   });
 
   it('ends when it is pressed', async () => {

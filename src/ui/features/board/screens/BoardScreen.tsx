@@ -9,7 +9,7 @@ import { Board } from '../components/Board';
 import { BoardButton } from '../components/BoardButton';
 import { DismissHintsButton, GestureHints } from '../components/GestureHints';
 import { Prompts, TapHalf, UndoButton } from '../components/TapControls';
-import { TapClock, TapCountdown } from '../components/TapTimers';
+import { TapClock, TapCountdown, TapPeriodRow } from '../components/TapTimers';
 import { useGestureHints } from '../hooks/useGestureHints';
 
 /** Tap mode: one device both shows and scores the match. */
@@ -46,6 +46,7 @@ function TapBoard(): ReactElement {
       HalfView={TapHalf}
       clock={<TapClock />}
       countdown={<TapCountdown />}
+      periodRow={<TapPeriodRow />}
       tapControls={tapControls}
     >
       {hints.areShown && <GestureHints />}

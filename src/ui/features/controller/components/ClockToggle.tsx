@@ -22,19 +22,21 @@ const styles = StyleSheet.create({
 export function ClockToggle({ style }: { style: StyleProp<ViewStyle> }): ReactElement {
   const palette = usePalette();
   const { labelSize } = useControllerMetrics();
-  const { kind, label, icon, touchProps, onPress } = useClockButton();
+  const { kind, label, icon, meaningChangedAt, onPress } = useClockButton();
   const { backgroundColor, color } = {
     start: { backgroundColor: palette.accent, color: palette.onAccent },
     pause: { backgroundColor: palette.pauseFill, color: palette.onPauseFill },
     next: { backgroundColor: palette.text, color: palette.page },
+    playingOn: { backgroundColor: palette.raised, color: palette.text },
   }[kind];
-  const fontSize = labelSize * (kind === 'next' ? 1.25 : 1.6);
+  const fontSize = labelSize * (kind === 'start' || kind === 'pause' ? 1.6 : 1.25);
   return (
     <Touchable
-      {...touchProps}
       role="button"
       testID="clock-toggle"
       label={label}
+      disabled={kind === 'playingOn'}
+      meaningChangedAt={meaningChangedAt}
       style={[styles.button, { backgroundColor }, style]}
       onPress={onPress}
     >

@@ -4,7 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { hasClock } from '@domain/match/clock';
 import type { Countdown } from '@domain/match/match';
-import { getShortTeamName, useActiveMatch, useCountdownControls } from '@ui/features/scoring';
+import {
+  describeCountdownBriefly,
+  useActiveMatch,
+  useCountdownControls,
+} from '@ui/features/scoring';
 import { Icon } from '@ui/shared/components/Icon';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { useClockText, useCountdownText } from '@ui/shared/hooks/useClockText';
@@ -24,8 +28,6 @@ export function CountdownPanel({ countdown }: { countdown: Countdown }): ReactEl
   const { end, shorten, lengthen } = useCountdownControls();
   const text = useCountdownText(countdown);
   const clockText = useClockText(match);
-  const teamName = countdown.side && getShortTeamName(match, countdown.side);
-  const title = [t(`countdowns.${countdown.kind}`), teamName].filter(Boolean).join(' · ');
   const captionSize = labelSize - 1;
   return (
     <>
@@ -41,7 +43,7 @@ export function CountdownPanel({ countdown }: { countdown: Countdown }): ReactEl
         {...end}
         heading={
           <FixedText tone="accentText" size={captionSize}>
-            {title}
+            {describeCountdownBriefly(t, match, countdown)}
           </FixedText>
         }
         reading={{ testID: 'countdown', text, tone: 'accentText' }}

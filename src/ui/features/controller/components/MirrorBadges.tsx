@@ -48,7 +48,9 @@ const styles = StyleSheet.create({
 
 export function TileFooter({ side, scale, colour }: BadgeProps): ReactElement {
   const { t } = useTranslation();
-  const flagText = useMatchSelector(match => getFlagText(t, getTeamStatus(match, side)));
+  const flag = useMatchSelector(match => getTeamStatus(match, side).flag);
+  const gameName = useMatchSelector(match => match.rules.gameName);
+  const flagText = getFlagText(t, { flag, gameName });
   const showsFouls = useMatchSelector(match => isInPlay(match) && areFoulsShown(match));
   const badgeProps = {
     side,

@@ -1,107 +1,76 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { listPhotoUris } from '@domain/match/match';
 import type { Side } from '@domain/match/team';
-import { shortenName } from '@domain/text/distinctNames';
-import { describeTeam, TeamScore } from '@ui/features/board';
-import { useActiveMatch, useMatchSelector, useTeam } from '@ui/features/scoring';
+import { TeamGroup, TeamScore } from '@ui/features/board';
+import { useTeam } from '@ui/features/scoring';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
-import { TeamAvatar } from '@ui/shared/components/TeamAvatar';
 import { RADIUS } from '@ui/shared/theme/metrics';
 
-import { FixedText } from './FixedText';
+import { useControllerMetrics } from '../hooks/useControllerMetrics';
 import { FoulsBadge, SecondaryScore, ServeMarker, TileFooter } from './MirrorBadges';
+import { TileHeader } from './TileHeader';
 
-/** A shorter tile has no footer, and shows the fouls beside the score. */
-const MIN_HEIGHT_FOR_FOOTER = 92;
-/** The size at which `scale` is 1. */
-const REFERENCE_SIZE = { width: 150, height: 120 };
-/** In em. A name of wider letters is cut in its middle. */
-const AVERAGE_LETTER_WIDTH = 0.44;
-const MIN_NAME_SIZE = 14;
+const HORIZONTAL_PADDING = 6;
+
+/**
+ * - `short`: no photo or footer, and the fouls are beside the score.
+ * - `regular`: the serve and the games won are beside the score.
+ * - `tall`: they are below it, so that the score has the tile's width.
+ */
+export type TileShape = 'short' | 'regular' | 'tall';
 
 interface MirrorTileProps {
   side: Side;
-  size?: { width: number; height: number };
+  width: number;
+  shape: TileShape;
   isOnRight: boolean;
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, paddingHorizontal: 6, borderRadius: RADIUS.card },
+  tile: { flex: 1, paddingHorizontal: HORIZONTAL_PADDING, borderRadius: RADIUS.card },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },
   reversed: { flexDirection: 'row-reverse' },
 });
 
-export function MirrorTile({
+/** Takes no height, so that offers which resize the mirror render only its score. */
+export const MirrorTile = memo(function MirrorTileView({
   side,
-  size = REFERENCE_SIZE,
+  width,
+  shape,
   isOnRight,
 }: MirrorTileProps): ReactElement {
-  const { name, opponentName, fillStyle, textColour } = useTeam(side);
-  const team = useMatchSelector(match => match[side]);
-  // Both tiles leave room for either team's photo, so that their names and scores match in size.
-  const hasPhotos = useMatchSelector(match => listPhotoUris(match).length > 0);
-  const scale = Math.max(
-    1,
-    Math.min(size.width / REFERENCE_SIZE.width, size.height / REFERENCE_SIZE.height),
-  );
-  const hasFooter = size.height >= MIN_HEIGHT_FOR_FOOTER;
-  const photoSize = hasFooter && hasPhotos ? 22 * scale : 0;
-  const nameWidth = size.width - photoSize - 16;
-  const longestLength = Math.max(name.length, opponentName.length);
-  const fittedSize = nameWidth / (longestLength * AVERAGE_LETTER_WIDTH);
-  const nameSize = Math.max(MIN_NAME_SIZE, Math.min(hasFooter ? 17 * scale : 15, fittedSize));
-  const maxNameLength = Math.floor(nameWidth / (MIN_NAME_SIZE * AVERAGE_LETTER_WIDTH));
-  const badgeProps = { side, scale: hasFooter ? scale : 0.85, colour: textColour };
-  const spacing = hasFooter ? 5 * scale : 2;
+  const { fillStyle, textColour } = useTeam(side);
+  const { mirrorScale } = useControllerMetrics();
+  const isShort = shape === 'short';
+  const badgeProps = { side, scale: (isShort ? 0.85 : 1) * mirrorScale, colour: textColour };
+  const spacing = isShort ? 2 : 5 * mirrorScale;
+  const lineStyle = [styles.line, isOnRight && styles.reversed];
+  const score = <TeamScore side={side} hasPulse={false} />;
   return (
-    <LabelledTile
+    <TeamGroup
       side={side}
+      testID={`mirror-${side}`}
       style={[
         styles.tile,
         fillStyle,
-        { gap: spacing, paddingTop: spacing, paddingBottom: 5 * scale },
+        { gap: spacing, paddingTop: spacing, paddingBottom: 5 * mirrorScale },
       ]}
     >
-      <View style={[styles.line, { minHeight: photoSize }]}>
-        {photoSize > 0 && team.photoUri !== null && (
-          <TeamAvatar team={team} opponentName={opponentName} size={photoSize} isOnTeamColour />
-        )}
-        <FixedText
-          size={nameSize}
-          colour={textColour}
-          ellipsizeMode="middle"
-          style={layoutStyles.shrink}
-        >
-          {shortenName(name, opponentName, maxNameLength)}
-        </FixedText>
-      </View>
-      <View style={[layoutStyles.fill, styles.line, isOnRight && styles.reversed]}>
-        {!hasFooter && <FoulsBadge {...badgeProps} />}
+      <TileHeader
+        side={side}
+        scale={badgeProps.scale}
+        width={width - 2 * HORIZONTAL_PADDING}
+        showsPhoto={!isShort}
+      />
+      {shape === 'tall' && score}
+      <View style={[lineStyle, shape !== 'tall' && layoutStyles.fill]}>
+        {isShort && <FoulsBadge {...badgeProps} />}
         <ServeMarker {...badgeProps} />
-        <TeamScore side={side} hasPulse={false} />
+        {shape !== 'tall' && score}
         <SecondaryScore {...badgeProps} />
       </View>
-      {hasFooter && <TileFooter {...badgeProps} />}
-    </LabelledTile>
+      {!isShort && <TileFooter {...badgeProps} />}
+    </TeamGroup>
   );
-}
-
-/** Subscribes apart from its children, so that a point renders none of them for the label's sake. */
-function LabelledTile({ side, ...viewProps }: ViewProps & { side: Side }): ReactElement {
-  const { t } = useTranslation();
-  // Not in a selector, which would run before the state is sent to the display.
-  const label = describeTeam(t, useActiveMatch(), side);
-  return (
-    <View
-      accessible
-      role="group"
-      aria-live="polite"
-      aria-label={label}
-      testID={`mirror-${side}`}
-      {...viewProps}
-    />
-  );
-}
+});

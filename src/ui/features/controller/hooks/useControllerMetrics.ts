@@ -10,6 +10,8 @@ interface ControllerSizes {
   toggleHeight: number;
   cardPadding: number;
   labelSize: number;
+  /** Multiplies the sizes of the mirror's names and badges. */
+  mirrorScale: number;
 }
 
 const COMPACT: ControllerSizes = {
@@ -18,6 +20,7 @@ const COMPACT: ControllerSizes = {
   toggleHeight: MIN_TOGGLE_HEIGHT,
   cardPadding: 0,
   labelSize: 14,
+  mirrorScale: 1,
 };
 const REGULAR: ControllerSizes = {
   gap: 8,
@@ -25,6 +28,7 @@ const REGULAR: ControllerSizes = {
   toggleHeight: 100,
   cardPadding: 6,
   labelSize: 16,
+  mirrorScale: 1.12,
 };
 const LARGE: ControllerSizes = {
   gap: 12,
@@ -32,6 +36,7 @@ const LARGE: ControllerSizes = {
   toggleHeight: 136,
   cardPadding: 8,
   labelSize: 20,
+  mirrorScale: 1.5,
 };
 
 export interface ControllerMetrics extends ControllerSizes {

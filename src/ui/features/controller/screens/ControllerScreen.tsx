@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { OfferBar, ScoringProvider, useMatchSelector } from '@ui/features/scoring';
-import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { MAX_CONTENT_WIDTH } from '@ui/shared/theme/metrics';
 import { usePalette } from '@ui/shared/theme/themedStyles';
 
@@ -97,12 +96,10 @@ function FinalLayout(): ReactElement {
   const { isLandscape, gap } = useControllerMetrics();
   return isLandscape ? (
     <>
+      <FinalResult />
       <View style={[styles.centreColumn, { gap }]}>
         <TopBar />
         <Mirror />
-      </View>
-      <View style={[layoutStyles.fill, { gap }]}>
-        <FinalResult />
         <FinalActions />
       </View>
     </>

@@ -1,3 +1,5 @@
+import { screen, within } from '@testing-library/react-native';
+
 import { advanceTime } from '../../../../../test/support/renderApp';
 import { applyActions, playScores, renderMatch } from '../../../../../test/support/scoringScreens';
 import { TWO_SETS_ALL } from '../../../../../test/support/matches';
@@ -112,6 +114,22 @@ it('moves no point button when offers and a countdown appear', async () => {
   const frameBefore = (await measureFrames())('add-1-home');
   applyActions(device, 'endPeriod', 'endPeriod', 'startBreak');
   expect((await measureFrames())('add-1-home')).toEqual(frameBefore);
+});
+
+it("does not render the mirror's names again when offers resize it", async () => {
+  const window = { width: 390, height: 844 };
+  const device = await renderMatch('Controller', 'badminton');
+  await measureFrames(window);
+  const nameProps = within(screen.getByTestId('mirror-home')).getByText('Falcons').props;
+  playScores(device, [1, 0]);
+  await measureFrames(window);
+  expect(within(screen.getByTestId('mirror-home')).getByText('Falcons').props).toBe(nameProps);
+});
+
+it.each(['W'.repeat(24), 'Williamsville Phillies'])('measures %s to fit the mirror', async name => {
+  await renderMatch('Controller', 'basketball', { names: [name, 'Otters'] });
+  const boxes = await layOutWithYoga('controller', SMALL_PORTRAIT);
+  expect(listLayoutFaults(boxes.filter(box => !isInLinkStatus(box)))).toEqual([]);
 });
 
 it('makes the foul button smaller in a sport without a foul limit', async () => {

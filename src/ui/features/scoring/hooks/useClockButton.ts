@@ -11,12 +11,13 @@ import { useMatchSelector } from './useMatchSelector';
 import { useScoringActions } from './useScoringActions';
 
 export interface ClockButton {
-  kind: 'start' | 'pause' | 'next';
+  /** While the teams play on after 0.0 the control is disabled, so no habitual tap ends the game. */
+  kind: 'start' | 'pause' | 'next' | 'playingOn';
   label: string;
   icon: IconName;
   /** A Pause that comes just after 0.0 must not take the next step. */
-  touchProps: { meaningChangedAt: number | null };
-  onPress(): void;
+  meaningChangedAt?: number | null;
+  onPress?(): void;
 }
 
 function getNextStepLabel(t: TFunction, match: Match): string {
@@ -40,12 +41,16 @@ export function useClockButton(): ClockButton {
   const nextStepLabel = useMatchSelector(match =>
     getClockToggle(match) === null ? getNextStepLabel(t, match) : null,
   );
+  const isPlayingOn = useMatchSelector(match => match.playOnTarget !== null);
+  if (nextStepLabel !== null && isPlayingOn) {
+    return { kind: 'playingOn', label: t('board.playingOn'), icon: 'timer-off-outline' };
+  }
   if (nextStepLabel !== null) {
     return {
       kind: 'next',
       label: nextStepLabel,
       icon: 'skip-next',
-      touchProps: { meaningChangedAt: timeUpAt },
+      meaningChangedAt: timeUpAt,
       onPress: endPeriod,
     };
   }
@@ -54,7 +59,6 @@ export function useClockButton(): ClockButton {
     kind,
     label: t(`actions.${kind}`),
     icon: isRunning ? 'pause' : 'play',
-    touchProps: { meaningChangedAt: null },
     onPress: () => applyAction({ type: isRunning ? 'pauseClock' : 'startClock' }),
   };
 }

@@ -19,6 +19,7 @@ export const boardText = {
     penalties_one: '{{count}} penalty scored',
     penalties_other: '{{count}} penalties scored',
     stopped: 'Stopped',
+    playingOn: 'Playing on',
     addedTime: 'Added time',
     timeRanOut: 'Time ran out at {{time}}',
     serve: 'Serve',

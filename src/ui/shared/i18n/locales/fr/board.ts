@@ -19,6 +19,7 @@ export const boardText = {
     penalties_one: '{{count}} tir au but marqué',
     penalties_other: '{{count}} tirs au but marqués',
     stopped: 'Arrêté',
+    playingOn: 'Le jeu continue',
     addedTime: 'Temps additionnel',
     timeRanOut: 'Temps écoulé à {{time}}',
     serve: 'Service',

@@ -1,13 +1,26 @@
-import { useEffect, useState } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 
 import { useAppContext } from '@ui/shared/hooks/store';
 
-import { useBoardSelector } from './useBoardSelector';
+import { useBoardSelector } from '../hooks/useBoardSelector';
 
 const VISIBLE_MS = 6000;
 
+const IsLastGameShownContext = createContext(false);
+
 /** True for a few seconds after a game ends, or until the next game's first point. */
 export function useIsLastGameShown(): boolean {
+  return useContext(IsLastGameShownContext);
+}
+
+export function LastGameProvider({ children }: { children: ReactNode }): ReactElement {
   const { time } = useAppContext().services;
   const gameCount = useBoardSelector(match => match.games.length);
   const [previousGameCount, setPreviousGameCount] = useState(gameCount);
@@ -28,5 +41,5 @@ export function useIsLastGameShown(): boolean {
     () => (isShown ? time.startTimer(() => setIsShown(false), VISIBLE_MS) : undefined),
     [time, isShown, gameCount],
   );
-  return isShown;
+  return <IsLastGameShownContext value={isShown}>{children}</IsLastGameShownContext>;
 }
