@@ -73,6 +73,14 @@ describe('recent teams', () => {
     expect(readNames()).toEqual(expectedNames);
   });
 
+  it('include a default name that has played a named team', async () => {
+    await openSetup(
+      createDeviceWithMatches({ home: createProfile('Team A'), away: createProfile('Team C') }),
+    );
+    await pressButton('Team C', 'Team A');
+    expect(readNames()).toEqual(['Team C', 'Team A']);
+  });
+
   it('do not replace the name that was just typed', async () => {
     await openSetup(createDeviceWithTeams());
     await typeText('Home team name', 'Eagles');
