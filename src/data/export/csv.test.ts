@@ -100,7 +100,7 @@ describe('the CSV of a match', () => {
     ['retired', { ending: 'retired', side: 'away' }],
     ['walkover', { ending: 'walkover', side: 'away', home_score: '', away_score: '' }],
     ['abandoned', { ending: 'abandoned', side: '' }],
-    ['penalties', { ending: 'penalties', home_score: '1', home_penalties: '4' }],
+    ['penalties', { ending: 'penalties', clock: '', home_score: '1', home_penalties: '4' }],
     ['earlyInSets', { ending: 'early' }],
     ['normal', { ending: '', side: 'home' }],
   ])('ends with the ending "%s"', (ending, expectedCells) => {

@@ -45,8 +45,12 @@ function buildCsv<Row>(rows: Row[], delimiter: string, columns: Columns<Row>): s
 }
 
 /** Uses `H:MM:SS`, because a spreadsheet reads `4:30` as four and a half hours. */
-function formatClockCell(rules: Rules, event: ScoreEvent, decimalMark: string): string | null {
-  if (!hasClock(rules)) {
+function formatClockCell(
+  rules: Rules,
+  { event, isInShootOut }: TimelineEntry,
+  decimalMark: string,
+): string | null {
+  if (!hasClock(rules) || isInShootOut) {
     return null;
   }
   const readingMs = convertElapsedToReading(rules, event.period, event.clockMs);
@@ -92,7 +96,7 @@ export function buildMatchCsv({ match, timeline }: MatchReport, region: Region):
     home_team: () => names.home,
     away_team: () => names.away,
     period: ({ event }) => event.period,
-    clock: ({ event }) => formatClockCell(match.rules, event, decimalMark),
+    clock: entry => formatClockCell(match.rules, entry, decimalMark),
     type: ({ event }) => event.type,
     clock_action: ({ event }) => (event.type === 'clock' ? event.clockAction : null),
     side: ({ event }) => event.team,

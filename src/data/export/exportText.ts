@@ -1,5 +1,6 @@
 import type { ScoreEvent } from '@domain/match/event';
 import type { Match } from '@domain/match/match';
+import type { TimelineEntry } from '@domain/match/report';
 import type { ColumnHeading } from '@domain/match/reportTables';
 import type { Rules, SportKey } from '@domain/match/rules';
 
@@ -20,13 +21,19 @@ type ExportLabel =
   | 'results'
   | 'date';
 
+export interface EntryTime {
+  period: string;
+  /** Null in a shoot-out, and in a match without a clock. */
+  clock: string | null;
+}
+
 /** The translated text that an export needs. All of it is plain text, never HTML. */
 export interface ExportText {
   languageTag: string;
   getLabel(label: ExportLabel): string;
   formatSport(sport: SportKey): string;
   formatColumnHeading(rules: Rules, heading: ColumnHeading): string;
-  formatShortPeriod(rules: Rules, period: number): string;
+  formatEntryTime(rules: Rules, entry: TimelineEntry): EntryTime;
   formatScoresTitle(rules: Rules): string;
   formatDateTime(isoTime: string): string;
   formatPageNumber(page: number, pageCount: number): string;

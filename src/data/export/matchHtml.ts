@@ -1,5 +1,4 @@
 import { hasClock } from '@domain/match/clock';
-import { formatEventReading } from '@domain/match/clockText';
 import type { Match } from '@domain/match/match';
 import {
   formatResultScore,
@@ -52,7 +51,7 @@ function renderOverview(report: MatchReport, photos: TeamPhotos, text: ExportTex
       ${renderTeam(match, 'away', photos.away, text)}
     </div>
     <p class="outcome">
-      <strong>${text.describeResult(match)}</strong>
+      <strong class="${match.winner === null && 'no-result'}">${text.describeResult(match)}</strong>
       ${explanation !== null && html`<span class="ending">${explanation}</span>`}
     </p>
     <p class="outcome muted">${text.describeRules(match.rules)}</p>
@@ -108,15 +107,15 @@ function renderPeriodTable(
 
 function renderEntry(match: Match, entry: TimelineEntry, text: ExportText): TableRow {
   const { rules } = match;
-  const { event } = entry;
-  const description = text.describeEvent(match, event);
+  const { period, clock } = text.formatEntryTime(rules, entry);
+  const description = text.describeEvent(match, entry.event);
   const cancellation = getCancellation(entry);
   const remark = cancellation === null ? '' : text.getLabel(cancellation);
   return {
     height: getRowHeight(estimateLineCount(`${description} ${remark}`, EVENT_WIDTH)),
     content: html`<tr>
-      <td class="number">${text.formatShortPeriod(rules, event.period)}</td>
-      ${hasClock(rules) && html`<td class="number">${formatEventReading(rules, event)}</td>`}
+      <td class="number">${period}</td>
+      ${hasClock(rules) && html`<td class="number">${clock ?? ''}</td>`}
       <td>
         ${remark ? html`<span class="cancelled">${description}</span> ${remark}` : description}
       </td>

@@ -45,6 +45,18 @@ describe('the PDF of a match', () => {
     expect(printReport(buildReport(player))).toMatch(/Event Score H1 0:00 Match ended $/);
   });
 
+  it("labels a shoot-out's rows as penalties, with no clock", () => {
+    expect(printReport(buildReport(ENDINGS.penalties()))).toMatch(
+      /Pens Falcons penalty \(4–3\) Pens Match ended $/,
+    );
+  });
+
+  it('shows the period and clock again after a shoot-out is undone', () => {
+    const actionTypes = ['endPeriod', 'startPenalties', 'undo', 'endMatch'];
+    const player = applyActions(startMatch('football'), ...actionTypes);
+    expect(printReport(buildReport(player))).toMatch(/H2 45:00 Match ended $/);
+  });
+
   it('says how many events are missing', () => {
     const { match, events } = ENDINGS.retired();
     expect(printReport(buildMatchReport(match, events.slice(2), events.length))).toContain(

@@ -164,6 +164,10 @@ const STYLE_SHEET = html`<style>
     color: #ffffff;
     font-size: 12pt;
   }
+  .outcome .no-result {
+    background: #eef0f3;
+    color: inherit;
+  }
   .ending {
     display: inline-block;
     margin-left: 6pt;

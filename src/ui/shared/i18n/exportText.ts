@@ -3,12 +3,13 @@ import type { i18n } from 'i18next';
 import type { ExportText } from '@data/export/exportText';
 
 import { formatDate } from './dateText';
-import { describeEvent, describeResult, formatShortPeriod } from './matchText';
+import { describeEvent, describeResult } from './matchText';
 import {
   listResultDetails,
   describeResultsFilter,
   explainResult,
   formatColumnHeading,
+  formatEntryTime,
   formatScoresTitle,
 } from './reportText';
 import { describeRules } from './rulesText';
@@ -20,7 +21,7 @@ export function createExportText(translator: i18n): ExportText {
     getLabel: label => t(`report.${label}`),
     formatSport: sport => t(`sports.${sport}`),
     formatColumnHeading: (rules, heading) => formatColumnHeading(t, rules, heading),
-    formatShortPeriod: (rules, period) => formatShortPeriod(t, rules, period),
+    formatEntryTime: (rules, entry) => formatEntryTime(t, rules, entry),
     formatScoresTitle: rules => formatScoresTitle(t, rules),
     formatDateTime: isoTime => formatDate(translator, 'dateTime', isoTime),
     formatPageNumber: (page, pageCount) => t('report.page', { page, pageCount }),

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { hasClock } from '@domain/match/clock';
-import { formatEventReading } from '@domain/match/clockText';
 import type { Match } from '@domain/match/match';
 import { formatRunningScore, getCancellation, type TimelineEntry } from '@domain/match/report';
 import { Icon } from '@ui/shared/components/Icon';
 import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { Typography } from '@ui/shared/components/Typography';
-import { describeEvent, formatShortPeriod } from '@ui/shared/i18n/matchText';
+import { describeEvent } from '@ui/shared/i18n/matchText';
+import { formatEntryTime } from '@ui/shared/i18n/reportText';
 import { MIN_TARGET_SIZE, SPACING } from '@ui/shared/theme/metrics';
 import { createThemedStyles } from '@ui/shared/theme/themedStyles';
 
@@ -39,7 +39,7 @@ export function TimelineRow({ match, entry, onPress }: TimelineRowProps): ReactE
   const styles = useStyles();
   const { event } = entry;
   const { rules } = match;
-  const periodText = formatShortPeriod(t, rules, event.period);
+  const { period, clock } = formatEntryTime(t, rules, entry);
   const runningScore = formatRunningScore(entry);
   const cancellation = getCancellation(entry);
   const isCorrection = event.type === 'correction' || event.type === 'boardCorrection';
@@ -47,7 +47,7 @@ export function TimelineRow({ match, entry, onPress }: TimelineRowProps): ReactE
   const cells = (
     <>
       <Typography variant="caption" tone="muted" style={hasClock(rules) && styles.timeWithClock}>
-        {hasClock(rules) ? `${periodText}\n${formatEventReading(rules, event)}` : periodText}
+        {clock === null ? period : `${period}\n${clock}`}
       </Typography>
       {isCorrection ? (
         <Icon name="wrench" size={12} tone="accentText" />

@@ -82,6 +82,11 @@ it("lists a time-out but not the clock's start and stop", async () => {
   expect(rows[0]).toHaveTextContent(/time-out/i);
 });
 
+it("labels a shoot-out's rows as penalties, with no clock", async () => {
+  await openSummaryOf(ENDINGS.penalties());
+  expect(screen.getAllByTestId('timeline-row')[4]).toHaveTextContent('PensFalcons penalty (1–0)');
+});
+
 it("shows a handover's correction as one row", async () => {
   const { match, nowMs } = applyActions(playScores(startMatch('football'), [4, 3]), 'endMatch');
   await openSummaryOf(reconcileWithBoard(null, match, nowMs));
