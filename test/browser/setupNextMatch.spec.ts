@@ -3,6 +3,8 @@ import { SPORT_KEYS } from '@domain/match/rules';
 import { expect, test } from './fixtures';
 import { SIMILAR_NAMES } from './screenStates/devices';
 
+/** A 390×844 phone less its status bar and home indicator. */
+const SAFE_AREA = { width: 390, height: 844 - 47 - 34 };
 const SHORT_GAME = { sport: 'badminton', fields: { 'Target score': '3', Periods: '1' } };
 // The two oldest of the ten sample teams come last in the list.
 const FOUR_BUTTONS = ['Next match', 'Table 2', 'Table 1', 'Start'];
@@ -22,7 +24,10 @@ async function expectNextMatch(phone, board) {
   await expect(phone.getButton('Next match')).toBeVisible();
 }
 
-test.beforeEach(({ phone }) => phone.loadSampleMatches());
+test.beforeEach(async ({ phone }) => {
+  await phone.page.setViewportSize(SAFE_AREA);
+  await phone.loadSampleMatches();
+});
 
 test('four taps lead from the final board to the next match', async ({ phone }) => {
   await phone.startMatch('Single device', { ...SHORT_GAME, names: ['Lions', 'Tigers'] });

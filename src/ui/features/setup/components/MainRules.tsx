@@ -21,7 +21,7 @@ export function MainRules({ names, submitCount, ...inputProps }: RuleListProps):
   const { rules, errors } = inputProps.evaluation;
   return (
     <>
-      <View style={[layoutStyles.wrappingRow, styles.columns]}>
+      <View testID="main-rules" style={[layoutStyles.wrappingRow, styles.columns]}>
         {names.map(name => {
           const hint = getRuleHint(t, rules, name);
           return (
@@ -30,9 +30,7 @@ export function MainRules({ names, submitCount, ...inputProps }: RuleListProps):
                 {getRuleLabel(t, rules, name)}
                 {hint !== null && ` (${hint})`}
               </Typography>
-              <View style={layoutStyles.row}>
-                <RuleInput name={name} {...inputProps} />
-              </View>
+              <RuleInput name={name} {...inputProps} />
             </View>
           );
         })}

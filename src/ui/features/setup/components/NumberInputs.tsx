@@ -19,11 +19,11 @@ interface DurationInputProps {
 }
 
 const styles = StyleSheet.create({
-  input: { flexGrow: 1, paddingHorizontal: 2, textAlign: 'center' },
-  duration: { flexGrow: 1, gap: SPACING.xs },
+  input: { paddingHorizontal: 2, textAlign: 'center' },
+  duration: { gap: SPACING.xs },
 });
 
-/** `width` is the least that it takes. It grows to fill a row that has room to spare. */
+/** Has no `flexGrow`, with which Yoga would give its content-sized parent a whole line. */
 export function NumberInput({
   width,
   ...fieldProps

@@ -12,6 +12,7 @@ import { Typography } from '@ui/shared/components/Typography';
 import { useFillSlot } from '../hooks/useFillSlot';
 import { useRecentTeams } from '../hooks/useRecentTeams';
 import type { TeamSlot } from '../teamSlots';
+import { FORM_GAP } from './formStyles';
 import { RecentTeamButton } from './RecentTeamButton';
 
 interface RecentTeamsProps {
@@ -21,8 +22,8 @@ interface RecentTeamsProps {
 }
 
 const styles = StyleSheet.create({
-  heading: { justifyContent: 'space-between', rowGap: 0, marginTop: 2 },
-  list: { gap: 6 },
+  heading: { justifyContent: 'space-between', rowGap: 0 },
+  list: { gap: FORM_GAP },
 });
 
 function findSimilarName(team: Team, teams: Team[]): string | undefined {

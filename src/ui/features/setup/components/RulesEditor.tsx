@@ -90,7 +90,7 @@ export function RulesEditor({
         </View>
       </Card>
       {isExpanded && (
-        <View ref={moreRulesRef}>
+        <View ref={moreRulesRef} testID="more-rules">
           <MoreRules names={otherNames} {...listProps} />
         </View>
       )}

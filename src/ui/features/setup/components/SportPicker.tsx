@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { SPORT_KEYS, type SportKey } from '@domain/match/rules';
 import { Chip } from '@ui/shared/components/Chip';
 import { Icon, SPORT_ICONS } from '@ui/shared/components/Icon';
-import { SPACING } from '@ui/shared/theme/metrics';
 
 import { useIsFormNarrow } from '../hooks/useIsFormNarrow';
+import { FORM_GAP } from './formStyles';
 
 interface SportPickerProps {
   selected: SportKey;
@@ -15,17 +15,16 @@ interface SportPickerProps {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -FORM_GAP / 2 },
   // Three to a row, or fewer when large text needs the room.
-  cell: { flexGrow: 1, minWidth: '33.3%', padding: SPACING.xs },
+  cell: { flexGrow: 1, minWidth: '33.3%', padding: FORM_GAP / 2 },
   narrowCell: { minWidth: '26%' },
   tile: {
     flexGrow: 1,
-    minHeight: 52,
     flexDirection: 'column',
     gap: 0,
     paddingHorizontal: 2,
-    paddingVertical: SPACING.xs,
+    paddingVertical: 3,
   },
 });
 
@@ -44,7 +43,7 @@ export function SportPicker({ selected, onSelect }: SportPickerProps): ReactElem
             leading={
               <Icon
                 name={SPORT_ICONS[key]}
-                size={22}
+                size={20}
                 tone={key === selected ? 'onAccent' : 'text'}
               />
             }

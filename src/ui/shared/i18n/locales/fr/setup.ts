@@ -35,7 +35,7 @@ export const setupText = {
       winBy: 'Points d’écart',
       scoreCap: 'Score plafond',
       decidingTarget: { game: 'Manche décisive en', set: 'Set décisif en' },
-      decidingCap: { game: 'Plafond de la manche décisive', set: 'Plafond du set décisif' },
+      decidingCap: { game: 'Plafond de la belle', set: 'Plafond du set décisif' },
       serveRule: 'Service',
       servesPerTurn: 'Services par tour',
       periodSeconds: 'Durée d’une période',
