@@ -57,3 +57,18 @@ it("closes on Android's Back", async () => {
   await pressBack();
   expect(screen.queryByLabelText('Target score')).toBeNull();
 });
+
+it("asks before Android's Back discards a typed rule", async () => {
+  await openEditRules();
+  await typeText('Target score', '21');
+  await pressBack();
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('returns to the typed rule on a second Back', async () => {
+  await openEditRules();
+  await typeText('Target score', '21');
+  await pressBack();
+  await pressBack();
+  expect(screen.getByLabelText('Target score')).toHaveDisplayValue('21');
+});
