@@ -33,7 +33,8 @@ interface TeamEditorProps {
 
 const useStyles = createThemedStyles(palette => ({
   row: { justifyContent: 'flex-end' },
-  name: { paddingHorizontal: SPACING.sm },
+  // Yoga ignores the `flexBasis` of a row's only flexible child if that can shrink too.
+  name: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: SPACING.sm },
   side: { minWidth: 36 },
   editBadge: {
     position: 'absolute',
@@ -80,7 +81,7 @@ export function TeamEditor({
 
   return (
     <>
-      <View style={[layoutStyles.wrappingRow, styles.row]}>
+      <View testID={`team-row-${team.side}`} style={[layoutStyles.wrappingRow, styles.row]}>
         <View testID={`photo-${team.side}`}>
           <TeamAvatar team={team} opponentName={opponent.name} size={MIN_TARGET_SIZE} />
           <Touchable
@@ -103,7 +104,7 @@ export function TeamEditor({
           autoCapitalize="words"
           value={team.name}
           hasError={fieldState.invalid}
-          style={[layoutStyles.grow, styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
+          style={[styles.name, { flexBasis: MIN_NAME_WIDTH * fontScale }]}
           onFocus={onNameFocus}
           onChangeText={name => {
             field.onChange(name);

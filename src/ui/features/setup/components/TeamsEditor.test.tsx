@@ -10,6 +10,7 @@ import {
   selectOption,
   typeText,
 } from '../../../../../test/support/setupSteps';
+import { layOutWithYoga } from '../../../../../test/support/yogaLayout';
 
 function createDeviceWithTeams() {
   return createDeviceWithMatches(
@@ -40,6 +41,12 @@ it('the duplicate-name error clears when the other name changes', async () => {
   expect(screen.getByText(/different names/)).toBeOnTheScreen();
   await typeText('Home team name', 'Lions');
   expect(screen.queryByText(/different names/)).toBeNull();
+});
+
+it('in Yoga, the side moves under the name on a narrow phone', async () => {
+  await openSetup();
+  const boxes = await layOutWithYoga('team-row-home', { width: 262, height: 568 });
+  expect(boxes.find(box => box.props.testID === 'name-home').frame.width).toBe(210);
 });
 
 describe('recent teams', () => {
