@@ -24,6 +24,15 @@ test('History breaks no name within a word on a small phone', async ({ openDevic
   }
 });
 
+test('the Resume card keeps its score on one line', async ({ openDevice }) => {
+  const phone = await openDevice('phone', SMALL_PHONE);
+  await phone.startMatch('Single device', { names: SIMILAR_NAMES });
+  await phone.tapId('half-home');
+  await phone.tapButton('Menu', 'Back to Home');
+  const { height } = await phone.getById('resume-card').getByText('1–0').boundingBox();
+  expect(height).toBeLessThan(30);
+});
+
 test('the audit finds similar names that are cut before they differ', async ({ page }) => {
   const clipped = 'overflow: hidden; white-space: nowrap; text-overflow: ellipsis';
   await page.setContent(`

@@ -49,10 +49,14 @@ export function formatEntryTime(t: TFunction, rules: Rules, entry: TimelineEntry
 }
 
 /** Returns both names around the score, which is the games won once a game has finished. */
-export function describeMatch(match: Match): string {
+export function listScorelineParts(match: Match): string[] {
   const isInFirstGame = match.state !== 'finished' && match.games.length === 0;
   const score = isInFirstGame ? formatScore(getScores(match)) : formatResultScore(match);
-  return `${isolateName(match.home.name)} ${score} ${isolateName(match.away.name)}`;
+  return [isolateName(match.home.name), score, isolateName(match.away.name)];
+}
+
+export function describeMatch(match: Match): string {
+  return listScorelineParts(match).join(' ');
 }
 
 /** Returns the result in full, or null if the score and `describeResult` already say it all. */

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { hasClock } from '@domain/match/clock';
 import { getScores, type Match } from '@domain/match/match';
@@ -12,11 +12,17 @@ import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { Typography } from '@ui/shared/components/Typography';
 import { useClockText } from '@ui/shared/hooks/useClockText';
 import { formatPeriod } from '@ui/shared/i18n/matchText';
-import { describeMatch } from '@ui/shared/i18n/reportText';
+import { listScorelineParts } from '@ui/shared/i18n/reportText';
 import { useOpenMatch } from '@ui/shared/navigation/useOpenMatch';
 
 /** With less room, the button moves under the text. */
 const MIN_TEXT_WIDTH = 150;
+
+const styles = StyleSheet.create({
+  // With `flexShrink`, Yoga would ignore the `flexBasis` and never wrap the button.
+  text: { flexGrow: 1, maxWidth: '100%' },
+  scoreline: { flexDirection: 'row', flexWrap: 'wrap' },
+});
 
 function describeStage(t: TFunction, match: Match): string {
   if (match.penalties) {
@@ -37,9 +43,14 @@ export function ResumeCard({ match }: { match: Match }): ReactElement {
   const details = [t('result.inProgress'), describeStage(t, match), isClockShown && clockText];
   const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Card style={[layoutStyles.wrappingRow, cardStyles.highlighted]}>
-      <View style={[layoutStyles.grow, { flexBasis }]}>
-        <Typography variant="label">{describeMatch(match)}</Typography>
+    <Card testID="resume-card" style={[layoutStyles.wrappingRow, cardStyles.highlighted]}>
+      <View style={[styles.text, { flexBasis }]}>
+        {/* One text could break after the score's dash. */}
+        <View accessible style={styles.scoreline}>
+          {listScorelineParts(match).map((part, index) => (
+            <Typography key={index} variant="label">{`${part} `}</Typography>
+          ))}
+        </View>
         <Typography variant="caption" tone="muted">
           {details.filter(Boolean).join(' · ')}
         </Typography>
