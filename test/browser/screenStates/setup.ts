@@ -46,4 +46,13 @@ export const SETUP_STATES = [
       await phone.tapButton('Save');
     },
   },
+  {
+    name: 'edit-teams-discard',
+    prepare: openTapBoard,
+    async show(phone) {
+      await phone.tapButton('Menu', 'Edit teams');
+      await phone.getById('name-home').fill('Hawks');
+      await phone.tapButton('Close');
+    },
+  },
 ];
