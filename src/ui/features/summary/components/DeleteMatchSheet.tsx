@@ -6,7 +6,7 @@ import { deleteMatch } from '@state/records/recordsThunks';
 import { Confirmation } from '@ui/shared/components/Confirmation';
 import { Sheet } from '@ui/shared/components/Sheet';
 import { useAppDispatch } from '@ui/shared/hooks/store';
-import { describeMatch } from '@ui/shared/i18n/reportText';
+import { describeMatch } from '@ui/shared/i18n/scorelineText';
 
 interface DeleteMatchSheetProps {
   match: Match;
