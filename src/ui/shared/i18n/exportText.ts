@@ -9,10 +9,10 @@ import {
   describeResultsFilter,
   explainResult,
   formatColumnHeading,
+  formatEntryTime,
   formatScoresTitle,
 } from './reportText';
 import { describeRules } from './rulesText';
-import { formatEntryTime } from './timelineText';
 
 export function createExportText(translator: i18n): ExportText {
   const { t } = translator;

@@ -1,6 +1,9 @@
 import type { i18n, TFunction } from 'i18next';
 
+import type { EntryTime } from '@data/export/exportText';
 import type { ResultsFilter } from '@data/export/resultsFilter';
+import { hasClock } from '@domain/match/clock';
+import { formatEventReading } from '@domain/match/clockText';
 import { hasGames, hasSeveralGames } from '@domain/match/games';
 import { getScores, type Match } from '@domain/match/match';
 import {
@@ -10,7 +13,7 @@ import {
   getResultUnit,
   hasResultScore,
 } from '@domain/match/outcome';
-import { formatResultScore } from '@domain/match/report';
+import { formatResultScore, type TimelineEntry } from '@domain/match/report';
 import type { ColumnHeading } from '@domain/match/reportTables';
 import type { Rules } from '@domain/match/rules';
 
@@ -35,11 +38,25 @@ export function formatColumnHeading(t: TFunction, rules: Rules, heading: ColumnH
   return t(heading === 'gamesWon' ? `report.gamesWon.${rules.gameName}` : `report.${heading}`);
 }
 
+export function formatEntryTime(t: TFunction, rules: Rules, entry: TimelineEntry): EntryTime {
+  if (entry.isInShootOut) {
+    return { period: t('report.penalties'), clock: null };
+  }
+  return {
+    period: formatShortPeriod(t, rules, entry.event.period),
+    clock: hasClock(rules) ? formatEventReading(rules, entry.event) : null,
+  };
+}
+
 /** Returns both names around the score, which is the games won once a game has finished. */
-export function describeMatch(match: Match): string {
+export function listScorelineParts(match: Match): string[] {
   const isInFirstGame = match.state !== 'finished' && match.games.length === 0;
   const score = isInFirstGame ? formatScore(getScores(match)) : formatResultScore(match);
-  return `${isolateName(match.home.name)} ${score} ${isolateName(match.away.name)}`;
+  return [isolateName(match.home.name), score, isolateName(match.away.name)];
+}
+
+export function describeMatch(match: Match): string {
+  return listScorelineParts(match).join(' ');
 }
 
 /** Returns the result in full, or null if the score and `describeResult` already say it all. */

@@ -12,7 +12,7 @@ import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { Typography } from '@ui/shared/components/Typography';
 import { useClockText } from '@ui/shared/hooks/useClockText';
 import { formatPeriod } from '@ui/shared/i18n/matchText';
-import { listScorelineParts } from '@ui/shared/i18n/scorelineText';
+import { listScorelineParts } from '@ui/shared/i18n/reportText';
 import { useOpenMatch } from '@ui/shared/navigation/useOpenMatch';
 
 /** With less room, the button moves under the text. */

@@ -6,7 +6,7 @@ import { deleteMatch } from '@state/records/recordsThunks';
 import { Confirmation } from '@ui/shared/components/Confirmation';
 import { Sheet } from '@ui/shared/components/Sheet';
 import { useAppDispatch } from '@ui/shared/hooks/store';
-import { describeMatch } from '@ui/shared/i18n/scorelineText';
+import { describeMatch } from '@ui/shared/i18n/reportText';
 
 interface DeleteMatchSheetProps {
   match: Match;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Match } from '@domain/match/match';
 import { Confirmation } from '@ui/shared/components/Confirmation';
 import { Sheet } from '@ui/shared/components/Sheet';
-import { describeMatch } from '@ui/shared/i18n/scorelineText';
+import { describeMatch } from '@ui/shared/i18n/reportText';
 
 import { useReopenMatch } from '../hooks/useReopenMatch';
 

@@ -10,7 +10,7 @@ import { layoutStyles } from '@ui/shared/components/layoutStyles';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { Typography } from '@ui/shared/components/Typography';
 import { describeEvent } from '@ui/shared/i18n/matchText';
-import { formatEntryTime } from '@ui/shared/i18n/timelineText';
+import { formatEntryTime } from '@ui/shared/i18n/reportText';
 import { MIN_TARGET_SIZE, SPACING } from '@ui/shared/theme/metrics';
 import { createThemedStyles } from '@ui/shared/theme/themedStyles';
 
