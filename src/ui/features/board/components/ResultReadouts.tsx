@@ -62,7 +62,7 @@ export function ResultReadout(): ReactElement {
       )}
       {hasDetail && (
         <BoardText
-          size={(ending === 'penalties' ? 0.12 : 0.062) * unit}
+          size={(ending === 'penalties' ? 0.1 : 0.062) * unit}
           style={layoutStyles.centredText}
         >
           {detail}
