@@ -108,6 +108,17 @@ it('one exception from encrypt delays a point by less than a second', async () =
   expect(display.shownMatch.homeScore).toBe(1);
 });
 
+it('an exception while sending the part after an ack ends the connection, and it resumes', async () => {
+  const { controller, display, advance } = await createPairedDevices();
+  await controller.setTeamPhoto('home', createPhotoBase64(200_000));
+  await advance(100);
+  const brokenMethod = breakMethod(controller, 'crypto', 'encrypt');
+  await advance(10);
+  brokenMethod.mockRestore();
+  await advance(2000);
+  expect(Object.keys(display.state.displayBoard.photos)).toHaveLength(1);
+});
+
 it('a failed task is logged and restarted with backoff', async () => {
   const { controller, advance } = await createPairedDevices();
   const brokenMethod = breakMethod(controller, 'network', 'subscribe');

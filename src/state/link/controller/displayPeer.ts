@@ -10,6 +10,7 @@ import type {
 import type { AppContext } from '@state/context';
 
 import type { SealedConnection } from '../connection';
+import { stateAcknowledged } from './controllerSlice';
 import type { DisplayCopy } from './displayCopy';
 
 const MAX_QUEUED_REPLIES = 16;
@@ -23,7 +24,6 @@ export class DisplayPeer {
   lastAck: AckMessage | null = null;
   /** Answers to `offerRequest` and `recordRequest`. */
   readonly replies = channel<DisplayMessage>(buffers.dropping(MAX_QUEUED_REPLIES));
-  private readonly ackSignals = channel<true>(buffers.sliding(1));
   private sentCount = 0;
   private ackCount = 0;
   private unreportedJumpMs = 0;
@@ -57,13 +57,12 @@ export class DisplayPeer {
   }
 
   *waitForAck(): SagaGenerator<void> {
-    yield* take(this.ackSignals);
+    yield* take(stateAcknowledged);
   }
 
   recordAck(ack: AckMessage): void {
     this.lastAck = ack;
     this.ackCount += 1;
-    this.ackSignals.put(true);
   }
 
   sendPing(): void {

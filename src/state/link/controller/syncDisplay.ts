@@ -81,9 +81,9 @@ function* receiveMessages(peer: DisplayPeer, link: SealedConnection): SagaGenera
   let message = yield* link.receive(displayMessageSchema);
   while (message && message.type !== 'bye') {
     if (message.type === 'ack') {
-      yield* put(stateAcknowledged(message));
-      yield* raiseRevAboveAck(message);
       peer.recordAck(message);
+      yield* raiseRevAboveAck(message);
+      yield* put(stateAcknowledged(message));
     } else if (message.type === 'pong') {
       peer.recordPong();
     } else {
