@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
   toast: {
     maxWidth: '100%',
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.card,
     backgroundColor: BOARD_COLOURS.control,
   },
@@ -88,8 +88,9 @@ function useDotHint(): [boolean, () => void] {
 function ControllerNameToast({ name }: { name: string }): ReactElement | null {
   const { t } = useTranslation();
   const { scale } = useBoardMetrics();
+  const bottom = useSafeAreaInsets().bottom + SPACING.xs;
   return useHasElapsed(NAME_VISIBLE_MS) ? null : (
-    <View style={[styles.toastLayer, { bottom: 64 * scale }]}>
+    <View style={[styles.toastLayer, { bottom }]}>
       <View style={styles.toast}>
         <BoardText variant="control" size={16 * scale} style={layoutStyles.centredText}>
           {t('display.controlledBy', { name })}

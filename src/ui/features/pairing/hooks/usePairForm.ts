@@ -12,7 +12,6 @@ import {
   type PairingAttempt,
 } from '@state/link/controller/controllerSlice';
 import { useAppContext, useAppDispatch, useAppSelector } from '@ui/shared/hooks/store';
-import { useOnChange } from '@ui/shared/hooks/useOnChange';
 
 import { useDisplayChoice } from './useDisplayChoice';
 
@@ -47,12 +46,15 @@ function createAddressTarget(text: string): PairTarget | null {
 
 export function usePairForm(): PairForm {
   const dispatch = useAppDispatch();
-  const attempt = useAppSelector(selectPairingAttempt);
+  const lastAttempt = useAppSelector(selectPairingAttempt);
+  const [attemptedName, setAttemptedName] = useState<string | null>(null);
   const choice = useDisplayChoice();
   const [addressText, setAddressText] = useState<string | null>(null);
   const [digits, setDigits] = useState('');
   const chosenDisplay = addressText === null ? choice.display : null;
   const target = addressText === null ? chosenDisplay : createAddressTarget(addressText);
+  // A display leaves the list for a moment whenever it is advertised afresh.
+  const attempt = target === null || target.name === attemptedName ? lastAttempt : null;
 
   useResumeAtAddress(addressText);
   useEffect(
@@ -61,14 +63,10 @@ export function usePairForm(): PairForm {
     },
     [dispatch],
   );
-  // A display is advertised afresh when it is taken, so a pending attempt outlives its listing.
-  useOnChange(
-    chosenDisplay?.name,
-    () => attempt?.status !== 'pending' && dispatch(attemptDiscarded()),
-  );
 
   function submitPasscode(passcode: string, to: PairTarget | null): void {
     const isComplete = to !== null && passcode.length === PASSCODE_LENGTH;
+    setAttemptedName(to?.name ?? null);
     dispatch(
       isComplete ? pairingRequested({ addresses: to.addresses, passcode }) : attemptDiscarded(),
     );

@@ -89,6 +89,18 @@ describe('choosing a display', () => {
   });
 });
 
+it('keeps Wrong code up while its display is advertised afresh', async () => {
+  const simulation = new Simulation();
+  const display = await simulation.addDisplay();
+  const phone = await openPair(simulation);
+  await typePasscode(phone, WRONG_PASSCODE);
+  await act(async () => display.stop());
+  await advanceTime(phone, 100);
+  display.start();
+  await advanceTime(phone, 100);
+  expect(screen.getByText('Wrong code')).toBeOnTheScreen();
+});
+
 it('lets Backspace correct a wrong code', async () => {
   const simulation = new Simulation();
   await simulation.addDisplay();
