@@ -95,7 +95,6 @@ export type StateMessage = z.infer<typeof stateSchema>;
 export type PhotoMessage = z.infer<typeof photoSchema>;
 export type PhotoProgress = z.infer<typeof photoProgressSchema>;
 export type AckMessage = z.infer<typeof ackSchema>;
-export type OfferMessage = z.infer<typeof offerSchema>;
 export type RecordTransfer = z.infer<typeof recordTransferSchema>;
 export type ControllerMessage = z.infer<typeof controllerMessageSchema>;
 export type DisplayMessage = z.infer<typeof displayMessageSchema>;
