@@ -13,6 +13,8 @@ export const VIEWPORTS = [
   { width: height, height: width },
 ]);
 
+const LAYOUT_TIMEOUT_MS = 3000;
+
 // These are about a browser's Tab key. On a phone, a hidden view and a control's children are
 // out of a screen reader's reach, and a scroll view needs no focus.
 const BROWSER_ONLY_RULES = [
@@ -97,11 +99,15 @@ async function findAccessibilityFaults(page) {
 }
 
 async function checkLayout({ page }, name) {
+  // Polls, because an animation's transform changes bounding boxes until it ends.
+  await expect
+    .configure({ soft: true })
+    .poll(() => page.evaluate(findLayoutFaults), { message: name, timeout: LAYOUT_TIMEOUT_MS })
+    .toEqual([]);
+  expect.soft(await page.evaluate(findIndistinctTeams), name).toEqual([]);
   if (process.env.SCREENSHOT_DIRECTORY) {
     await page.screenshot({ path: `${process.env.SCREENSHOT_DIRECTORY}/${name}.png` });
   }
-  expect.soft(await page.evaluate(findLayoutFaults), name).toEqual([]);
-  expect.soft(await page.evaluate(findIndistinctTeams), name).toEqual([]);
 }
 
 /** Checks the current screen in both themes, at every size, and at 200% text size. */
