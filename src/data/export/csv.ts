@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { convertElapsedToReading, hasClock } from '@domain/match/clock';
 import { roundReadingMs } from '@domain/match/clockText';
-import type { ScoreEvent } from '@domain/match/event';
+import { getEventIndex, type ScoreEvent } from '@domain/match/event';
 import type { Match } from '@domain/match/match';
 import {
   formatScore,
@@ -64,7 +64,7 @@ function formatClockCell(
 
 /** Counts from 1 and follows the id, so that a damaged event leaves a gap. */
 function getEventNumber(eventId: string): number {
-  return Number(eventId.slice(eventId.lastIndexOf('-') + 1)) + 1;
+  return getEventIndex(eventId) + 1;
 }
 
 function isWalkover(event: ScoreEvent): boolean {

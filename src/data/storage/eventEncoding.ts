@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { scoreEventSchema, type ScoreEvent } from '@domain/match/event';
+import { createEventId, scoreEventSchema, type ScoreEvent } from '@domain/match/event';
 import { parseJson } from '@domain/text/json';
 
 /**
@@ -25,7 +25,8 @@ export function decodeEvent(text: string, matchId: string, index: number): Score
   if (typeof fields !== 'object') {
     return null;
   }
-  return scoreEventSchema.safeParse({ ...fields, id: `${matchId}-${index}`, matchId }).data ?? null;
+  const id = createEventId(matchId, index);
+  return scoreEventSchema.safeParse({ ...fields, id, matchId }).data ?? null;
 }
 
 function expandValues(values: unknown[]): object {

@@ -1,5 +1,5 @@
 import { findDivergenceIndex, type MatchRecord } from '@domain/match/record';
-import type { MatchUpdate } from '@domain/match/snapshot';
+import { hasWholeLog, type MatchUpdate } from '@domain/match/snapshot';
 
 import { REPLICA_KEYS } from './keys';
 import type { RecordStore } from './recordStore';
@@ -27,8 +27,7 @@ export class ReplicaRepository {
 
   /** Appends `update`. One that starts at index 0 replaces whatever is stored. */
   save(update: MatchUpdate): void {
-    const isWholeRecord = update.events.length === update.snapshot.eventCount;
-    if (isWholeRecord && this.hasOtherLog(update)) {
+    if (hasWholeLog(update) && this.hasOtherLog(update)) {
       this.clear();
     }
     this.storedMatch.writeUpdate(update);

@@ -26,11 +26,13 @@ export function sumAmounts(entries: Entry[]): number {
   return entries.reduce((sum, entry) => sum + entry.amount, 0);
 }
 
+export function collectUndoneIds(events: ScoreEvent[]): Set<string> {
+  return new Set(events.flatMap(event => (event.type === 'undo' ? event.undoneEventIds : [])));
+}
+
 /** Omits the events that were undone. */
 export function listEffectiveEvents(events: ScoreEvent[]): ScoreEvent[] {
-  const undoneIds = new Set(
-    events.flatMap(event => (event.type === 'undo' ? event.undoneEventIds : [])),
-  );
+  const undoneIds = collectUndoneIds(events);
   return events.filter(({ id }) => !undoneIds.has(id));
 }
 

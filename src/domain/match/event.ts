@@ -70,3 +70,11 @@ export type EventFields = {
   [Type in ScoreEvent['type']]: Omit<EventOfType<Type>, keyof BaseEvent>;
 }[ScoreEvent['type']] &
   Partial<Pick<BaseEvent, 'team' | 'delta' | 'period' | 'clockMs'>>;
+
+export function createEventId(matchId: string, index: number): string {
+  return `${matchId}-${index}`;
+}
+
+export function getEventIndex(eventId: string): number {
+  return Number(eventId.slice(eventId.lastIndexOf('-') + 1));
+}

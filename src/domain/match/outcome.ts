@@ -58,12 +58,18 @@ export function formatScore({ home, away }: SideCounts): string {
   return `${home}–${away}`;
 }
 
+export function formatScoreInOrder(
+  scores: SideCounts,
+  [firstSide, secondSide]: readonly [Side, Side],
+): string {
+  return formatScore({ home: scores[firstSide], away: scores[secondSide] });
+}
+
 export function formatGameScores(match: Match): string {
   return listGameScores(match).map(formatScore).join(', ');
 }
 
 /** Like `formatScore`, but in the order in which the board currently shows the teams. */
 export function formatBoardScore(match: Match, scores: SideCounts): string {
-  const [firstSide, secondSide] = getSideOrder(match);
-  return formatScore({ home: scores[firstSide], away: scores[secondSide] });
+  return formatScoreInOrder(scores, getSideOrder(match));
 }

@@ -1,8 +1,8 @@
 import { stringify } from 'safe-stable-stringify';
 import { z } from 'zod';
 
-import { scoreEventSchema, type ScoreEvent } from './event';
-import { matchSnapshotSchema, type MatchSnapshot, type MatchUpdate } from './snapshot';
+import { createEventId, scoreEventSchema, type ScoreEvent } from './event';
+import { hasWholeLog, matchSnapshotSchema, type MatchSnapshot, type MatchUpdate } from './snapshot';
 
 /** A long real match has under 1,000 events. */
 export const MAX_RECORD_EVENT_COUNT = 20_000;
@@ -29,7 +29,7 @@ function hasMatchingEventIds({ snapshot, events }: MatchUpdate): boolean {
     firstIndex >= 0 &&
     events.every(
       (event, offset) =>
-        event.matchId === matchId && event.id === `${matchId}-${firstIndex + offset}`,
+        event.matchId === matchId && event.id === createEventId(matchId, firstIndex + offset),
     )
   );
 }
@@ -57,9 +57,7 @@ export const matchUpdateSchema: z.ZodType<MatchUpdate> = z
   .refine(hasMatchingEventIds);
 
 /** Validates a record from another device. */
-export const matchRecordSchema: z.ZodType<MatchRecord> = matchUpdateSchema.refine(
-  ({ snapshot, events }) => events.length === snapshot.eventCount,
-);
+export const matchRecordSchema: z.ZodType<MatchRecord> = matchUpdateSchema.refine(hasWholeLog);
 
 /** The canonical text by which logs are compared. It is independent of the order of fields. */
 export function serializeEvent(event: ScoreEvent): string {

@@ -1,4 +1,4 @@
-import { listEffectiveEntries, type Entry } from './entries';
+import { collectUndoneIds, listEffectiveEntries, type Entry } from './entries';
 import type { ScoreEvent } from './event';
 import { hasGames } from './games';
 import type { Match } from './match';
@@ -61,9 +61,7 @@ export function buildMatchReport(
 }
 
 function buildTimeline(events: ScoreEvent[]): TimelineEntry[] {
-  const undoneIds = new Set(
-    events.flatMap(event => (event.type === 'undo' ? event.undoneEventIds : [])),
-  );
+  const undoneIds = collectUndoneIds(events);
   const correctedIds = new Set(
     events.flatMap(event =>
       event.type === 'correction' && !undoneIds.has(event.id) ? event.correctedEventId : [],

@@ -28,6 +28,10 @@ export interface MatchUpdate {
   events: ScoreEvent[];
 }
 
+export function hasWholeLog({ snapshot, events }: MatchUpdate): boolean {
+  return events.length === snapshot.eventCount;
+}
+
 export function isUntouched(snapshot: MatchSnapshot): boolean {
   return snapshot.eventCount === 0;
 }

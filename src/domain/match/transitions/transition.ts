@@ -1,5 +1,5 @@
 import { getElapsedMs } from '../clock';
-import type { EventFields, ScoreEvent } from '../event';
+import { createEventId, type EventFields, type ScoreEvent } from '../event';
 import type { Match } from '../match';
 import type { MatchSnapshot, MatchUpdate } from '../snapshot';
 
@@ -22,7 +22,7 @@ export function formatLogTime(snapshot: MatchSnapshot, timeMs: number): string {
 export function appendEvent(update: MatchUpdate, fields: EventFields, atMs: number): MatchUpdate {
   const { match, eventCount } = update.snapshot;
   const event: ScoreEvent = {
-    id: `${match.id}-${eventCount}`,
+    id: createEventId(match.id, eventCount),
     matchId: match.id,
     team: null,
     delta: 0,

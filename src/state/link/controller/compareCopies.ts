@@ -16,7 +16,7 @@ import {
 } from './comparisonSlice';
 import { createDisplayCopy, findPrefixCopy, type DisplayCopy } from './displayCopy';
 import type { DisplayPeer } from './displayPeer';
-import { importDisplayCopy, isInPlay, type ComparisonResult } from './importDisplayCopy';
+import { importDisplayCopy, isInProgress, type ComparisonResult } from './importDisplayCopy';
 import { selectLinkedSnapshot } from './sendStates';
 
 /** Settles how the display's copy relates to this device's, before any `state` is sent. */
@@ -69,7 +69,8 @@ function findOwnCopy(
 /** A controller that is in the middle of its own match is not asked about another. */
 function selectIsOfferWanted(state: RootState, { matchId, needsApproval }: CopySummary): boolean {
   const snapshot = selectLinkedSnapshot(state);
-  const hasOwnMatch = snapshot !== null && (isInPlay(snapshot) || snapshot.match.id === matchId);
+  const hasOwnMatch =
+    snapshot !== null && (isInProgress(snapshot) || snapshot.match.id === matchId);
   return needsApproval && (selectPairIntent(state) !== null || !hasOwnMatch);
 }
 

@@ -25,7 +25,7 @@ export interface ComparisonResult {
 /** `diverged` means that the stored copy differs and keeps the match's id. */
 type StoreOutcome = 'unchanged' | 'restored' | 'diverged';
 
-export function isInPlay(snapshot: MatchSnapshot): boolean {
+export function isInProgress(snapshot: MatchSnapshot): boolean {
   return !isUntouched(snapshot) && snapshot.match.state !== 'finished';
 }
 
@@ -128,6 +128,6 @@ function selectShouldActivate(state: RootState, match: Match, wasMissing: boolea
   if (active === null || active.match.id === match.id) {
     return true;
   }
-  const isOnlyMatchInPlay = wasMissing && match.state !== 'finished' && !isInPlay(active);
-  return isOnlyMatchInPlay || active.match.createdAt < match.createdAt;
+  const isOnlyMatchInProgress = wasMissing && match.state !== 'finished' && !isInProgress(active);
+  return isOnlyMatchInProgress || active.match.createdAt < match.createdAt;
 }

@@ -6,7 +6,7 @@ import { createLogDigest, EMPTY_LOG_HEAD, extendLogHead } from '@domain/link/log
 import { applyRecordAction } from '@domain/link/recordActions';
 import { reconcileWithBoard } from '@domain/match/reconcile';
 import type { MatchRecord } from '@domain/match/record';
-import { isUntouched, type MatchUpdate } from '@domain/match/snapshot';
+import { hasWholeLog, isUntouched, type MatchUpdate } from '@domain/match/snapshot';
 import type { AppContext } from '@state/context';
 import { matchReloadRequested, selectActiveMatch } from '@state/scoring/scoringSlice';
 
@@ -29,8 +29,7 @@ export function* extendReplica(
   { storage, services }: AppContext,
   update: MatchUpdate,
 ): SagaGenerator<void> {
-  const isWholeLog = update.events.length === update.snapshot.eventCount;
-  const earlierHead = isWholeLog ? EMPTY_LOG_HEAD : yield* select(selectReplicaHead);
+  const earlierHead = hasWholeLog(update) ? EMPTY_LOG_HEAD : yield* select(selectReplicaHead);
   const replicaHead = extendLogHead(services.crypto, earlierHead, update.events);
   storage.replica.save(update);
   yield* put(replicaChanged(replicaHead));

@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Countdown, Match } from '@domain/match/match';
 import { getOpponent, type Side } from '@domain/match/team';
 import { shortenName } from '@domain/text/distinctNames';
-import { isolateName } from '@ui/shared/i18n/matchText';
+import { describeCountdown } from '@ui/shared/i18n/matchText';
 
 const MAX_CAPTION_NAME_LENGTH = 10;
 
@@ -13,11 +13,6 @@ export function getShortTeamName(match: Match, side: Side): string {
 }
 
 /** Like `describeCountdown`, for a caption that lies between buttons. */
-export function describeCountdownBriefly(
-  t: TFunction,
-  match: Match,
-  { kind, side }: Countdown,
-): string {
-  const label = t(`countdowns.${kind}`);
-  return side === null ? label : `${label} · ${isolateName(getShortTeamName(match, side))}`;
+export function describeCountdownBriefly(t: TFunction, match: Match, countdown: Countdown): string {
+  return describeCountdown(t, match, countdown, side => getShortTeamName(match, side));
 }

@@ -6,6 +6,7 @@ import { getScores, type Countdown, type Match } from '@domain/match/match';
 import {
   formatGameScores,
   formatScore,
+  formatScoreInOrder,
   getEnding,
   getResultScore,
   getResultUnit,
@@ -83,15 +84,14 @@ export function formatResult(t: TFunction, match: Match): string {
 export function describeEnding(
   t: TFunction,
   match: Match,
-  [firstSide, secondSide]: readonly [Side, Side] = SIDES,
+  sides: readonly [Side, Side] = SIDES,
 ): string | null {
   const ending = getEnding(match);
   if (ending === null) {
     return null;
   }
   if (ending === 'penalties' && match.penalties) {
-    const { [firstSide]: home, [secondSide]: away } = match.penalties;
-    return t('result.penalties', { score: formatScore({ home, away }) });
+    return t('result.penalties', { score: formatScoreInOrder(match.penalties, sides) });
   }
   const endingText = t(`endings.${ending}`);
   const unit = t(`result.units.${getResultUnit(match)}`);
@@ -100,9 +100,14 @@ export function describeEnding(
     : endingText;
 }
 
-export function describeCountdown(t: TFunction, match: Match, { kind, side }: Countdown): string {
+export function describeCountdown(
+  t: TFunction,
+  match: Match,
+  { kind, side }: Countdown,
+  getTeamName: (teamSide: Side) => string = teamSide => match[teamSide].name,
+): string {
   const label = t(`countdowns.${kind}`);
-  return side === null ? label : `${label} · ${isolateName(match[side].name)}`;
+  return side === null ? label : `${label} · ${isolateName(getTeamName(side))}`;
 }
 
 export function describeRulesRefusal(t: TFunction, match: Match, refusal: RulesRefusal): string {

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getCurrentTarget } from '@domain/match/games';
-import { formatScore } from '@domain/match/outcome';
-import type { SideCounts } from '@domain/match/team';
+import { formatScoreInOrder } from '@domain/match/outcome';
 import { useMatchSelector } from '@ui/features/scoring';
 import { formatPeriod } from '@ui/shared/i18n/matchText';
 import { RADIUS, SPACING } from '@ui/shared/theme/metrics';
@@ -37,7 +36,7 @@ export function PeriodSummary({ isNarrow = false }: { isNarrow?: boolean }): Rea
   const { t } = useTranslation();
   const styles = useStyles();
   const { labelSize } = useControllerMetrics();
-  const [leftSide, rightSide] = useControllerSides();
+  const sides = useControllerSides();
   const { rules, period, target, games, penalties } = useMatchSelector(match => ({
     rules: match.rules,
     period: match.period,
@@ -45,8 +44,6 @@ export function PeriodSummary({ isNarrow = false }: { isNarrow?: boolean }): Rea
     games: match.games,
     penalties: match.penalties,
   }));
-  const formatInOrder = (scores: SideCounts): string =>
-    formatScore({ home: scores[leftSide], away: scores[rightSide] });
   return (
     <View style={styles.summary}>
       <View style={isNarrow ? styles.column : styles.line}>
@@ -62,7 +59,7 @@ export function PeriodSummary({ isNarrow = false }: { isNarrow?: boolean }): Rea
         )}
         {penalties && (
           <FixedText testID="penalties" tone="accentText" size={3.4 * labelSize}>
-            {formatInOrder(penalties)}
+            {formatScoreInOrder(penalties, sides)}
           </FixedText>
         )}
       </View>
@@ -70,7 +67,7 @@ export function PeriodSummary({ isNarrow = false }: { isNarrow?: boolean }): Rea
         <View testID="games" style={styles.line}>
           {games.map((game, index) => (
             <FixedText key={index} tone="muted" size={1.3 * labelSize}>
-              {formatInOrder(game)}
+              {formatScoreInOrder(game, sides)}
             </FixedText>
           ))}
         </View>
